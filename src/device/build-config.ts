@@ -1,0 +1,5 @@
+export interface BuildConfig {
+  /** Base URL of the HTTP API, without a trailing slash. */
+  apiUrl: string;
+  appVersion: string;
+}

@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { Device } from './device';
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = useContext(DeviceContext);
+  if (device === null) {
+    throw new Error('useDevice was called outside a DeviceContext provider.');
+  }
+  return device;
+}

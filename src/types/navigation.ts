@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type WorkerTabParams = {
+  Schedule: undefined;
+  Messages: undefined;
+};
+
+export type CoordinatorTabParams = {
+  Dashboard: undefined;
+  Exceptions: undefined;
+  People: { section: 'clients' | 'workers' } | undefined;
+  Inbox: undefined;
+};
+
+/** Date parameters are local calendar dates, formatted `YYYY-MM-DD`. */
+export type StackParams = {
+  SignIn: undefined;
+  MagicLinkRequest: { email: string; purpose: 'sign_in' | 'reset_password' };
+  MagicLinkVerify: { code: string };
+
+  Settings: undefined;
+  Password: undefined;
+  Sync: undefined;
+  Conversation: { workerId: string };
+  WorkerHours: { workerId: string; fromDate?: string; toDate?: string };
+  Attachment: { jobId: string; attachmentId: string };
+
+  WorkerTabs: NavigatorScreenParams<WorkerTabParams> | undefined;
+  JobDetail: { jobId: string };
+  Route: { jobId: string };
+  LocationCheck: { jobId: string; kind: 'check_in' | 'check_out' };
+  VisitCompletion: { jobId: string };
+  NoteEditor: { jobId: string; isConcern?: boolean };
+  Signature: { jobId: string };
+
+  CoordinatorTabs: NavigatorScreenParams<CoordinatorTabParams> | undefined;
+  JobEditor: { jobId?: string; clientId?: string; workerId?: string; date?: string };
+  Correction: { jobId: string; workerId: string; acceptedEventId?: string };
+  ClientEditor: { clientId?: string };
+  ClientHistory: { clientId: string };
+  WorkerEditor: { workerId?: string };
+  Roster: { date?: string; workerId?: string; clientId?: string };
+  Reassignment: { workerId: string; date: string };
+  Timesheets: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
