@@ -1,0 +1,44 @@
+import type { LocationProvider, LocationResult } from '../../src/device/location-provider';
+import type { FakeControls } from './fake-controls';
+import type { FakeDeviceState } from './fake-device-state';
+import { offsetCoordinates } from './offset-coordinates';
+
+function buildLocationResult(state: FakeDeviceState): LocationResult {
+  if (state.locationPermission === 'requestable' || state.locationPermission === 'blocked') {
+    return { status: 'permission_denied' };
+  }
+  if (state.fixFailure !== null) {
+    return { status: state.fixFailure };
+  }
+  return {
+    status: 'located',
+    fix: {
+      ...offsetCoordinates(state.fixOrigin ?? state.mapClientCoordinates, state.fixDistanceM),
+      accuracyM: state.fixAccuracyM,
+      timestampMs: Date.now() - state.fixAgeMs,
+      isMocked: state.isFixMocked,
+    },
+  };
+}
+
+export function createFakeLocationProvider(controls: FakeControls): LocationProvider {
+  return {
+    getPermissionStatus: async () => controls.getState().locationPermission,
+    async requestPermission() {
+      const { locationPermission, locationPromptResult } = controls.getState();
+      if (locationPermission === 'requestable' || locationPermission === 'approximate') {
+        controls.setState({ locationPermission: locationPromptResult });
+      }
+      return controls.getState().locationPermission;
+    },
+    async getCurrentFix({ timeoutMs }) {
+      const { fixDelayMs } = controls.getState();
+      if (fixDelayMs > 0) {
+        await new Promise<void>(resolve => setTimeout(resolve, Math.min(fixDelayMs, timeoutMs)));
+      }
+      return fixDelayMs > timeoutMs
+        ? { status: 'timeout' }
+        : buildLocationResult(controls.getState());
+    },
+  };
+}

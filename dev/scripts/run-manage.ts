@@ -1,0 +1,3 @@
+import { runManageCommand } from './server-process';
+
+runManageCommand(process.argv.slice(2));
