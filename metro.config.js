@@ -1,11 +1,22 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function buildDirectoryPattern(relativePath) {
+  const escapedPath = path.join(__dirname, relativePath).replace(/[^\w]/g, '\\$&');
+  return new RegExp(`^${escapedPath}($|[/\\\\])`);
+}
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // Metro neither crawls nor watches these: server/ holds a Python environment.
+    blockList: ['server', '.output']
+      .map(buildDirectoryPattern)
+      .concat(defaultConfig.resolver.blockList),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
