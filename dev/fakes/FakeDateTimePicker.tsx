@@ -1,9 +1,11 @@
 import moment from 'moment';
 import { type ReactElement, useState } from 'react';
-import { Modal, Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
+import { Modal, TextInput, View } from 'react-native';
 
+import { PillButton } from '../../src/components/buttons/PillButton';
+import { Typography } from '../../src/components/texts/Typography';
 import type { DateTimePickerProps } from '../../src/device/date-time-picker';
-import { useSystemColors } from './system-colors';
+import { createThemedStyles } from '../../src/themes/theme-context';
 
 const MODES = {
   date: { format: 'YYYY-MM-DD', summaryFormat: 'dddd D MMMM', step: { days: 1 } },
@@ -22,36 +24,18 @@ function parseSelection(text: string, props: DateTimePickerProps): moment.Moment
   return selection.isValid() && !isOutOfRange ? selection : null;
 }
 
-interface DialogButtonProps {
-  label: string;
-  symbol?: string;
-  onPress?(): void;
-}
-
-function DialogButton({ label, symbol, onPress }: DialogButtonProps): ReactElement {
-  const colors = useSystemColors();
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={!onPress}
-      onPress={onPress}
-      style={styles.button}
-    >
-      <Text style={[styles.title, { color: onPress ? colors.accent : colors.secondaryText }]}>
-        {symbol ?? label}
-      </Text>
-    </Pressable>
-  );
-}
-
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, title, value, onConfirm, onDismiss } = props;
   const { format, summaryFormat, step } = MODES[mode];
-  const colors = useSystemColors();
+  const styles = useStyles();
   const [text, setText] = useState(moment(value).format(format));
   const selection = parseSelection(text, props);
-  const confirmSelection = selection ? (): void => onConfirm(selection.toDate()) : undefined;
+
+  function confirmSelection(): void {
+    if (selection !== null) {
+      onConfirm(selection.toDate());
+    }
+  }
 
   function stepSelection(operation: 'add' | 'subtract'): void {
     const current = moment(selection ?? value);
@@ -59,29 +43,40 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   }
 
   return (
-    <Modal transparent onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.dialog }]}>
-          <Text style={[styles.title, { color: colors.text }]}>{title}</Text>
-          <Text style={[styles.summary, { color: colors.secondaryText }]}>
+    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
+      <View style={styles.backdrop}>
+        <View style={styles.dialog}>
+          <Typography variant="heading">{title}</Typography>
+          <Typography color="textSecondary">
             {selection?.format(summaryFormat) ?? `Enter an available ${mode} as ${format}`}
-          </Text>
+          </Typography>
           <View style={styles.row}>
-            <DialogButton label="Earlier" symbol="−" onPress={() => stepSelection('subtract')} />
+            <PillButton
+              label="−"
+              aria-label="Earlier"
+              variant="inverse"
+              isCompact
+              onPress={() => stepSelection('subtract')}
+            />
             <TextInput
               aria-label="Picker value"
-              autoFocus
               selectTextOnFocus
               value={text}
               onChangeText={setText}
               onSubmitEditing={confirmSelection}
-              style={[styles.input, { backgroundColor: colors.field, color: colors.text }]}
+              style={styles.input}
             />
-            <DialogButton label="Later" symbol="+" onPress={() => stepSelection('add')} />
+            <PillButton
+              label="+"
+              aria-label="Later"
+              variant="inverse"
+              isCompact
+              onPress={() => stepSelection('add')}
+            />
           </View>
           <View style={styles.row}>
-            <DialogButton label="Cancel" onPress={onDismiss} />
-            <DialogButton label="OK" onPress={confirmSelection} />
+            <PillButton label="Cancel" variant="secondary" isCompact onPress={onDismiss} />
+            <PillButton label="OK" isCompact isDisabled={!selection} onPress={confirmSelection} />
           </View>
         </View>
       </View>
@@ -89,26 +84,28 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'center', padding: 16 },
-  dialog: { borderRadius: 24, gap: 12, padding: 20 },
-  title: { fontFamily: 'NotoSans-Bold', fontSize: 18 },
-  summary: { fontFamily: 'NotoSans-Regular', fontSize: 16 },
-  row: { alignItems: 'center', flexDirection: 'row', justifyContent: 'flex-end' },
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 56,
-    minWidth: 56,
-    padding: 12,
-  },
-  input: {
-    borderRadius: 10,
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing, typography }) => ({
+  backdrop: {
     flex: 1,
-    fontFamily: 'NotoSans-Medium',
-    fontSize: 22,
-    minHeight: 56,
+    justifyContent: 'center',
+    padding: spacing.page,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  input: {
+    ...typography.heading,
+    flex: 1,
     minWidth: 0,
+    minHeight: sizes.control,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceElevated,
+    color: colors.text,
     textAlign: 'center',
   },
-});
+}));

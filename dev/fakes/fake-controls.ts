@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../src/device/subscription';
 import { DEFAULT_DEVICE_STATE, type FakeDeviceState } from './fake-device-state';
 import { createListenerSet } from './listener-set';
 
-const STATE_KEY = 'device-state';
+export const DEVICE_STATE_KEY = 'device-state';
 
 export interface FakeControls {
   getState(): FakeDeviceState;
@@ -21,7 +21,7 @@ export function createFakeControls(disk: KeyValueStore): FakeControls {
   const { addListener, notifyListeners } = createListenerSet<FakeDeviceState>();
   const readState = (): FakeDeviceState => ({
     ...DEFAULT_DEVICE_STATE,
-    ...JSON.parse(disk.getItem(STATE_KEY) ?? '{}'),
+    ...JSON.parse(disk.getItem(DEVICE_STATE_KEY) ?? '{}'),
   });
   let state = readState();
 
@@ -29,7 +29,7 @@ export function createFakeControls(disk: KeyValueStore): FakeControls {
     getState: () => state,
     setState(changes) {
       state = { ...state, ...changes };
-      disk.setItem(STATE_KEY, JSON.stringify(state));
+      disk.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
       notifyListeners(state);
     },
     reloadState() {

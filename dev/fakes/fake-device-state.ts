@@ -51,8 +51,10 @@ export interface FakeDeviceState {
   timeZone: string | null;
   uses24HourClock: boolean;
   usesMetricSystem: boolean;
-  /** Applied by the preview only. */
+
+  /** These two apply to the preview only. */
   fontScale: number;
+  areBannersEnabled: boolean;
 }
 
 export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
@@ -85,4 +87,5 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   uses24HourClock: false,
   usesMetricSystem: true,
   fontScale: 1,
+  areBannersEnabled: false,
 };

@@ -10,6 +10,7 @@ import { createFakeNotifier, type FakeNotifier } from './fake-notifier';
 import { createFakePhotoPicker } from './fake-photo-picker';
 import { createFakeEncryptedStorage, createFakeKeychain } from './fake-storage';
 import { createMemoryStore } from './key-value-stores';
+import { createFakeMapView } from './map/FakeMapView';
 
 export interface FakeDevice extends Device {
   controls: FakeControls;
@@ -77,6 +78,6 @@ export function createFakeDevice({
     photoPicker: createFakePhotoPicker(controls, createJpegBase64),
     splashScreen: { hideSplash: async () => setState({ isSplashVisible: false }) },
     DateTimePicker: FakeDateTimePicker,
-    MapView: null,
+    MapView: getState().hasMap ? createFakeMapView(controls) : null,
   };
 }
