@@ -15,6 +15,8 @@ export interface Sizes {
   control: number;
   /** Minimum height of list rows. */
   row: number;
+  /** Diameter of the button in the centre of the tab bar. */
+  actionButton: number;
   divider: number;
   outline: number;
   icon: Record<IconSize, number>;
@@ -25,6 +27,7 @@ export const regularSizes: Sizes = {
   tapTarget: 48,
   control: 56,
   row: 52,
+  actionButton: 72,
   divider: 1,
   outline: 1.5,
   icon: { xs: 14, sm: 18, md: 20, lg: 24, xl: 48 },

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnimatedTransition, useReduceMotion } from '../../themes/motion';
-import { createThemedStyles, useTheme } from '../../themes/theme-context';
+import { createThemedStyles } from '../../themes/theme-context';
+import { Column } from '../layout/Column';
 import { Typography } from '../texts/Typography';
+import { BottomPanel, type BottomPanelProps } from './BottomPanel';
 import { useModalPresentation } from './useModalPresentation';
 
 const SLIDE_DISTANCE = 96;
@@ -18,28 +20,11 @@ export interface SheetProps {
   onClose(): void;
 }
 
-interface BottomSheetProps extends SheetProps {
-  /** Scrolls when the sheet is taller than the screen. */
-  children?: ReactNode;
-  /** Stays visible below `children` and above the keyboard. */
-  footer?: ReactNode;
-}
+type BottomSheetProps = SheetProps & BottomPanelProps;
 
-export function BottomSheet({
-  isVisible,
-  title,
-  message,
-  onClose,
-  children,
-  footer,
-}: BottomSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const { spacing } = useTheme();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps): ReactElement {
   const isMotionReduced = useReduceMotion();
   const isPresented = useModalPresentation(isVisible);
-  const translateY = useAnimatedTransition(isPresented ? 0 : SLIDE_DISTANCE);
 
   return (
     <Modal
@@ -48,59 +33,54 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={contentProps.title}
+      onRequestClose={contentProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top }]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('actions.close')}
-          onPress={onClose}
-          style={styles.dismissArea}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg), transform: [{ translateY }] },
-          ]}
-        >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <View style={styles.heading}>
-              <Typography role="heading" variant="title">
-                {title}
-              </Typography>
-              {message !== undefined && <Typography color="textSecondary">{message}</Typography>}
-            </View>
-            {children}
-          </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <SheetContent {...contentProps} />
     </Modal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+function SheetContent({
+  title,
+  message,
+  onClose,
+  children,
+  footer,
+}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useAnimatedTransition(0, SLIDE_DISTANCE);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
+      <Pressable
+        role="button"
+        aria-label={t('actions.close')}
+        onPress={() => onClose()}
+        style={styles.dismissArea}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { transform: [{ translateY }] }]}
+      >
+        <BottomPanel footer={footer}>
+          <Column gap="xs">
+            <Typography role="heading" variant="title">
+              {title}
+            </Typography>
+            {message !== undefined && <Typography color="textSecondary">{message}</Typography>}
+          </Column>
+          {children}
+        </BottomPanel>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   dismissArea: { flexGrow: 1, minHeight: sizes.tapTarget },
-  sheet: {
-    flexShrink: 1,
-    paddingTop: spacing.xl,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: sizes.divider,
-    borderColor: colors.divider,
-    backgroundColor: colors.background,
-  },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.page },
-  heading: { gap: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.lg },
+  sheet: { flexShrink: 1 },
 }));

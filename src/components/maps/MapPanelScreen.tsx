@@ -1,0 +1,54 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import type { MapViewProps } from '../../device/map-view';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
+import { FloatingHeader } from '../headers/FloatingHeader';
+import { BottomPanel } from '../sheets/BottomPanel';
+import { MapSurface } from './MapSurface';
+
+interface MapPanelScreenProps {
+  header: ReactNode;
+  banner?: ReactNode;
+  map: Omit<MapViewProps, 'insets' | 'style'>;
+  /** A floating button in the map's bottom corner. */
+  mapAction?: ReactNode;
+  /** Stays visible below `children` and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A full-screen map above a bottom panel. The map shrinks as the panel's content grows. */
+export function MapPanelScreen({
+  header,
+  banner,
+  map,
+  mapAction,
+  footer,
+  children,
+}: MapPanelScreenProps): ReactElement {
+  const { radii } = useTheme();
+  const styles = useStyles();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <FloatingHeader onHeightChange={setHeaderHeight}>
+        {header}
+        {banner}
+      </FloatingHeader>
+      <View style={[styles.map, { minHeight: headerHeight + radii.sheet }]}>
+        <MapSurface {...map} insets={{ top: headerHeight, bottom: radii.sheet }} />
+        <View style={styles.mapAction}>{mapAction}</View>
+      </View>
+      <BottomPanel footer={footer}>{children}</BottomPanel>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  // The map continues behind the panel's rounded corners.
+  map: { flexGrow: 1, marginBottom: -radii.sheet },
+  mapAction: { position: 'absolute', right: spacing.page, bottom: radii.sheet + spacing.md },
+}));
