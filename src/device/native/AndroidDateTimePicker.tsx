@@ -1,0 +1,42 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { uses24HourClock } from 'react-native-localize';
+
+import type { DateTimePickerProps } from '../date-time-picker';
+
+/**
+ * Uses the imperative API: the library's component reopens the dialog, which resets the user's
+ * selection, whenever a callback prop changes identity.
+ */
+export function AndroidDateTimePicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): null {
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleDismiss = useEffectEvent(onDismiss);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      is24Hour: uses24HourClock(),
+      onValueChange: (_event, selectedValue) => handleConfirm(selectedValue),
+      onDismiss: () => handleDismiss(),
+      onError: () => handleDismiss(),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
