@@ -2,9 +2,9 @@ import { getRange, type MapCamera, type Point } from './map-camera';
 
 const GRID_ANGLE_RADIANS = (8 * Math.PI) / 180;
 const BLOCK_SIZE_M = 50;
-const MIN_BLOCK_POINTS = 30;
+const MIN_BLOCK_POINTS = 36;
 const BLOCKS_PER_DISTRICT = 4;
-const RIVER_SPACING_M = 3200;
+const RIVER_SPACING_M = 1600;
 const RIVER_WIDTH_M = 70;
 
 /** SVG path data, in view coordinates. */
