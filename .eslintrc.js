@@ -26,6 +26,8 @@ function createZone(layer, forbiddenLayers) {
   return {
     target: `./src/${layer}`,
     from: forbiddenLayers.map(name => `./src/${name}`),
+    // The API's types are the data model of every layer.
+    except: ['./api/generated/types.gen.ts'],
     message: `src/${layer} must not import ${forbiddenLayers.join(', ')}.`,
   };
 }
