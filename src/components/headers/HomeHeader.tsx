@@ -1,15 +1,23 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
+import type { DateInput } from '../../services/format/calendar';
 import type { ColorName } from '../../themes/colors';
+import { useTheme } from '../../themes/theme-context';
 import { Avatar } from '../badges/Avatar';
 import { IconButton } from '../buttons/IconButton';
 import { HeaderBar } from './HeaderBar';
 
+const LONG_DATE_MIN_WIDTH = 375;
+const MEDIUM_DATE_MIN_WIDTH = 295;
+
 interface HomeHeaderProps {
   userName: string;
-  title: string;
+  /** The title. Its format shortens as the screen narrows or the text grows. */
+  date: DateInput;
   subtitle: string;
   /** Colour of the dot on the avatar. `subtitle` must state the same status in words. */
   statusColor?: ColorName;
@@ -18,16 +26,19 @@ interface HomeHeaderProps {
 
 export function HomeHeader({
   userName,
-  title,
+  date,
   subtitle,
   statusColor,
   onSettingsPress,
 }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const { scale } = useTheme();
+  const { fontScale, width } = useWindowDimensions();
 
   return (
     <HeaderBar
-      title={title}
+      title={formatDay(date, getDayStyle(width / (scale * fontScale)))}
       subtitle={subtitle}
       leading={<Avatar name={userName} size="md" statusColor={statusColor} />}
       accessory={
@@ -35,4 +46,11 @@ export function HomeHeader({
       }
     />
   );
+}
+
+function getDayStyle(scaledWidth: number): 'long' | 'medium' | 'short' {
+  if (scaledWidth >= LONG_DATE_MIN_WIDTH) {
+    return 'long';
+  }
+  return scaledWidth >= MEDIUM_DATE_MIN_WIDTH ? 'medium' : 'short';
 }

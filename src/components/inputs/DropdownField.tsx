@@ -33,13 +33,6 @@ export function DropdownField<Value extends string>({
 
   return (
     <View>
-      <PickerField
-        {...fieldProps}
-        hasChevron
-        valueText={value ? (selectedOption?.label ?? valueLabel) : undefined}
-        isOpen={isOpen}
-        onOpen={() => listRef.current?.open()}
-      />
       <DropdownList
         ref={listRef}
         title={fieldProps.label}
@@ -55,6 +48,13 @@ export function DropdownField<Value extends string>({
           setChosenOption(option);
           onChange(option.value, option);
         }}
+      />
+      <PickerField
+        {...fieldProps}
+        hasChevron
+        valueText={value ? (selectedOption?.label ?? valueLabel) : undefined}
+        isOpen={isOpen}
+        onOpen={() => listRef.current?.open()}
       />
     </View>
   );

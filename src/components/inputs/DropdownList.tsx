@@ -101,7 +101,7 @@ export function DropdownList<Value extends string>({
   return (
     <Dropdown
       ref={ref}
-      mode="modal"
+      mode="auto"
       dropdownPosition="bottom"
       data={items}
       labelField="label"

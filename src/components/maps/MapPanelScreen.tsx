@@ -27,9 +27,10 @@ export function MapPanelScreen({
   footer,
   children,
 }: MapPanelScreenProps): ReactElement {
-  const { radii } = useTheme();
+  const { radii, sizes } = useTheme();
   const styles = useStyles();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const bottomInset = radii.sheet + (mapAction ? sizes.control : 0);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -37,8 +38,8 @@ export function MapPanelScreen({
         {header}
         {banner}
       </FloatingHeader>
-      <View style={[styles.map, { minHeight: headerHeight + radii.sheet }]}>
-        <MapSurface {...map} insets={{ top: headerHeight, bottom: radii.sheet }} />
+      <View style={[styles.map, { minHeight: headerHeight + bottomInset }]}>
+        <MapSurface {...map} insets={{ top: headerHeight, bottom: bottomInset }} />
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
       <BottomPanel footer={footer}>{children}</BottomPanel>

@@ -55,12 +55,6 @@ function SheetContent({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
-      <Pressable
-        role="button"
-        aria-label={t('actions.close')}
-        onPress={() => onClose()}
-        style={styles.dismissArea}
-      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { transform: [{ translateY }] }]}
@@ -75,12 +69,19 @@ function SheetContent({
           {children}
         </BottomPanel>
       </Animated.View>
+      <Pressable
+        role="button"
+        aria-label={t('actions.close')}
+        onPress={() => onClose()}
+        style={styles.dismissArea}
+      />
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  // Reversed, so that screen readers reach the sheet before the area above it.
+  backdrop: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.backdrop },
   dismissArea: { flexGrow: 1, minHeight: sizes.tapTarget },
   sheet: { flexShrink: 1 },
 }));

@@ -28,7 +28,7 @@ export function TabBarBackground(): ReactElement {
 
 // The parts overlap by one point, which hides seams at fractional pixel positions.
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
-  background: { flexDirection: 'row', overflow: 'hidden' },
+  background: { flexDirection: 'row', overflow: 'hidden', backgroundColor: colors.background },
   base: {
     position: 'absolute',
     top: NOTCH_HEIGHT - 1,

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'visible',
   },
-  badge: { position: 'absolute', top: spacing.xs, start: '50%', marginStart: spacing.xs },
+  badge: { position: 'absolute', top: spacing.xs, transform: [{ translateX: spacing.md }] },
 });
