@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../themes/theme-context';
 
-export const useFieldStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+export const useFieldStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   box: {
     minHeight: sizes.control,
     flexDirection: 'row',
