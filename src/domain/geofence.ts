@@ -1,0 +1,53 @@
+import type { Coordinates } from './coordinates';
+
+const EARTH_RADIUS_M = 6_371_000;
+const MAX_ACCURACY_ALLOWANCE_M = 100;
+const POOR_ACCURACY_THRESHOLD_M = 200;
+
+export interface ClientLocation {
+  lat: number | null;
+  lng: number | null;
+  geofence_m: number;
+  has_confirmed_location: boolean;
+}
+
+export interface GeofenceResult {
+  distanceM: number;
+  isWithinFence: boolean;
+}
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the haversine distance. */
+export function calculateDistanceM(origin: Coordinates, destination: Coordinates): number {
+  const latitudeTerm = Math.sin(toRadians(destination.lat - origin.lat) / 2) ** 2;
+  const longitudeTerm = Math.sin(toRadians(destination.lng - origin.lng) / 2) ** 2;
+  const latitudeScale = Math.cos(toRadians(origin.lat)) * Math.cos(toRadians(destination.lat));
+  const haversine = Math.min(1, latitudeTerm + latitudeScale * longitudeTerm);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
+
+export function getConfirmedCoordinates(client: ClientLocation): Coordinates | null {
+  const { lat, lng } = client;
+  return client.has_confirmed_location && lat !== null && lng !== null ? { lat, lng } : null;
+}
+
+export function isPoorAccuracy(accuracyM: number): boolean {
+  return accuracyM > POOR_ACCURACY_THRESHOLD_M;
+}
+
+/** Returns null when `client` has no confirmed coordinates to measure against. */
+export function evaluateGeofence(
+  fix: Coordinates & { accuracyM: number },
+  client: ClientLocation,
+): GeofenceResult | null {
+  const center = getConfirmedCoordinates(client);
+  if (center === null) {
+    return null;
+  }
+  const distanceM = calculateDistanceM(fix, center);
+  const allowanceM = Math.min(fix.accuracyM, MAX_ACCURACY_ALLOWANCE_M);
+  return { distanceM, isWithinFence: distanceM <= client.geofence_m + allowanceM };
+}
