@@ -1,0 +1,42 @@
+from collections.abc import Iterable, Mapping
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model
+
+from doorstep.accounts.models import Profile
+from doorstep.audit.models import AuditAction, AuditEntry
+
+
+def record_audit_entry(
+    *,
+    org_id: UUID,
+    author: Profile | None,
+    subject_id: UUID,
+    action: AuditAction,
+    old_values: Mapping[str, Any],
+    new_values: Mapping[str, Any],
+) -> None:
+    AuditEntry.objects.create(
+        org_id=org_id,
+        author=author,
+        subject_id=subject_id,
+        action=action,
+        old_values=old_values,
+        new_values=new_values,
+    )
+
+
+def record_audit_entries(entries: Iterable[AuditEntry]) -> None:
+    AuditEntry.objects.bulk_create(entries, batch_size=1000)
+
+
+def apply_changes(
+    instance: Model, values: Mapping[str, Any]
+) -> tuple[dict[str, Any], dict[str, Any]]:
+    """Set `values` on `instance`, unsaved, and return the old and new values that differ."""
+    new_values = {name: value for name, value in values.items() if getattr(instance, name) != value}
+    old_values = {name: getattr(instance, name) for name in new_values}
+    for name, value in new_values.items():
+        setattr(instance, name, value)
+    return old_values, new_values
