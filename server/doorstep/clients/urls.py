@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from doorstep.clients.views import ClientDetailView, ClientListView
+
+urlpatterns = [
+    path("clients", ClientListView.as_view()),
+    path("clients/<uuid:client_id>", ClientDetailView.as_view()),
+]

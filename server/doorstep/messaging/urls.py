@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from doorstep.messaging import views
+
+urlpatterns = [
+    path("messages", views.MessageListView.as_view()),
+    path("threads", views.ThreadListView.as_view()),
+    path("threads/unread", views.UnreadCountView.as_view()),
+    path("threads/<uuid:worker_id>/read", views.ReadMarkerView.as_view()),
+]
