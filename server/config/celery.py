@@ -11,6 +11,10 @@ app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
 
 app.conf.beat_schedule = {
+    "send-due-magic-links": {
+        "task": "doorstep.accounts.tasks.send_due_magic_links",
+        "schedule": timedelta(seconds=15),
+    },
     "mark-missed-jobs": {
         "task": "doorstep.jobs.tasks.mark_missed_jobs",
         "schedule": timedelta(minutes=5),

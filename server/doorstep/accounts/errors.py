@@ -10,6 +10,9 @@ from doorstep.core.errors import (
 class InvalidCredentialsError(NotAuthenticatedError):
     code = ErrorCode.INVALID_CREDENTIALS
 
+    def __init__(self) -> None:
+        super().__init__("`email` and `password` do not match an account.")
+
 
 class AccountDisabledError(PermissionDeniedError):
     code = ErrorCode.ACCOUNT_DISABLED

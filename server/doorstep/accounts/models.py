@@ -57,10 +57,12 @@ class Session(DomainModel):
     sign_in_method = models.CharField(max_length=20, choices=SignInMethod.choices)
     created_at = models.DateTimeField(default=timezone.now)
     revoked_at = models.DateTimeField(null=True)
+    # Incrementing this revokes the refresh tokens issued so far, and keeps the session.
+    refresh_version = models.PositiveIntegerField(default=0)
 
 
 class MagicLink(DomainModel):
-    """A one-time sign-in link. `code_hash` is null until the link has been mailed."""
+    """A one-time sign-in link. `next_send_at` is null once its mail has been sent."""
 
     profile = models.ForeignKey(Profile, models.PROTECT, related_name="magic_links")
     is_invitation = models.BooleanField()
@@ -70,3 +72,10 @@ class MagicLink(DomainModel):
     used_at = models.DateTimeField(null=True)
     send_attempt_count = models.PositiveIntegerField(default=0)
     next_send_at = models.DateTimeField(null=True, default=timezone.now, db_index=True)
+
+
+class ThrottleEntry(models.Model):
+    """One counted request. Kept in PostgreSQL, so that limits hold during a Redis outage."""
+
+    key_hash = models.CharField(max_length=64, db_index=True)
+    expires_at = models.DateTimeField(db_index=True)

@@ -8,6 +8,7 @@ from doorstep.accounts.models import Session
 from doorstep.core.errors import NotAuthenticatedError
 
 SESSION_ID_CLAIM = "sid"
+REFRESH_VERSION_CLAIM = "ver"
 
 TokenType = TypeVar("TokenType", bound=Token)
 
@@ -20,6 +21,7 @@ class TokenPair(TypedDict):
 def issue_token_pair(session: Session) -> TokenPair:
     refresh_token = RefreshToken.for_user(session.profile)
     refresh_token[SESSION_ID_CLAIM] = str(session.id)
+    refresh_token[REFRESH_VERSION_CLAIM] = session.refresh_version
     return {"access": str(refresh_token.access_token), "refresh": str(refresh_token)}
 
 

@@ -1,0 +1,97 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from doorstep.accounts.models import NAME_MAX_LENGTH, PHONE_MAX_LENGTH, Role
+
+EMAIL_MAX_LENGTH = 254
+PASSWORD_MIN_LENGTH = 8
+PASSWORD_MAX_LENGTH = 128
+TOKEN_MAX_LENGTH = 1024
+
+
+class LowerCaseEmailField(serializers.EmailField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=EMAIL_MAX_LENGTH, **kwargs)
+
+    def to_internal_value(self, data: str) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class PasswordField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=PASSWORD_MAX_LENGTH, trim_whitespace=False, **kwargs)
+
+
+class LoginSerializer(serializers.Serializer[Any]):
+    email = LowerCaseEmailField()
+    password = PasswordField()
+
+
+class TokenPairSerializer(serializers.Serializer[Any]):
+    access = serializers.CharField()
+    refresh = serializers.CharField()
+
+
+class AccessTokenSerializer(serializers.Serializer[Any]):
+    access = serializers.CharField()
+
+
+class RefreshTokenSerializer(serializers.Serializer[Any]):
+    refresh = serializers.CharField(max_length=TOKEN_MAX_LENGTH)
+
+
+class MagicLinkSerializer(serializers.Serializer[Any]):
+    email = LowerCaseEmailField()
+
+
+class MagicLinkCodeSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField(max_length=TOKEN_MAX_LENGTH)
+
+
+class PasswordChangeSerializer(serializers.Serializer[Any]):
+    new_password = PasswordField(min_length=PASSWORD_MIN_LENGTH)
+    current_password = PasswordField(required=False, allow_blank=True)
+
+
+class ContactSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(read_only=True)
+    display_name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    phone = serializers.CharField(
+        max_length=PHONE_MAX_LENGTH, required=False, allow_blank=True, allow_null=True
+    )
+
+    def validate_phone(self, phone: str | None) -> str | None:
+        if phone and not any(character.isdigit() for character in phone):
+            raise serializers.ValidationError("`phone` must contain a digit.")
+        return phone or None
+
+
+class ProfileSerializer(ContactSerializer):
+    org_id = serializers.UUIDField(read_only=True)
+    organisation_name = serializers.CharField(source="org.name", read_only=True)
+    email = serializers.CharField(read_only=True)
+    role = serializers.ChoiceField(Role.choices, read_only=True)
+    active = serializers.BooleanField(read_only=True)
+    large_ui = serializers.BooleanField()
+    app_lock = serializers.BooleanField()
+    has_password = serializers.BooleanField(source="has_usable_password", read_only=True)
+
+
+class WorkerSerializer(ContactSerializer):
+    email = LowerCaseEmailField()
+    role = serializers.ChoiceField(Role.choices, required=False)
+    active = serializers.BooleanField(required=False)
+    invitation_pending = serializers.BooleanField(read_only=True)
+
+
+class WorkerQuerySerializer(serializers.Serializer[Any]):
+    search = serializers.CharField(max_length=EMAIL_MAX_LENGTH, required=False, allow_blank=True)
+    active = serializers.BooleanField(required=False)
+    role = serializers.ChoiceField(Role.choices, required=False)
+
+
+class NewOrganisationSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    email = LowerCaseEmailField()
+    display_name = serializers.CharField(max_length=NAME_MAX_LENGTH)
