@@ -227,6 +227,463 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+  /concerns:
+    get:
+      operationId: listConcerns
+      description: Unresolved concerns, newest first.
+      parameters:
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      tags:
+      - concerns
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenConcernList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /concerns/{id}/resolve:
+    post:
+      operationId: resolveConcern
+      description: Resolves the concern with a new note.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - concerns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteTextRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /corrections:
+    post:
+      operationId: createCorrection
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /events:
+    post:
+      operationId: createEvent
+      description: Stores a check-in or check-out from anyone who is, or was, assigned
+        to the job.
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /events/{id}/review:
+    post:
+      operationId: reviewEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventReviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlaggedEvent'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /exceptions:
+    get:
+      operationId: listExceptions
+      description: Flagged events, newest first. `from` and `to` bound `occurred_at`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: review
+        schema:
+          enum:
+          - pending
+          - accepted
+          - queried
+          type: string
+          minLength: 1
+        description: By default, both pending and queried events.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - exceptions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlaggedEventList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /exceptions/accept:
+    post:
+      operationId: acceptExceptions
+      description: Accepts several events. Skips a late check-out whose visit has
+        no correction.
+      tags:
+      - exceptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptanceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcceptanceResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /exceptions/counts:
+    get:
+      operationId: getExceptionCounts
+      tags:
+      - exceptions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExceptionCounts'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -237,6 +694,566 @@ paths:
         '204':
           description: No response body
         '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /job-summaries:
+    get:
+      operationId: listJobSummaries
+      parameters:
+      - in: query
+        name: client_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: ids
+        schema:
+          type: string
+        description: At most 200 comma-separated UUIDs.
+      - in: query
+        name: include_open
+        schema:
+          type: boolean
+          default: false
+        description: Adds the jobs of any date with a visit that is still open.
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: worker_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - job-summaries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobSummaryList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs:
+    get:
+      operationId: listJobs
+      description: Jobs in start order. A worker gets one page, with their open visit
+        whatever its date.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: ids
+        schema:
+          type: string
+        description: At most 200 comma-separated UUIDs.
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+    post:
+      operationId: createJob
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+    patch:
+      operationId: updateJob
+      description: Edits a scheduled job. `tasks` replaces the checklist. The client
+        cannot change.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedJobUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+    delete:
+      operationId: deleteJob
+      description: Hides a scheduled job that has no recorded visit. Its row is kept.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}/cancel:
+    post:
+      operationId: cancelJob
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}/history:
+    get:
+      operationId: listJobHistory
+      description: Changes to the job and reviews of its events, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}/route:
+    post:
+      operationId: findJobRoute
+      description: The route to the client. The position goes in the body to stay
+        out of access logs.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoordinatesRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
           content:
             application/json:
               schema:
@@ -336,6 +1353,118 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Message'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /notes:
+    post:
+      operationId: createNote
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /task-results:
+    post:
+      operationId: createTaskResult
+      tags:
+      - task-results
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskResultWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
           description: ''
         '400':
           content:
@@ -516,8 +1645,138 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+  /unfinished-jobs:
+    get:
+      operationId: getUnfinishedJobs
+      description: The jobs that archiving a client or disabling a worker would leave
+        behind.
+      parameters:
+      - in: query
+        name: client_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: worker_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - unfinished-jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnfinishedJobs'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /unfinished-jobs/cancel:
+    post:
+      operationId: cancelUnfinishedJobs
+      description: Cancels the future scheduled jobs of a client or a worker.
+      tags:
+      - unfinished-jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkCancellationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CancelledCount'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
 components:
   schemas:
+    AcceptanceRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - ids
+    AcceptanceResult:
+      type: object
+      properties:
+        accepted_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        skipped_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - accepted_ids
+      - skipped_ids
     ApiError:
       type: object
       properties:
@@ -532,6 +1791,136 @@ components:
       - code
       - details
       - message
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        author_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/AttachmentKind'
+        signer_name:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - author_id
+      - id
+      - job_id
+      - kind
+      - occurred_at
+      - signer_name
+    AttachmentKind:
+      enum:
+      - photo
+      - signature
+      type: string
+    AttendanceStatus:
+      enum:
+      - none
+      - checked_in
+      - checked_out
+      type: string
+    AuditAction:
+      enum:
+      - created
+      - updated
+      - cancelled
+      - deleted
+      - restored
+      - missed
+      - reviewed
+      type: string
+    AuditChange:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/JobHistoryField'
+        old_value:
+          type: string
+          nullable: true
+        new_value:
+          type: string
+          nullable: true
+      required:
+      - field
+      - new_value
+      - old_value
+    AuditEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        action:
+          $ref: '#/components/schemas/AuditAction'
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditChange'
+      required:
+      - action
+      - author_name
+      - changes
+      - created_at
+      - id
+    AuditEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+    BulkCancellationRequest:
+      type: object
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        cancellation_reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - cancellation_reason
+    CancellationRequest:
+      type: object
+      properties:
+        cancellation_reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - cancellation_reason
+    CancelledCount:
+      type: object
+      properties:
+        cancelled_count:
+          type: integer
+      required:
+      - cancelled_count
     Client:
       type: object
       properties:
@@ -650,6 +2039,105 @@ components:
       required:
       - address
       - name
+    Concern:
+      enum:
+      - general
+      - no_answer
+      type: string
+    Coordinates:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    CoordinatesRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lng
+    Correction:
+      type: object
+      properties:
+        worker_id:
+          type: string
+          format: uuid
+        corrected_start:
+          type: string
+          format: date-time
+          nullable: true
+        corrected_end:
+          type: string
+          format: date-time
+          nullable: true
+        reason:
+          $ref: '#/components/schemas/CorrectionReason'
+      required:
+      - corrected_end
+      - corrected_start
+      - reason
+      - worker_id
+    CorrectionReason:
+      enum:
+      - forgot_check_in
+      - forgot_check_out
+      - device_problem
+      - wrong_time
+      - other
+      - visit_did_not_happen
+      type: string
+    CorrectionWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        job_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/CorrectionReason'
+        corrected_start:
+          type: string
+          format: date-time
+          nullable: true
+        corrected_end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - id
+      - job_id
+      - reason
+      - worker_id
     ErrorCode:
       enum:
       - validation_error
@@ -675,6 +2163,225 @@ components:
       - image_too_large
       - route_unavailable
       type: string
+    EventKind:
+      enum:
+      - check_in
+      - check_out
+      type: string
+    EventReviewRequest:
+      type: object
+      properties:
+        review:
+          $ref: '#/components/schemas/ReviewDecision'
+        review_comment:
+          type: string
+          nullable: true
+          maxLength: 1000
+      required:
+      - review
+    EventWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        occurred_at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        is_mock_location:
+          type: boolean
+        auto:
+          type: boolean
+        chained_from:
+          type: string
+          format: uuid
+          nullable: true
+        exception_reason:
+          allOf:
+          - $ref: '#/components/schemas/ExceptionReason'
+          nullable: true
+        exception_text:
+          type: string
+          nullable: true
+          maxLength: 500
+        device_sent_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - job_id
+      - kind
+      - occurred_at
+    ExceptionCounts:
+      type: object
+      properties:
+        pending:
+          type: integer
+        queried:
+          type: integer
+      required:
+      - pending
+      - queried
+    ExceptionReason:
+      enum:
+      - wrong_address
+      - client_elsewhere
+      - gps_poor
+      - no_permission
+      - other
+      type: string
+    FlaggedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        occurred_at:
+          type: string
+          format: date-time
+        recorded_at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        distance_m:
+          type: number
+          format: double
+          nullable: true
+        within_fence:
+          type: boolean
+        auto:
+          type: boolean
+        is_mock_location:
+          type: boolean
+        exception_reason:
+          allOf:
+          - $ref: '#/components/schemas/ExceptionReason'
+          nullable: true
+        exception_text:
+          type: string
+          nullable: true
+        review:
+          $ref: '#/components/schemas/Review'
+        review_comment:
+          type: string
+          nullable: true
+        review_flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewFlag'
+        client_address:
+          type: string
+        client_lat:
+          type: number
+          format: double
+          nullable: true
+        client_lng:
+          type: number
+          format: double
+          nullable: true
+        client_geofence_m:
+          type: integer
+        client_id:
+          type: string
+          format: uuid
+        client_name:
+          type: string
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        latest_reply:
+          allOf:
+          - $ref: '#/components/schemas/QueryReply'
+          nullable: true
+      required:
+      - accuracy_m
+      - auto
+      - client_address
+      - client_geofence_m
+      - client_id
+      - client_lat
+      - client_lng
+      - client_name
+      - distance_m
+      - exception_reason
+      - exception_text
+      - id
+      - is_mock_location
+      - job_id
+      - kind
+      - lat
+      - latest_reply
+      - lng
+      - occurred_at
+      - recorded_at
+      - review
+      - review_comment
+      - review_flags
+      - scheduled_end
+      - scheduled_start
+      - within_fence
+      - worker_id
+      - worker_name
+    FlaggedEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedEvent'
+        next:
+          type: string
+          nullable: true
     GeocodeStatus:
       enum:
       - pending
@@ -685,6 +2392,304 @@ components:
       - failed
       - unavailable
       type: string
+    HandoverNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        body:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        is_concern:
+          type: boolean
+      required:
+      - author_name
+      - body
+      - id
+      - is_concern
+      - occurred_at
+    Job:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        attendance_status:
+          $ref: '#/components/schemas/AttendanceStatus'
+        is_voided:
+          type: boolean
+          description: The latest correction voids the visit.
+        series_id:
+          type: string
+          format: uuid
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+        org_id:
+          type: string
+          format: uuid
+        chained_from:
+          type: string
+          format: uuid
+          nullable: true
+        created_by:
+          type: string
+          format: uuid
+        cancellation_reason:
+          type: string
+        service_type:
+          type: string
+        client:
+          $ref: '#/components/schemas/JobClient'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitEvent'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitNote'
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        handover_notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/HandoverNote'
+      required:
+      - attachments
+      - attendance_status
+      - cancellation_reason
+      - chained_from
+      - client
+      - client_id
+      - created_by
+      - events
+      - handover_notes
+      - id
+      - is_voided
+      - notes
+      - org_id
+      - scheduled_end
+      - scheduled_start
+      - series_id
+      - service_type
+      - status
+      - tasks
+      - updated_at
+      - worker_id
+      - worker_name
+    JobClient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        address:
+          type: string
+        suburb:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        geofence_m:
+          type: integer
+        has_confirmed_location:
+          type: boolean
+        access_notes:
+          type: string
+          description: Empty when withheld.
+        care_notes:
+          type: string
+      required:
+      - access_notes
+      - address
+      - care_notes
+      - geofence_m
+      - has_confirmed_location
+      - id
+      - lat
+      - lng
+      - name
+      - suburb
+    JobHistoryField:
+      enum:
+      - worker
+      - scheduled_start
+      - scheduled_end
+      - service_type
+      - tasks
+      - status
+      - cancellation_reason
+      - event_kind
+      - review
+      - review_comment
+      type: string
+    JobList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Job'
+        next:
+          type: string
+          nullable: true
+    JobStatus:
+      enum:
+      - scheduled
+      - in_progress
+      - completed
+      - missed
+      - cancelled
+      type: string
+    JobSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        attendance_status:
+          $ref: '#/components/schemas/AttendanceStatus'
+        is_voided:
+          type: boolean
+          description: The latest correction voids the visit.
+        series_id:
+          type: string
+          format: uuid
+          nullable: true
+        updated_at:
+          type: string
+          format: date-time
+        client_name:
+          type: string
+        suburb:
+          type: string
+        worker_phone:
+          type: string
+          nullable: true
+        checked_in_at:
+          type: string
+          format: date-time
+          nullable: true
+        checked_out_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_flagged:
+          type: boolean
+      required:
+      - attendance_status
+      - checked_in_at
+      - checked_out_at
+      - client_id
+      - client_name
+      - id
+      - is_flagged
+      - is_voided
+      - scheduled_end
+      - scheduled_start
+      - series_id
+      - status
+      - suburb
+      - updated_at
+      - worker_id
+      - worker_name
+      - worker_phone
+    JobSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
+        next:
+          type: string
+          nullable: true
+    JobWriteRequest:
+      type: object
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        service_type:
+          type: string
+          maxLength: 80
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskWriteRequest'
+          maxItems: 50
+      required:
+      - client_id
+      - scheduled_end
+      - scheduled_start
+      - worker_id
     Message:
       type: object
       properties:
@@ -762,6 +2767,93 @@ components:
       - client_msg_id
       - sent_at
       - thread_worker_id
+    NoteTextRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - id
+    NoteWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        job_id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        concern:
+          allOf:
+          - $ref: '#/components/schemas/Concern'
+          nullable: true
+      required:
+      - body
+      - id
+      - job_id
+      - occurred_at
+    OpenConcern:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        body:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        job_id:
+          type: string
+          format: uuid
+        client_name:
+          type: string
+        author_id:
+          type: string
+          format: uuid
+        author_phone:
+          type: string
+          nullable: true
+        concern:
+          $ref: '#/components/schemas/Concern'
+      required:
+      - author_id
+      - author_name
+      - author_phone
+      - body
+      - client_name
+      - concern
+      - id
+      - job_id
+      - occurred_at
+    OpenConcernList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenConcern'
+        next:
+          type: string
+          nullable: true
     PatchedClientWriteRequest:
       type: object
       description: '`lat` and `lng` set or confirm the pin. A new `address` without
@@ -803,6 +2895,40 @@ components:
         external_id:
           type: string
           maxLength: 64
+    PatchedJobUpdateRequest:
+      type: object
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        service_type:
+          type: string
+          maxLength: 80
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskWriteRequest'
+          maxItems: 50
+    QueryReply:
+      type: object
+      properties:
+        body:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - occurred_at
     ReadMarkerRequest:
       type: object
       properties:
@@ -811,6 +2937,115 @@ components:
           format: uuid
       required:
       - message_id
+    Review:
+      enum:
+      - none
+      - pending
+      - accepted
+      - queried
+      type: string
+    ReviewDecision:
+      enum:
+      - accepted
+      - queried
+      type: string
+    ReviewFlag:
+      enum:
+      - outside_fence
+      - no_fix
+      - poor_accuracy
+      - client_not_geocoded
+      - mock_location
+      - clock_skew
+      - outside_time_window
+      - job_status_final
+      - job_reassigned
+      - out_of_sequence
+      type: string
+    Route:
+      type: object
+      properties:
+        distance_m:
+          type: number
+          format: double
+        duration_s:
+          type: number
+          format: double
+        polyline:
+          type: array
+          items:
+            $ref: '#/components/schemas/Coordinates'
+      required:
+      - distance_m
+      - duration_s
+      - polyline
+    Task:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        position:
+          type: integer
+        result:
+          $ref: '#/components/schemas/TaskOutcome'
+        not_done_reason:
+          type: string
+          nullable: true
+      required:
+      - id
+      - job_id
+      - label
+      - not_done_reason
+      - position
+      - result
+    TaskOutcome:
+      enum:
+      - pending
+      - done
+      - not_done
+      type: string
+    TaskResultWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        task_id:
+          type: string
+          format: uuid
+        result:
+          $ref: '#/components/schemas/TaskOutcome'
+        not_done_reason:
+          type: string
+          nullable: true
+          maxLength: 500
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - occurred_at
+      - result
+      - task_id
+    TaskWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Keeps an existing task of the job.
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - label
     Thread:
       type: object
       properties:
@@ -850,6 +3085,29 @@ components:
         next:
           type: string
           nullable: true
+    UnfinishedJobs:
+      type: object
+      properties:
+        future_count:
+          type: integer
+        future_jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
+        unrecorded_count:
+          type: integer
+        unrecorded_jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
+        series_count:
+          type: integer
+      required:
+      - future_count
+      - future_jobs
+      - series_count
+      - unrecorded_count
+      - unrecorded_jobs
     UnreadCount:
       type: object
       properties:
@@ -857,6 +3115,147 @@ components:
           type: integer
       required:
       - unread_count
+    VisitEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        occurred_at:
+          type: string
+          format: date-time
+        recorded_at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracy_m:
+          type: number
+          format: double
+          nullable: true
+        distance_m:
+          type: number
+          format: double
+          nullable: true
+        within_fence:
+          type: boolean
+        auto:
+          type: boolean
+        is_mock_location:
+          type: boolean
+        exception_reason:
+          allOf:
+          - $ref: '#/components/schemas/ExceptionReason'
+          nullable: true
+        exception_text:
+          type: string
+          nullable: true
+        review:
+          $ref: '#/components/schemas/Review'
+        review_comment:
+          type: string
+          nullable: true
+        review_flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewFlag'
+        client_address:
+          type: string
+        client_lat:
+          type: number
+          format: double
+          nullable: true
+        client_lng:
+          type: number
+          format: double
+          nullable: true
+        client_geofence_m:
+          type: integer
+      required:
+      - accuracy_m
+      - auto
+      - client_address
+      - client_geofence_m
+      - client_lat
+      - client_lng
+      - distance_m
+      - exception_reason
+      - exception_text
+      - id
+      - is_mock_location
+      - job_id
+      - kind
+      - lat
+      - lng
+      - occurred_at
+      - recorded_at
+      - review
+      - review_comment
+      - review_flags
+      - within_fence
+      - worker_id
+      - worker_name
+    VisitNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        body:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        job_id:
+          type: string
+          format: uuid
+        author_id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        concern:
+          allOf:
+          - $ref: '#/components/schemas/Concern'
+          nullable: true
+        resolves_note_id:
+          type: string
+          format: uuid
+          nullable: true
+        correction:
+          allOf:
+          - $ref: '#/components/schemas/Correction'
+          nullable: true
+      required:
+      - author_id
+      - author_name
+      - body
+      - concern
+      - correction
+      - created_at
+      - id
+      - job_id
+      - occurred_at
+      - resolves_note_id
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,0 +1,43 @@
+"""Keeps the `Visit` table equal to what the events and corrections imply."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import fields
+from uuid import UUID
+
+from doorstep.visits.attendance import (
+    EVENT_COLUMNS,
+    NOTE_COLUMNS,
+    Attendance,
+    Row,
+    derive_attendance,
+)
+from doorstep.visits.models import Visit, VisitEvent, VisitNote
+
+VisitKey = tuple[UUID, UUID, UUID]  # org_id, job_id, worker_id
+
+
+def refresh_visits(job_ids: Collection[UUID]) -> None:
+    """Recompute the visits of `job_ids`. The caller holds the row locks of those jobs."""
+    events: defaultdict[VisitKey, list[Row]] = defaultdict(list)
+    stored_events = VisitEvent.objects.filter(job_id__in=job_ids)
+    for event in stored_events.values("org_id", "job_id", *EVENT_COLUMNS):
+        events[event["org_id"], event["job_id"], event["worker_id"]].append(event)
+
+    corrections: defaultdict[VisitKey, list[Row]] = defaultdict(list)
+    stored_notes = VisitNote.objects.filter(job_id__in=job_ids, correction_reason__isnull=False)
+    for note in stored_notes.values("org_id", "job_id", *NOTE_COLUMNS):
+        corrections[note["org_id"], note["job_id"], note["corrected_worker_id"]].append(note)
+
+    Visit.objects.bulk_create(
+        [_build_visit(key, events[key], corrections[key]) for key in {*events, *corrections}],
+        update_conflicts=True,
+        unique_fields=["job", "worker"],
+        update_fields=[field.name for field in fields(Attendance)],
+    )
+
+
+def _build_visit(key: VisitKey, events: list[Row], corrections: list[Row]) -> Visit:
+    org_id, job_id, worker_id = key
+    attendance = derive_attendance(worker_id=worker_id, events=events, notes=corrections)
+    return Visit(org_id=org_id, job_id=job_id, worker_id=worker_id, **vars(attendance))

@@ -1,0 +1,61 @@
+"""The steps that events, task results, notes and files share.
+
+Each write runs in one transaction: lock the job, look for a replay, insert, and finish.
+"""
+
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Manager
+
+from doorstep.accounts.models import Profile
+from doorstep.audit.models import AuditAction
+from doorstep.core.errors import FieldValidationError
+from doorstep.jobs.models import Job, JobStatus
+from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.visits.errors import UnassignedJobError
+
+
+@dataclass(frozen=True)
+class WriteResult:
+    job_id: UUID
+    is_replay: bool
+
+
+def lock_job_for_visit_write(
+    *, job_id: UUID, sender: Profile, allow_coordinator: bool = False, field_name: str = "job_id"
+) -> Job:
+    """Lock a job, in any state, to which `sender` is or ever was assigned.
+
+    An error names the request field `field_name`.
+    """
+    jobs = Job.objects.filter(id=job_id, org_id=sender.org_id).select_related("client").lock_rows()
+    if jobs and (
+        sender.id in jobs[0].assignee_ids or (allow_coordinator and sender.is_coordinator)
+    ):
+        return jobs[0]
+    raise UnassignedJobError(field_name)
+
+
+def find_replay(
+    records: Manager[Any], *, record_id: UUID, sender: Profile, sender_column: str = "author_id"
+) -> WriteResult | None:
+    """Call this under the job's lock, so that concurrent requests with one id insert once."""
+    for job_id, sender_id in records.filter(id=record_id).values_list("job_id", sender_column):
+        if sender_id != sender.id:
+            raise FieldValidationError("id", "Another sender has used this id.", "unique")
+        return WriteResult(job_id, is_replay=True)
+    return None
+
+
+def finish_visit_write(job: Job, *, sender: Profile, **field_values: Any) -> WriteResult:
+    """Save `field_values` to the locked `job`, advance its `updated_at` and publish it."""
+    if job.deleted_at:
+        # A record on a deleted job would be visible to nobody.
+        field_values = {"deleted_at": None, "status": JobStatus.CANCELLED}
+    if field_values:
+        action = AuditAction.RESTORED if job.deleted_at else AuditAction.UPDATED
+        audit_job_changes([job], field_values, author=sender, action=action)
+    save_job_changes([job], **field_values)
+    return WriteResult(job.id, is_replay=False)
