@@ -80,13 +80,13 @@ function checkReleaseBundle(platform: string): void {
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
   ]);
   // -output-source-map moves debug information out of the bytecode, as in a release build.
   const compilerOptions = ['-emit-binary', '-O', '-w', '-output-source-map'];
   runCommand(HERMES_COMPILER_PATH, [...compilerOptions, '-out', bytecodePath, bundlePath]);
 
-  const sourcePaths: string[] = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8')).sources;
+  const sourceMap: { sources: string[] } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sourceMap.sources.map(source => path.relative(ROOT_DIRECTORY, source));
   const bytecodeBytes = fs.statSync(bytecodePath).size;
   console.log(
     `${platform}: ${sourcePaths.length} modules, ${(bytecodeBytes / 1e6).toFixed(2)} MB of bytecode`,
