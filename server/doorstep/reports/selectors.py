@@ -1,0 +1,68 @@
+"""Timesheets and the export both read the stored `Visit` rows that `find_visits` selects."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Count, F, Q, QuerySet, Sum
+from django.db.models.functions import Lower
+
+from doorstep.accounts.models import Profile
+from doorstep.core.errors import NotFoundError
+from doorstep.visits.choices import VisitState
+from doorstep.visits.models import Visit
+
+UNRESOLVED_STATES = (VisitState.OPEN, VisitState.PENDING, VisitState.QUERIED)
+
+
+def find_visits(profile: Profile, start: datetime, end: datetime) -> QuerySet[Visit]:
+    """Return the visits visible to `profile` whose job is scheduled to start in [start, end).
+
+    Unlike `started_at`, the scheduled start always exists, and neither a correction nor a wrong
+    device clock can move it into another pay period.
+    """
+    visits = Visit.objects.filter(
+        job__org_id=profile.org_id, job__scheduled_start__gte=start, job__scheduled_start__lt=end
+    )
+    return visits if profile.is_coordinator else visits.filter(worker_id=profile.id)
+
+
+def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> QuerySet[Visit, Any]:
+    """Return the totals of each worker who has a visit, in the shape of `TimesheetSerializer`."""
+    is_verified = Q(state=VisitState.VERIFIED)
+    is_unresolved = Q(state__in=UNRESOLVED_STATES)
+    return (
+        find_visits(profile, start, end)
+        .values("worker_id", worker_name=F("worker__display_name"))
+        .annotate(
+            verified_minutes=Sum("minutes", filter=is_verified, default=0),
+            unresolved_minutes=Sum("minutes", filter=is_unresolved, default=0),
+            verified_count=Count("id", filter=is_verified),
+            unresolved_count=Count("id", filter=is_unresolved),
+        )
+        .order_by(Lower("worker_name"), "worker_id")
+    )
+
+
+def get_timesheet_visit_rows(
+    *, profile: Profile, worker_id: UUID, start: datetime, end: datetime
+) -> QuerySet[Visit, Any]:
+    """Return one worker's visits, oldest first, in the shape of `TimesheetVisitSerializer`."""
+    workers = Profile.objects.filter(org_id=profile.org_id, id=worker_id)
+    if worker_id != profile.id and not (profile.is_coordinator and workers.exists()):
+        raise NotFoundError(f"Worker {worker_id} does not exist.")
+    return (
+        find_visits(profile, start, end)
+        .filter(worker_id=worker_id)
+        .order_by("job__scheduled_start", "id")
+        .values(
+            "job_id",
+            "started_at",
+            "ended_at",
+            "minutes",
+            "state",
+            "is_corrected",
+            client_name=F("job__client__name"),
+            scheduled_start=F("job__scheduled_start"),
+        )
+    )

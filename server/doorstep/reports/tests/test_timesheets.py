@@ -1,0 +1,204 @@
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from doorstep.accounts.tests.factories import WorkerFactory
+from doorstep.jobs.tasks import mark_missed_jobs
+from doorstep.jobs.tests.factories import JobFactory
+from doorstep.reports.tests.builders import (
+    JOB_START,
+    RANGE,
+    RANGE_END,
+    RANGE_START,
+    create_completed_job,
+)
+from doorstep.visits.tests.factories import (
+    CorrectionFactory,
+    VisitEventFactory,
+    build_event_payload,
+)
+
+NEXT_RANGE = {"from": RANGE["to"], "to": (RANGE_END + timedelta(days=7)).isoformat()}
+
+
+def get_minutes(api_client, query=RANGE):
+    """Return the (verified, unresolved) minutes of each listed worker."""
+    rows = api_client.get("/timesheets", query).json()["results"]
+    return [(row["verified_minutes"], row["unresolved_minutes"]) for row in rows]
+
+
+def test_totals_keep_unresolved_visits_apart(coordinator_api_client, worker):
+    create_completed_job(worker)
+    create_completed_job(worker, check_in={"review": "accepted"})
+    create_completed_job(worker, check_in={"review": "pending"})
+    create_completed_job(
+        worker, check_out={"review": "queried", "occurred_at": JOB_START + timedelta(minutes=30)}
+    )
+    VisitEventFactory(job__worker=worker, job__scheduled_start=JOB_START)
+
+    assert coordinator_api_client.get("/timesheets", RANGE).json()["results"] == [
+        {
+            "worker_id": str(worker.id),
+            "worker_name": worker.display_name,
+            "verified_minutes": 120,
+            "unresolved_minutes": 90,
+            "verified_count": 2,
+            "unresolved_count": 3,
+        }
+    ]
+
+
+def test_visit_uploaded_after_the_job_was_missed_counts_once_accepted(
+    coordinator_api_client, worker_api_client, worker, time_machine
+):
+    job = JobFactory(worker=worker, scheduled_start=JOB_START)
+    time_machine.move_to(JOB_START + timedelta(hours=2, minutes=5))
+    mark_missed_jobs()
+    time_machine.move_to(JOB_START + timedelta(hours=3))
+    for kind, minutes in [("check_in", 2), ("check_out", 58)]:
+        occurred_at = JOB_START + timedelta(minutes=minutes)
+        worker_api_client.post("/events", build_event_payload(job, kind, occurred_at=occurred_at))
+    assert get_minutes(worker_api_client) == [(0, 56)]
+
+    coordinator_api_client.post(
+        "/exceptions/accept", {"ids": [event.id for event in job.events.all()]}
+    )
+
+    assert get_minutes(worker_api_client) == [(56, 0)]
+
+
+def test_forgotten_check_out_counts_only_with_its_corrected_times(
+    coordinator_api_client, worker_api_client, worker, time_machine
+):
+    job = JobFactory(worker=worker, scheduled_start=JOB_START)
+    time_machine.move_to(JOB_START)
+    worker_api_client.post("/events", build_event_payload(job, "check_in"))
+    time_machine.move_to(JOB_START + timedelta(days=1))
+    check_out = build_event_payload(job, "check_out")
+    worker_api_client.post("/events", check_out)
+    review_url = f"/events/{check_out['id']}/review"
+    coordinator_api_client.post(review_url, {"review": "accepted"})
+    assert get_minutes(worker_api_client)[0][0] == 0
+
+    CorrectionFactory(job=job)
+    coordinator_api_client.post(review_url, {"review": "accepted"})
+
+    assert get_minutes(worker_api_client) == [(60, 0)]
+
+
+def test_minutes_are_elapsed_time_when_daylight_saving_ends(worker_api_client, worker):
+    sydney = ZoneInfo("Australia/Sydney")
+    create_completed_job(
+        worker,
+        scheduled_start=datetime(2027, 4, 3, 22, tzinfo=sydney),
+        scheduled_end=datetime(2027, 4, 4, 6, tzinfo=sydney),
+    )
+
+    assert get_minutes(worker_api_client) == [(9 * 60, 0)]
+
+
+def test_latest_correction_sets_the_minutes(worker_api_client, worker):
+    job = create_completed_job(worker)
+    CorrectionFactory(job=job, corrected_end=JOB_START + timedelta(minutes=90))
+    CorrectionFactory(job=job, corrected_end=JOB_START + timedelta(minutes=45))
+
+    assert get_minutes(worker_api_client) == [(45, 0)]
+
+
+def test_voided_visit_adds_no_minutes(worker_api_client, worker):
+    CorrectionFactory(
+        job=create_completed_job(worker),
+        correction_reason="visit_did_not_happen",
+        corrected_start=None,
+        corrected_end=None,
+    )
+
+    assert get_minutes(worker_api_client) == [(0, 0)]
+
+
+def test_each_worker_on_one_job_has_their_own_minutes(coordinator_api_client, worker):
+    former_worker = WorkerFactory(org=worker.org, display_name="aaron", active=False)
+    job = create_completed_job(worker, former_worker_ids=[former_worker.id])
+    CorrectionFactory(
+        job=job, corrected_worker=former_worker, corrected_end=JOB_START + timedelta(minutes=20)
+    )
+
+    assert get_minutes(coordinator_api_client) == [(20, 0), (60, 0)]
+
+
+@pytest.mark.parametrize(
+    ("start_offset_minutes", "expected_minutes"), [(-30, ([(65, 0)], [])), (0, ([], [(65, 0)]))]
+)
+def test_visit_across_a_boundary_is_in_exactly_one_range(
+    worker_api_client, worker, start_offset_minutes, expected_minutes
+):
+    start = RANGE_END + timedelta(minutes=start_offset_minutes)
+    create_completed_job(
+        worker, scheduled_start=start, check_in={"occurred_at": start - timedelta(minutes=5)}
+    )
+
+    minutes = get_minutes(worker_api_client), get_minutes(worker_api_client, NEXT_RANGE)
+
+    assert minutes == expected_minutes
+
+
+def test_worker_gets_only_their_own_totals(worker_api_client, worker):
+    create_completed_job(WorkerFactory(org=worker.org))
+
+    assert get_minutes(worker_api_client) == []
+
+
+def test_other_organisations_are_excluded(coordinator_api_client):
+    create_completed_job(WorkerFactory())
+
+    assert get_minutes(coordinator_api_client) == []
+
+
+def test_range_over_93_days_is_refused(coordinator_api_client):
+    query = {**RANGE, "to": (RANGE_START + timedelta(days=94)).isoformat()}
+
+    assert list(coordinator_api_client.get("/timesheets", query).json()["details"]) == ["to"]
+
+
+def test_visit_list_has_only_the_requested_worker(coordinator_api_client, worker):
+    job = create_completed_job(worker)
+    CorrectionFactory(job=job, corrected_start=JOB_START + timedelta(minutes=10))
+    create_completed_job(WorkerFactory(org=worker.org))
+
+    assert coordinator_api_client.get(f"/timesheets/{worker.id}", RANGE).json()["results"] == [
+        {
+            "job_id": str(job.id),
+            "client_name": job.client.name,
+            "scheduled_start": "2027-03-01T09:00:00Z",
+            "started_at": "2027-03-01T09:10:00Z",
+            "ended_at": "2027-03-01T10:00:00Z",
+            "minutes": 50,
+            "state": "verified",
+            "is_corrected": True,
+        }
+    ]
+
+
+def test_worker_cannot_list_a_colleagues_visits(worker_api_client, organisation):
+    colleague = WorkerFactory(org=organisation)
+
+    assert worker_api_client.get(f"/timesheets/{colleague.id}", RANGE).status_code == 404
+
+
+def test_coordinator_cannot_list_visits_in_another_organisation(coordinator_api_client):
+    assert coordinator_api_client.get(f"/timesheets/{WorkerFactory().id}", RANGE).status_code == 404
+
+
+@pytest.mark.parametrize("visit_count", [1, 5])
+def test_query_counts_are_constant(
+    coordinator_api_client, worker, django_assert_num_queries, visit_count
+):
+    for _ in range(visit_count):
+        create_completed_job(worker)
+        create_completed_job(WorkerFactory(org=worker.org))
+
+    with django_assert_num_queries(2):
+        coordinator_api_client.get("/timesheets", RANGE)
+    with django_assert_num_queries(3):
+        coordinator_api_client.get(f"/timesheets/{worker.id}", RANGE)

@@ -1,0 +1,41 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, QuerySet
+
+from doorstep.accounts.models import Profile
+from doorstep.core.errors import NotFoundError
+from doorstep.jobs.models import JobSeries
+from doorstep.roster.models import SeriesConflict
+
+
+def get_series(*, coordinator: Profile, series_id: UUID) -> JobSeries:
+    try:
+        return JobSeries.objects.get(org_id=coordinator.org_id, id=series_id)
+    except JobSeries.DoesNotExist as error:
+        raise NotFoundError(f"Series {series_id} does not exist.") from error
+
+
+def get_series_conflict(*, coordinator: Profile, conflict_id: UUID) -> SeriesConflict:
+    try:
+        return SeriesConflict.objects.get(org_id=coordinator.org_id, id=conflict_id)
+    except SeriesConflict.DoesNotExist as error:
+        raise NotFoundError(f"Series conflict {conflict_id} does not exist.") from error
+
+
+def get_unresolved_conflict_rows(coordinator: Profile) -> QuerySet[SeriesConflict, Any]:
+    """Return rows in the shape of `SeriesConflictSerializer`, earliest first."""
+    return (
+        SeriesConflict.objects.filter(org_id=coordinator.org_id, resolved_at=None)
+        .order_by("scheduled_start", "id")
+        .values(
+            "id",
+            "series_id",
+            "worker_id",
+            "scheduled_start",
+            "scheduled_end",
+            client_id=F("series__client_id"),
+            client_name=F("series__client__name"),
+            worker_name=F("worker__display_name"),
+        )
+    )
