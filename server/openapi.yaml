@@ -3,6 +3,63 @@ info:
   title: Doorstep API
   version: 1.0.0
 paths:
+  /attachments/{id}:
+    get:
+      operationId: getAttachment
+      description: Returns the image to a caller who may see its job.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /auth/login:
     post:
       operationId: login
@@ -899,6 +956,97 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+  /exports:
+    post:
+      operationId: createExport
+      description: Returns a short-lived URL of a CSV file with one row for each visit
+        in the range.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /exports/visits.csv:
+    get:
+      operationId: downloadExport
+      description: Streams the CSV file. The token in the URL takes the place of a
+        bearer token.
+      parameters:
+      - in: query
+        name: token
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - exports
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '410':
+          content:
+            text/plain:
+              schema:
+                type: string
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -1314,6 +1462,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}/following:
+    post:
+      operationId: updateFollowingJobs
+      description: Applies a new pattern to this job and the later unstarted jobs
+        of its series.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /jobs/{id}/following/cancel:
+    post:
+      operationId: cancelFollowingJobs
+      description: Ends the series and cancels its unstarted jobs from this one on.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CancelledCount'
           description: ''
         '400':
           content:
@@ -1800,6 +2089,435 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: ''
+  /photos:
+    post:
+      operationId: createPhoto
+      description: Stores a photo. Each worker who is, or was, assigned to the job
+        can add four.
+      tags:
+      - photos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /reassignment-candidates:
+    get:
+      operationId: listReassignmentCandidates
+      description: 'Lists who could take the jobs `ids`: free workers first, by visits
+        to those clients.'
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+        description: At most 200 comma-separated UUIDs.
+        required: true
+      tags:
+      - reassignment-candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReassignmentCandidateList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /reassignments:
+    post:
+      operationId: reassignJobs
+      description: Assigns all of the jobs to one worker, or none of them.
+      tags:
+      - reassignments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReassignmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobSummaryList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /series:
+    post:
+      operationId: createSeries
+      description: Books a repeating job 12 weeks ahead. A 409 lists the dates that
+        overlap other jobs.
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /series-conflicts:
+    get:
+      operationId: listSeriesConflicts
+      description: Lists the dates that could not be booked when their series was
+        extended.
+      parameters:
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      tags:
+      - series-conflicts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeriesConflictList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /series-conflicts/{id}/dismiss:
+    post:
+      operationId: dismissSeriesConflict
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - series-conflicts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /series/{id}:
+    get:
+      operationId: getSeries
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - series
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /signatures:
+    post:
+      operationId: createSignature
+      description: Draws the strokes and stores them as a PNG.
+      tags:
+      - signatures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignatureWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: The sender has already stored a record with this id.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Job'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
   /task-results:
     post:
       operationId: createTaskResult
@@ -1994,6 +2712,137 @@ paths:
                 $ref: '#/components/schemas/ApiError'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /timesheets:
+    get:
+      operationId: listTimesheets
+      description: Lists the totals of each worker with a visit in the range. A worker
+        gets their own.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - timesheets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimesheetList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+  /timesheets/{worker_id}:
+    get:
+      operationId: listTimesheetVisits
+      description: Lists the visits behind one worker's totals, oldest first.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: worker_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - timesheets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimesheetVisitList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -2918,6 +3767,35 @@ components:
       - no_permission
       - other
       type: string
+    Export:
+      type: object
+      properties:
+        url:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - url
+    ExportWriteRequest:
+      type: object
+      description: The half-open interval from `from` to `to`.
+      properties:
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        time_zone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Australia/Sydney.
+      required:
+      - from
+      - time_zone
+      - to
     FlaggedEvent:
       type: object
       properties:
@@ -3664,6 +4542,26 @@ components:
           $ref: '#/components/schemas/Role'
         active:
           type: boolean
+    PhotoWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        content_base64:
+          type: string
+          description: JPEG, PNG or WebP; at most 10 MiB and 50 megapixels.
+      required:
+      - content_base64
+      - id
+      - job_id
+      - occurred_at
     Profile:
       type: object
       properties:
@@ -3733,6 +4631,57 @@ components:
           format: uuid
       required:
       - message_id
+    ReassignmentCandidate:
+      type: object
+      properties:
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        is_available:
+          type: boolean
+        conflict_count:
+          type: integer
+          description: The worker's jobs that overlap the selected jobs.
+        visit_count:
+          type: integer
+          description: The worker's visits to those jobs' clients.
+      required:
+      - conflict_count
+      - is_available
+      - visit_count
+      - worker_id
+      - worker_name
+    ReassignmentCandidateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReassignmentCandidate'
+        next:
+          type: string
+          nullable: true
+    ReassignmentRequest:
+      type: object
+      properties:
+        job_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        worker_id:
+          type: string
+          format: uuid
+      required:
+      - job_ids
+      - worker_id
     RefreshTokenRequest:
       type: object
       properties:
@@ -3789,6 +4738,282 @@ components:
       - distance_m
       - duration_s
       - polyline
+    Series:
+      type: object
+      description: The pattern from `start_date` on. Dates and times are wall-clock
+        values in `time_zone`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        worker_id:
+          type: string
+          format: uuid
+        time_zone:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        start_time:
+          type: string
+          description: HH:MM:SS
+        end_time:
+          type: string
+          description: HH:MM:SS; on the next day if before `start_time`.
+        interval_weeks:
+          type: integer
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: 0 is Monday.
+        skipped_dates:
+          type: array
+          items:
+            type: string
+            format: date
+        service_type:
+          type: string
+        task_labels:
+          type: array
+          items:
+            type: string
+      required:
+      - client_id
+      - end_date
+      - end_time
+      - id
+      - interval_weeks
+      - service_type
+      - skipped_dates
+      - start_date
+      - start_time
+      - task_labels
+      - time_zone
+      - weekdays
+      - worker_id
+    SeriesConflict:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        series_id:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+          format: uuid
+        client_name:
+          type: string
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+      required:
+      - client_id
+      - client_name
+      - id
+      - scheduled_end
+      - scheduled_start
+      - series_id
+      - worker_id
+      - worker_name
+    SeriesConflictList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeriesConflict'
+        next:
+          type: string
+          nullable: true
+    SeriesUpdateRequest:
+      type: object
+      description: '`scheduled_start` and `scheduled_end` are the times on the first
+        day.'
+      properties:
+        worker_id:
+          type: string
+          format: uuid
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        service_type:
+          type: string
+          maxLength: 80
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskWriteRequest'
+          maxItems: 50
+        time_zone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Australia/Sydney.
+        interval_weeks:
+          type: integer
+          maximum: 2
+          minimum: 1
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+          minItems: 1
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: Inclusive.
+        skipped_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+      required:
+      - interval_weeks
+      - scheduled_end
+      - scheduled_start
+      - time_zone
+      - weekdays
+      - worker_id
+    SeriesWriteRequest:
+      type: object
+      description: '`scheduled_start` and `scheduled_end` are the times on the first
+        day.'
+      properties:
+        worker_id:
+          type: string
+          format: uuid
+        scheduled_start:
+          type: string
+          format: date-time
+        scheduled_end:
+          type: string
+          format: date-time
+        service_type:
+          type: string
+          maxLength: 80
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskWriteRequest'
+          maxItems: 50
+        time_zone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Australia/Sydney.
+        interval_weeks:
+          type: integer
+          maximum: 2
+          minimum: 1
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+          minItems: 1
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          description: Inclusive.
+        skipped_dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+        client_id:
+          type: string
+          format: uuid
+      required:
+      - client_id
+      - interval_weeks
+      - scheduled_end
+      - scheduled_start
+      - time_zone
+      - weekdays
+      - worker_id
+    SignaturePointRequest:
+      type: object
+      description: A position on a 2:1 pad, as fractions of its width and height from
+        the top left.
+      properties:
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+      required:
+      - x
+      - y
+    SignatureWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        job_id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        signer_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        strokes:
+          type: array
+          items:
+            type: array
+            items:
+              $ref: '#/components/schemas/SignaturePointRequest'
+            maxItems: 10000
+            minItems: 1
+          maxItems: 500
+          minItems: 1
+      required:
+      - id
+      - job_id
+      - occurred_at
+      - signer_name
+      - strokes
     Task:
       type: object
       properties:
@@ -3892,6 +5117,90 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Thread'
+        next:
+          type: string
+          nullable: true
+    Timesheet:
+      type: object
+      properties:
+        worker_id:
+          type: string
+          format: uuid
+        worker_name:
+          type: string
+        verified_minutes:
+          type: integer
+        unresolved_minutes:
+          type: integer
+        verified_count:
+          type: integer
+        unresolved_count:
+          type: integer
+      required:
+      - unresolved_count
+      - unresolved_minutes
+      - verified_count
+      - verified_minutes
+      - worker_id
+      - worker_name
+    TimesheetList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Timesheet'
+        next:
+          type: string
+          nullable: true
+    TimesheetVisit:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+        client_name:
+          type: string
+        scheduled_start:
+          type: string
+          format: date-time
+          description: Decides the visit's day and range.
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+        minutes:
+          type: integer
+        state:
+          $ref: '#/components/schemas/VisitState'
+        is_corrected:
+          type: boolean
+      required:
+      - client_name
+      - ended_at
+      - is_corrected
+      - job_id
+      - minutes
+      - scheduled_start
+      - started_at
+      - state
+    TimesheetVisitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimesheetVisit'
         next:
           type: string
           nullable: true
@@ -4076,6 +5385,14 @@ components:
       - job_id
       - occurred_at
       - resolves_note_id
+    VisitState:
+      enum:
+      - verified
+      - open
+      - pending
+      - queried
+      - voided
+      type: string
     Worker:
       type: object
       properties:
