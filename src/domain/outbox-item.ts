@@ -57,9 +57,9 @@ const baseItemSchema = z.object({
   /** `rejected` is shown as "Not sent". */
   status: z.enum(['pending', 'rejected']),
   attempts: z.number(),
-  /** The `RequestError.code` of the last failed attempt. */
+  /** The `AppError.code` of the last failed attempt. */
   last_error: z.string().nullable(),
-  /** Number of consecutive attempts that ended with HTTP 500. */
+  /** Number of consecutive responses with HTTP status 500. */
   server_error_count: z.number(),
 });
 

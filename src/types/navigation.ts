@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type WorkerTabParams = {
@@ -46,6 +47,13 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+type TabParams = WorkerTabParams & CoordinatorTabParams;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
 
 declare global {
   namespace ReactNavigation {

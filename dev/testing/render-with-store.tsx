@@ -1,0 +1,84 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render, renderHook } from '@testing-library/react-native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DeviceContext } from '../../src/device/device-context';
+import { i18n } from '../../src/i18n/i18n';
+import { StoreProviders } from '../../src/screens/startup/StoreProviders';
+import type { ScreenProps, StackParams } from '../../src/types/navigation';
+import {
+  flushPromises,
+  startTestRuntime,
+  type TestRuntime,
+  type TestRuntimeOptions,
+} from './test-runtime';
+
+export const TEST_WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Runs `action`, then waits until the requests and renders that it caused have finished. */
+export async function flushUpdates(action?: () => unknown): Promise<void> {
+  await act(async () => {
+    await action?.();
+    await flushPromises();
+  });
+  // Effects of the first pass can send requests of their own.
+  await act(flushPromises);
+}
+
+function createWrapper({ device, store }: TestRuntime) {
+  return function Wrapper({ children }: { children: ReactNode }) {
+    return (
+      <DeviceContext value={device}>
+        <I18nextProvider i18n={i18n}>
+          <SafeAreaProvider initialMetrics={TEST_WINDOW_METRICS}>
+            <StoreProviders store={store}>
+              <NavigationContainer>{children}</NavigationContainer>
+            </StoreProviders>
+          </SafeAreaProvider>
+        </I18nextProvider>
+      </DeviceContext>
+    );
+  };
+}
+
+export async function renderWithStore(
+  element: ReactElement,
+  options?: TestRuntimeOptions,
+): Promise<TestRuntime> {
+  const runtime = await startTestRuntime(options);
+  render(element, { wrapper: createWrapper(runtime) });
+  await flushUpdates();
+  return runtime;
+}
+
+/** Renders one screen as the only route. Use `renderApp` to follow navigation to another. */
+export function renderScreen<Name extends keyof StackParams>(
+  name: Name,
+  Screen: ComponentType<ScreenProps<Name>>,
+  params: StackParams[Name],
+  options?: TestRuntimeOptions,
+): Promise<TestRuntime> {
+  const Stack = createNativeStackNavigator();
+  return renderWithStore(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name={name} component={Screen as ComponentType} initialParams={params} />
+    </Stack.Navigator>,
+    options,
+  );
+}
+
+export async function renderHookWithStore<Result>(
+  useHook: () => Result,
+  options?: TestRuntimeOptions,
+) {
+  const runtime = await startTestRuntime(options);
+  const { result, unmount } = renderHook(useHook, { wrapper: createWrapper(runtime) });
+  await flushUpdates();
+  return { ...runtime, result, unmount };
+}

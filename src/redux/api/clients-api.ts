@@ -1,0 +1,45 @@
+import type {
+  Client,
+  ClientWriteRequest,
+  PatchedClientWriteRequest,
+} from '../../services/api/generated/types.gen';
+import { zClient, zClientList } from '../../services/api/generated/zod.gen';
+import { buildPageRequest, type Page } from '../../services/api/pagination';
+import { baseApi, PAGED_QUERY_OPTIONS } from './base-api';
+
+type ClientFilter = { search?: string; archived?: boolean };
+
+export const clientsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listClients: build.infiniteQuery<Page<Client>, ClientFilter, string | null>({
+      infiniteQueryOptions: PAGED_QUERY_OPTIONS,
+      query: ({ queryArg, pageParam }) =>
+        buildPageRequest({ path: '/clients', params: queryArg, schema: zClientList }, pageParam),
+      providesTags: ['client'],
+    }),
+    getClient: build.query<Client, string>({
+      query: clientId => ({ path: `/clients/${clientId}`, schema: zClient }),
+      providesTags: ['client'],
+    }),
+    createClient: build.mutation<Client, ClientWriteRequest>({
+      query: body => ({ method: 'POST', path: '/clients', body, schema: zClient }),
+      invalidatesTags: ['client'],
+    }),
+    updateClient: build.mutation<Client, { clientId: string; changes: PatchedClientWriteRequest }>({
+      query: ({ clientId, changes }) => ({
+        method: 'PATCH',
+        path: `/clients/${clientId}`,
+        body: changes,
+        schema: zClient,
+      }),
+      invalidatesTags: ['client'],
+    }),
+  }),
+});
+
+export const {
+  useListClientsInfiniteQuery,
+  useGetClientQuery,
+  useCreateClientMutation,
+  useUpdateClientMutation,
+} = clientsApi;

@@ -1,0 +1,28 @@
+import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/base-api';
+import { draftsSlice } from './drafts/drafts-slice';
+import { jobSummariesSlice } from './job-summaries/job-summaries-slice';
+import { jobsSlice } from './jobs/jobs-slice';
+import { messagesSlice } from './messages/messages-slice';
+import { outboxSlice } from './outbox/outbox-slice';
+import { preferencesSlice } from './preferences/preferences-slice';
+import { sessionSlice } from './session/session-slice';
+import { subscriptionsSlice } from './sync/subscriptions-slice';
+import { syncSlice } from './sync/sync-slice';
+
+/** A slice that holds a user's data must reset it on `sessionEnded`. */
+export const sliceReducers = {
+  api: baseApi.reducer,
+  drafts: draftsSlice.reducer,
+  jobSummaries: jobSummariesSlice.reducer,
+  jobs: jobsSlice.reducer,
+  messages: messagesSlice.reducer,
+  outbox: outboxSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+  subscriptions: subscriptionsSlice.reducer,
+  sync: syncSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof sliceReducers>;

@@ -1,0 +1,47 @@
+import { toAppError } from '../../services/api/app-error';
+import type { ApiClient } from '../../services/api/http-client';
+import type { CachedResource } from '../../services/auth/session';
+import type { AppThunk } from '../app-thunk';
+import { fetchFailed, fullFetchSucceeded } from './sync-slice';
+
+/** Above this count, fetching the whole range is cheaper than a long `ids` parameter. */
+export const MAX_PARTIAL_FETCH_IDS = 100;
+
+type FetchTask = (api: ApiClient) => Promise<void>;
+
+/** Queues `task` behind the resource's other fetches. A failure is stored, never thrown. */
+export function runFetch(
+  resource: CachedResource,
+  task: FetchTask,
+  coalescingKey?: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device, sessions }) => {
+    const session = sessions.findSession();
+    try {
+      await session?.fetchQueues[resource].runTask(() => task(session.api), coalescingKey);
+    } catch (cause) {
+      const error = toAppError(cause);
+      if (error.code === 'unexpected_error') {
+        device.crashReporter.reportError(cause);
+      }
+      if (session === sessions.findSession()) {
+        dispatch(fetchFailed({ resource, error }));
+      }
+    }
+  };
+}
+
+/** Like `runFetch`, for a task that brings the whole resource up to date. */
+export function runFullFetch(resource: CachedResource, task: FetchTask): AppThunk<Promise<void>> {
+  return dispatch =>
+    dispatch(
+      runFetch(
+        resource,
+        async api => {
+          await task(api);
+          dispatch(fullFetchSucceeded(resource));
+        },
+        'full',
+      ),
+    );
+}

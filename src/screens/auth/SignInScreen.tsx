@@ -1,0 +1,51 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TextButton } from '../../components/buttons/TextButton';
+import { Logo } from '../../components/icons/Logo';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Typography } from '../../components/texts/Typography';
+import { useAppDispatch } from '../../redux/hooks';
+import { changeProfileSettings } from '../../redux/session/profile-thunks';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
+import { SignInForm } from './SignInForm';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const dispatch = useAppDispatch();
+  const { isLarge } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <ScrollScreen contentStyle={styles.content}>
+      <View style={styles.main}>
+        <View style={styles.brand}>
+          <Logo />
+          <Typography role="heading" variant="display" align="center" style={styles.title}>
+            {t('common:appName')}
+          </Typography>
+          <Typography color="textSecondary" align="center">
+            {t('signIn.subtitle')}
+          </Typography>
+        </View>
+        <SignInForm />
+      </View>
+      <TextButton
+        isCompact
+        color="textSecondary"
+        icon={ALargeSmall}
+        label={t(isLarge ? 'signIn.useRegularControls' : 'signIn.useLargeControls')}
+        onPress={() => dispatch(changeProfileSettings({ large_ui: !isLarge }))}
+      />
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ isLarge, spacing }) => ({
+  content: { paddingHorizontal: isLarge ? 0 : spacing.lg },
+  main: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, paddingTop: spacing.xl },
+  brand: { alignItems: 'center' },
+  title: { marginTop: spacing.xl },
+}));

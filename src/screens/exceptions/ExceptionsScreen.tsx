@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { TabHeader } from '../../components/headers/TabHeader';
+import { Screen } from '../../components/layout/Screen';
+
+export function ExceptionsScreen(): ReactElement {
+  return <Screen header={<TabHeader title="Exceptions" />}>{null}</Screen>;
+}

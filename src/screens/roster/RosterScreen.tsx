@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+
+export function RosterScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="Roster" />}>{null}</Screen>;
+}

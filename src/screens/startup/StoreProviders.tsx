@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { ToastProvider } from '../../components/feedback/ToastProvider';
+import { useAppSelector } from '../../redux/hooks';
+import type { AppStore } from '../../redux/store';
+import { ThemeProvider } from '../../themes/ThemeProvider';
+
+/** Provides the store, and the contexts that depend on its preferences. */
+export function StoreProviders({
+  store,
+  children,
+}: {
+  store: AppStore;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Provider store={store}>
+      <PreferredThemeProvider>
+        <ToastProvider>{children}</ToastProvider>
+      </PreferredThemeProvider>
+    </Provider>
+  );
+}
+
+function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { theme, large_ui } = useAppSelector(state => state.preferences);
+
+  return (
+    <ThemeProvider preference={theme} isLarge={large_ui}>
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,111 @@
+import { toAppError } from './app-error';
+import type { TokenPair } from './generated/types.gen';
+import { zAccessToken } from './generated/zod.gen';
+import type { ApiClient, ApiRequest, HttpClient } from './http-client';
+
+export type AccessLossReason = 'session_expired' | 'access_denied';
+
+export interface SessionClient extends ApiClient {
+  getTokens(): TokenPair;
+  setTokens(tokens: TokenPair): void;
+  /** Concurrent calls share one request. Does nothing once `rejectedToken` has been replaced. */
+  refreshAccessToken(rejectedToken: string): Promise<void>;
+  /** Rejects the requests in flight, and all later ones, with code `cancelled`. */
+  close(): void;
+}
+
+/**
+ * Sends requests as one user. Only the API's own error codes end the session: a bare 401 or 403
+ * can come from a captive portal or a proxy.
+ */
+export function createSessionClient(options: {
+  httpClient: HttpClient;
+  tokens: TokenPair;
+  onTokensChange(tokens: TokenPair): void;
+  onAccessLoss(reason: AccessLossReason): void;
+}): SessionClient {
+  const abortController = new AbortController();
+  let { tokens } = options;
+  let pendingRefresh: Promise<void> | null = null;
+
+  function setTokens(newTokens: TokenPair): void {
+    tokens = newTokens;
+    options.onTokensChange(tokens);
+  }
+
+  async function sendAttempt<Result>(request: ApiRequest<Result>): Promise<Result> {
+    try {
+      return await options.httpClient.sendRequest(request, {
+        accessToken: tokens.access,
+        signal: abortController.signal,
+      });
+    } catch (error) {
+      const { code } = toAppError(error);
+      if (code === 'account_disabled' || code === 'permission_denied') {
+        options.onAccessLoss('access_denied');
+      }
+      throw error;
+    }
+  }
+
+  async function sendFinalAttempt<Result>(request: ApiRequest<Result>): Promise<Result> {
+    const attemptTokens = tokens;
+    try {
+      return await sendAttempt(request);
+    } catch (error) {
+      // A password change replaces the tokens, which makes a 401 for the old ones irrelevant.
+      if (toAppError(error).code === 'not_authenticated' && tokens === attemptTokens) {
+        options.onAccessLoss('session_expired');
+      }
+      throw error;
+    }
+  }
+
+  async function requestAccessToken(): Promise<void> {
+    const { refresh } = tokens;
+    try {
+      const { access } = await sendFinalAttempt({
+        method: 'POST',
+        path: '/auth/refresh',
+        body: { refresh },
+        schema: zAccessToken,
+      });
+      if (tokens.refresh === refresh) {
+        setTokens({ access, refresh });
+      }
+    } catch (error) {
+      if (tokens.refresh === refresh) {
+        // Callers see their own request's status, so that a failed refresh rejects no outbox item.
+        throw { ...toAppError(error), status: 401 };
+      }
+    } finally {
+      pendingRefresh = null;
+    }
+  }
+
+  async function refreshAccessToken(rejectedToken: string): Promise<void> {
+    if (tokens.access === rejectedToken) {
+      pendingRefresh ??= requestAccessToken();
+      await pendingRefresh;
+    }
+  }
+
+  return {
+    async sendRequest(request) {
+      const accessToken = tokens.access;
+      try {
+        return await sendAttempt(request);
+      } catch (error) {
+        if (toAppError(error).code !== 'not_authenticated') {
+          throw error;
+        }
+      }
+      await refreshAccessToken(accessToken);
+      return sendFinalAttempt(request);
+    },
+    getTokens: () => tokens,
+    setTokens,
+    refreshAccessToken,
+    close: () => abortController.abort(),
+  };
+}

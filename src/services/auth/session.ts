@@ -1,0 +1,68 @@
+import type { TokenPair } from '../api/generated/types.gen';
+import type { HttpClient } from '../api/http-client';
+import { createSessionClient, type SessionClient } from '../api/session-client';
+import type { Transport } from '../api/transport';
+import {
+  createLiveConnection,
+  type LiveConnection,
+  type LiveListeners,
+} from '../live/live-connection';
+import { createOutbox, type Outbox, type OutboxListeners } from '../outbox/outbox';
+import { openOutboxStorage } from '../outbox/outbox-storage';
+import { createTaskQueue, type TaskQueue } from '../scheduling/task-queue';
+import type { UserStores } from '../storage/user-stores';
+
+export type CachedResource = 'profile' | 'jobs' | 'jobSummaries' | 'messages';
+export type SessionListeners = OutboxListeners & LiveListeners;
+
+/** The services of one signed-in user. None of them outlives `close`. */
+export interface Session {
+  userId: string;
+  api: SessionClient;
+  stores: UserStores;
+  outbox: Outbox;
+  live: LiveConnection;
+  /** Fetches of one resource run in sequence, so an older response never follows a newer one. */
+  fetchQueues: Record<CachedResource, TaskQueue>;
+  close(): void;
+}
+
+export function createSession(options: {
+  userId: string;
+  tokens: TokenPair;
+  stores: UserStores;
+  apiUrl: string;
+  httpClient: HttpClient;
+  transport: Transport;
+  listeners: SessionListeners;
+  onTokensChange(tokens: TokenPair): void;
+}): Session {
+  const { userId, tokens, stores, apiUrl, httpClient, transport, listeners } = options;
+  const api = createSessionClient({
+    httpClient,
+    tokens,
+    onTokensChange: options.onTokensChange,
+    onAccessLoss: listeners.onAccessLoss,
+  });
+  const outbox = createOutbox({ api, storage: openOutboxStorage(stores), listeners });
+  const live = createLiveConnection({ apiUrl, api, transport, listeners });
+
+  return {
+    userId,
+    api,
+    stores,
+    outbox,
+    live,
+    fetchQueues: {
+      profile: createTaskQueue(),
+      jobs: createTaskQueue(),
+      jobSummaries: createTaskQueue(),
+      messages: createTaskQueue(),
+    },
+    close() {
+      outbox.close();
+      live.close();
+      api.close();
+    },
+  };
+}
