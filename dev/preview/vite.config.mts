@@ -21,7 +21,7 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, shimMissingExports, transform: { define } },
     },
-    server: { port: 5173, strictPort: true },
+    server: { strictPort: true },
     build: {
       outDir: path.join(outputDirectory, 'preview'),
       emptyOutDir: true,
