@@ -2,7 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer, type Storage } from 'redux-persist';
 
 import type { KeyValueStore } from '../device/encrypted-storage';
-import { type RootState, sliceReducers } from './root-state';
+import { clearUserStateIfSignedOut, type RootState, sliceReducers } from './root-state';
 
 /** Increment when the shape of a cached job, job summary or message changes. */
 const CACHE_VERSION = 1;
@@ -45,7 +45,9 @@ export function createPersistedReducer(options: {
     },
     sliceReducers.preferences,
   );
-  const rootReducer: Reducer = combineReducers({ ...sliceReducers, preferences });
+  const combinedReducer: Reducer = combineReducers({ ...sliceReducers, preferences });
+  const rootReducer: Reducer = (state, action) =>
+    clearUserStateIfSignedOut(combinedReducer(state, action));
   return persistReducer(
     {
       ...commonConfig,

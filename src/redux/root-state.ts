@@ -11,7 +11,6 @@ import { sessionSlice } from './session/session-slice';
 import { subscriptionsSlice } from './sync/subscriptions-slice';
 import { syncSlice } from './sync/sync-slice';
 
-/** A slice that holds a user's data must reset it on `sessionEnded`. */
 export const sliceReducers = {
   api: baseApi.reducer,
   drafts: draftsSlice.reducer,
@@ -26,3 +25,17 @@ export const sliceReducers = {
 };
 
 export type RootState = StateFromReducersMapObject<typeof sliceReducers>;
+
+/** Every slice that holds a user's data. */
+const EMPTY_USER_STATE = {
+  drafts: draftsSlice.getInitialState(),
+  jobSummaries: jobSummariesSlice.getInitialState(),
+  jobs: jobsSlice.getInitialState(),
+  messages: messagesSlice.getInitialState(),
+  outbox: outboxSlice.getInitialState(),
+};
+
+/** Applied after every action, because a response can be dispatched just after a sign-out. */
+export function clearUserStateIfSignedOut(state: RootState): RootState {
+  return state.session.profile === null ? { ...state, ...EMPTY_USER_STATE } : state;
+}

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionEnded, sessionStarted } from '../session/session-slice';
+import { sessionStarted } from '../session/session-slice';
 
 /** JSON text by draft key: a copy of the user's draft store. */
 const initialState: Record<string, string | null> = {};
@@ -17,9 +17,7 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(sessionStarted, (_state, action) => action.payload.drafts)
-      .addCase(sessionEnded, () => initialState),
+    builder.addCase(sessionStarted, (_state, action) => action.payload.drafts),
 });
 
 export const { draftChanged, draftRemoved } = draftsSlice.actions;

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { JobSummary } from '../../services/api/generated/types.gen';
-import { sessionEnded } from '../session/session-slice';
 import { mergeVersionedRows } from '../structural-sharing';
 
 /** A coordinator's view of one day: its jobs, and the open visits of any date. */
@@ -33,7 +32,6 @@ export const jobSummariesSlice = createSlice({
       state.loadedDate = payload.loadedDate ?? state.loadedDate;
     },
   },
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
 export const { jobSummariesReceived } = jobSummariesSlice.actions;

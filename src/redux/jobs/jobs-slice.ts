@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Job } from '../../services/api/generated/types.gen';
 import { outboxItemAcknowledged } from '../outbox/outbox-slice';
-import { sessionEnded } from '../session/session-slice';
 import { mergeVersionedRows } from '../structural-sharing';
 
 /** Jobs as the server last returned them. Screens read them through `job-selectors`. */
@@ -26,13 +25,11 @@ export const jobsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(outboxItemAcknowledged, (state, { payload }) => {
-        if ('job' in payload) {
-          mergeVersionedRows(state.byId, [payload.job]);
-        }
-      })
-      .addCase(sessionEnded, () => initialState),
+    builder.addCase(outboxItemAcknowledged, (state, { payload }) => {
+      if ('job' in payload) {
+        mergeVersionedRows(state.byId, [payload.job]);
+      }
+    }),
 });
 
 export const { jobsReceived, scheduleLoaded } = jobsSlice.actions;

@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Message } from '../../services/api/generated/types.gen';
 import type { Page } from '../../services/api/pagination';
 import { outboxItemAcknowledged } from '../outbox/outbox-slice';
-import { sessionEnded } from '../session/session-slice';
 
 interface CachedThread {
   /** In order of arrival at the server. */
@@ -71,13 +70,11 @@ export const messagesSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(outboxItemAcknowledged, (state, { payload }) => {
-        if ('message' in payload) {
-          addToOwnThread(state, payload.message);
-        }
-      })
-      .addCase(sessionEnded, () => initialState),
+    builder.addCase(outboxItemAcknowledged, (state, { payload }) => {
+      if ('message' in payload) {
+        addToOwnThread(state, payload.message);
+      }
+    }),
 });
 
 export const { latestPageReceived, olderPageReceived, liveMessagesReceived } =

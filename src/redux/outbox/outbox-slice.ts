@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { OutboxItem } from '../../domain/outbox-item';
 import type { Acknowledgement } from '../../services/outbox/post-item';
-import { sessionEnded, sessionStarted } from '../session/session-slice';
+import { sessionStarted } from '../session/session-slice';
 
 /** A copy of the outbox for selectors. The outbox service owns the stored items. */
 interface OutboxState {
@@ -25,12 +25,10 @@ export const outboxSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(sessionStarted, (_state, { payload }) => ({
-        items: payload.outboxItems,
-        hasUnreadableData: payload.hasUnreadableOutboxData,
-      }))
-      .addCase(sessionEnded, () => initialState),
+    builder.addCase(sessionStarted, (_state, { payload }) => ({
+      items: payload.outboxItems,
+      hasUnreadableData: payload.hasUnreadableOutboxData,
+    })),
 });
 
 export const { outboxItemsChanged, outboxItemAcknowledged } = outboxSlice.actions;

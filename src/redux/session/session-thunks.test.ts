@@ -2,6 +2,7 @@ import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import {
   buildCoordinatorProfile,
   buildJob,
+  buildMessage,
   buildProfile,
   COORDINATOR_ID,
   ORGANISATION_ID,
@@ -22,6 +23,7 @@ import {
 import { saveDraft } from '../drafts/draft-thunks';
 import { selectScheduleJobs } from '../jobs/job-selectors';
 import { sendMessage } from '../messages/message-thunks';
+import { refetchAll } from '../sync/sync-thunks';
 import { selectUserId } from './session-selectors';
 import { changePassword, signInWithMagicLink, signInWithTokens, signOut } from './session-thunks';
 
@@ -148,6 +150,15 @@ it("does not show one user's late response to the next user", async () => {
 
   expect(runtime.store.getState().jobs.byId).toEqual({});
   expect(runtime.store.getState().sync.fetchErrors).toEqual({});
+});
+
+it('keeps no data from responses that arrive together with a 403', async () => {
+  const { server, store } = await startTestRuntime({ messages: [buildMessage()] });
+  server.setHandler('GET /me', () => buildErrorResponse(403, 'account_disabled'));
+
+  await store.dispatch(refetchAll());
+
+  expect(store.getState().messages).toEqual({});
 });
 
 it("switches user when another user's magic link is opened", async () => {

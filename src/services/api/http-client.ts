@@ -1,7 +1,7 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
-import { type AppError, type AppErrorCode, createAppError } from './app-error';
+import { type AppErrorCode, createAppError } from './app-error';
 import { zApiError } from './generated/zod.gen';
 import type { Transport } from './transport';
 
