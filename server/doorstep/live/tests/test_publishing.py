@@ -3,7 +3,7 @@ from uuid import uuid4
 from django.db import transaction
 
 from doorstep.accounts.tests.factories import CoordinatorFactory, WorkerFactory
-from doorstep.live.publishing import publish_change
+from doorstep.live.publishing import batch_changes, publish_change
 
 JOB_ID = uuid4()
 JOB_FRAME = {"type": "job.changed", "ids": [str(JOB_ID)]}
@@ -47,3 +47,16 @@ def test_rolled_back_change_is_not_published(worker, capture_frames):
         transaction.set_rollback(True)
 
     assert frames == []
+
+
+def test_batch_sends_one_frame_with_the_recipients_ids(worker, capture_frames):
+    second_id = uuid4()
+
+    with capture_frames(worker) as frames, batch_changes():
+        publish_job_change(worker)
+        publish_change(topic="job", ids=[uuid4()], org_id=worker.org_id)
+        publish_change(
+            topic="job", ids=[JOB_ID, second_id], org_id=worker.org_id, worker_ids=[worker.id]
+        )
+
+    assert frames == [{"type": "job.changed", "ids": [str(JOB_ID), str(second_id)]}]
