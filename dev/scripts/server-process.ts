@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { exitWithError } from './exit-with-error';
-import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { OUTPUT_DIRECTORY, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
 export function getServerEnvironment(): NodeJS.ProcessEnv {
   return {
@@ -11,6 +11,9 @@ export function getServerEnvironment(): NodeJS.ProcessEnv {
     DJANGO_SETTINGS_MODULE: 'dev.server.settings',
     PYTHONPATH: [ROOT_DIRECTORY, SERVER_DIRECTORY].join(path.delimiter),
     PYTHONUNBUFFERED: '1',
+    // Poetry installs no bytecode, and compiling it again would dominate every process start.
+    PYTHONDONTWRITEBYTECODE: '',
+    PYTHONPYCACHEPREFIX: path.join(OUTPUT_DIRECTORY, 'pycache'),
   };
 }
 
