@@ -10,13 +10,13 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef, QuerySet
+from django.db.models import F, OuterRef, Q, QuerySet
 
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import CONFIRMED_GEOCODE_STATUSES
 from doorstep.core.errors import NotFoundError
 from doorstep.jobs.disclosure import can_read_restricted_notes
-from doorstep.jobs.models import Job, Task
+from doorstep.jobs.models import Job
 from doorstep.jobs.selectors.scope import get_visible_jobs
 from doorstep.visits.attendance import derive_attendance
 from doorstep.visits.choices import VisitState
@@ -53,7 +53,15 @@ CLIENT_COLUMNS = (
     "care_notes",
     "geocode_status",
 )
-TASK_COLUMNS = ("id", "job_id", "label", "position", "result", "not_done_reason")
+HANDOVER_NOTE_IDS = ArraySubquery(
+    VisitNote.objects.filter(
+        client_id=OuterRef("client_id"),
+        job__scheduled_start__lt=OuterRef("scheduled_start"),
+        correction_reason=None,
+    )
+    .order_by("-occurred_at")
+    .values("id")[:HANDOVER_NOTE_COUNT]
+)
 
 
 def get_job_detail(*, profile: Profile, job_id: UUID) -> Row:
@@ -65,33 +73,25 @@ def get_job_detail(*, profile: Profile, job_id: UUID) -> Row:
 
 def get_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
     """Return `jobs` in start order, as the rows that `build_job_details` takes."""
-    handover_notes = VisitNote.objects.filter(
-        client_id=OuterRef("client_id"),
-        job__scheduled_start__lt=OuterRef("scheduled_start"),
-        correction_reason=None,
-    ).order_by("-occurred_at")
-    return jobs.order_by("scheduled_start", "id").values(
+    rows: QuerySet[Job, Any] = jobs.values(
         *JOB_COLUMNS,
         *(f"client__{column}" for column in CLIENT_COLUMNS),
         worker_name=F("worker__display_name"),
-        handover_note_ids=ArraySubquery(handover_notes.values("id")[:HANDOVER_NOTE_COUNT]),
+        handover_note_ids=HANDOVER_NOTE_IDS,
     )
+    return rows.order_by("scheduled_start", "id")
 
 
 def build_job_details(profile: Profile, job_rows: Sequence[Row]) -> Sequence[Row]:
     """Complete `job_rows` in place, as `profile` may see them. The caller authorises the rows."""
     job_ids = [job["id"] for job in job_rows]
     handover_note_ids = {note_id for job in job_rows for note_id in job["handover_note_ids"]}
-    note_rows = records.get_note_rows(job_ids, handover_note_ids)
+    note_rows = records.NOTE_ROWS.filter(Q(job_id__in=job_ids) | Q(id__in=handover_note_ids))
     notes_by_id = {note["id"]: note for note in note_rows}
     notes = _group_by_job(note_rows)
-    events = _group_by_job(records.get_event_rows(job_ids))
-    attachments = _group_by_job(records.get_attachment_rows(job_ids))
-    tasks = _group_by_job(
-        Task.objects.filter(job_id__in=job_ids, deleted_at=None)
-        .order_by("position", "id")
-        .values(*TASK_COLUMNS)
-    )
+    events = _group_by_job(records.EVENT_ROWS.filter(job_id__in=job_ids))
+    attachments = _group_by_job(records.ATTACHMENT_ROWS.filter(job_id__in=job_ids))
+    tasks = _group_by_job(records.TASK_ROWS.filter(job_id__in=job_ids))
 
     for job in job_rows:
         job_id = job["id"]

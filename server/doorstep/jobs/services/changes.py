@@ -1,6 +1,6 @@
 """The steps that every write to a job shares."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import timedelta
 from typing import Any
 
@@ -10,7 +10,7 @@ from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction, AuditEntry
 from doorstep.audit.services import record_audit_entries
 from doorstep.jobs.models import Job
-from doorstep.live.publishing import publish_change
+from doorstep.live.publishing import batch_changes, publish_change
 
 # The app orders replies by `updated_at`, which it parses at millisecond resolution.
 MIN_UPDATED_AT_STEP = timedelta(milliseconds=1)
@@ -19,8 +19,8 @@ MIN_UPDATED_AT_STEP = timedelta(milliseconds=1)
 def save_job_changes(jobs: Sequence[Job], **field_values: Any) -> None:
     """Write `field_values` to `jobs`, advance their `updated_at` and publish the change.
 
-    The caller holds the row locks of `jobs`, which belong to one organisation. `updated_at`
-    strictly increases even if this host's clock is behind that of the previous writer.
+    The caller holds the row locks of `jobs`. `updated_at` strictly increases even if this host's
+    clock is behind that of the previous writer.
     """
     if not jobs:
         return
@@ -34,16 +34,11 @@ def save_job_changes(jobs: Sequence[Job], **field_values: Any) -> None:
     publish_job_changes(jobs)
 
 
-def publish_job_changes(jobs: Sequence[Job]) -> None:
-    """Notify the coordinators and the current and former assignees of `jobs`, on commit."""
-    if not jobs:
-        return
-    publish_change(
-        topic="job",
-        ids=[job.id for job in jobs],
-        org_id=jobs[0].org_id,
-        worker_ids={worker_id for job in jobs for worker_id in job.assignee_ids},
-    )
+@batch_changes()
+def publish_job_changes(jobs: Iterable[Job]) -> None:
+    """Notify the coordinators and each job's current and former assignees, on commit."""
+    for job in jobs:
+        publish_change(topic="job", ids=[job.id], org_id=job.org_id, worker_ids=job.assignee_ids)
 
 
 def audit_job_changes(

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 import pytest
 
 from doorstep.jobs.tests.factories import JobFactory
@@ -24,8 +26,18 @@ def test_summary_has_the_times_of_the_visit(list_summaries, job):
     (summary,) = list_summaries().data["results"]
 
     assert summary["attendance_status"] == "checked_out"
-    assert summary["checked_in_at"] == job.scheduled_start
-    assert summary["checked_out_at"] == job.scheduled_end
+    assert datetime.fromisoformat(summary["checked_in_at"]) == job.scheduled_start
+    assert datetime.fromisoformat(summary["checked_out_at"]) == job.scheduled_end
+
+
+def test_summary_agrees_with_the_job_reply(list_summaries, coordinator_api_client, job):
+    VisitEventFactory(job=job)
+
+    (summary,) = list_summaries().json()["results"]
+
+    reply = coordinator_api_client.get(f"/jobs/{job.id}").json()
+    shared_fields = summary.keys() & reply.keys()
+    assert [summary[field] for field in shared_fields] == [reply[field] for field in shared_fields]
 
 
 def test_attendance_is_that_of_the_current_assignee(list_summaries, job, worker, other_worker):

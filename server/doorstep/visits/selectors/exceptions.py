@@ -9,7 +9,7 @@ from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction, AuditEntry
 from doorstep.visits.choices import UNRESOLVED_REVIEWS, Review
 from doorstep.visits.models import VisitEvent, VisitNote
-from doorstep.visits.selectors.records import EVENT_REPLY_COLUMNS
+from doorstep.visits.selectors.records import EVENT_ROWS
 
 Row = dict[str, Any]
 
@@ -17,16 +17,15 @@ Row = dict[str, Any]
 def get_flagged_event_rows(coordinator: Profile) -> QuerySet[VisitEvent, Any]:
     """Return the flagged events, newest first, as the rows that `build_flagged_events` takes."""
     return (
-        _get_flagged_events(coordinator)
-        .order_by("-occurred_at", "id")
-        .values(
-            *EVENT_REPLY_COLUMNS,
-            worker_name=F("worker__display_name"),
+        EVENT_ROWS.filter(org_id=coordinator.org_id)
+        .exclude(review=Review.NONE)
+        .annotate(
             client_id=F("job__client_id"),
             client_name=F("job__client__name"),
             scheduled_start=F("job__scheduled_start"),
             scheduled_end=F("job__scheduled_end"),
         )
+        .order_by("-occurred_at", "id")
     )
 
 
@@ -48,15 +47,11 @@ def build_flagged_events(event_rows: Sequence[Row]) -> list[Row]:
 
 
 def count_exceptions(coordinator: Profile) -> dict[str, int]:
-    events = _get_flagged_events(coordinator).filter(review__in=UNRESOLVED_REVIEWS)
+    events = VisitEvent.objects.filter(org_id=coordinator.org_id, review__in=UNRESOLVED_REVIEWS)
     return events.aggregate(
         pending=Count("id", filter=Q(review=Review.PENDING)),
         queried=Count("id", filter=Q(review=Review.QUERIED)),
     )
-
-
-def _get_flagged_events(coordinator: Profile) -> QuerySet[VisitEvent]:
-    return VisitEvent.objects.filter(org_id=coordinator.org_id).exclude(review=Review.NONE)
 
 
 def _get_query_times(job_ids: Sequence[UUID]) -> dict[UUID, datetime]:

@@ -1,11 +1,10 @@
-"""The visit records that a job reply nests, as rows in the shape of their serializers."""
+"""The records that a job reply nests, as rows in the shape of their serializers."""
 
-from collections.abc import Collection
 from typing import Any
-from uuid import UUID
 
-from django.db.models import F, Q
+from django.db.models import F, QuerySet
 
+from doorstep.jobs.models import Task
 from doorstep.visits.models import Attachment, VisitEvent, VisitNote
 
 EVENT_REPLY_COLUMNS = (
@@ -49,19 +48,22 @@ CORRECTION_COLUMNS = (
     "correction_reason",
 )
 
-
-def get_event_rows(job_ids: Collection[UUID]) -> list[dict[str, Any]]:
-    events = VisitEvent.objects.filter(job_id__in=job_ids).order_by("occurred_at", "recorded_at")
-    return list(events.values(*EVENT_REPLY_COLUMNS, worker_name=F("worker__display_name")))
-
-
-def get_note_rows(job_ids: Collection[UUID], note_ids: Collection[UUID]) -> list[dict[str, Any]]:
-    """Return the notes of `job_ids`, and those with `note_ids`, for the two builders below."""
-    return list(
-        VisitNote.objects.filter(Q(job_id__in=job_ids) | Q(id__in=note_ids))
-        .order_by("occurred_at", "created_at")
-        .values(*NOTE_REPLY_COLUMNS, *CORRECTION_COLUMNS, author_name=F("author__display_name"))
-    )
+# Resolving the columns takes longer than PostgreSQL takes to answer, so it is done once, here.
+# These querysets are only ever evaluated through the copy that `filter` makes.
+EVENT_ROWS: QuerySet[VisitEvent, Any] = VisitEvent.objects.order_by(
+    "occurred_at", "recorded_at"
+).values(*EVENT_REPLY_COLUMNS, worker_name=F("worker__display_name"))
+NOTE_ROWS: QuerySet[VisitNote, Any] = VisitNote.objects.order_by(
+    "occurred_at", "created_at"
+).values(*NOTE_REPLY_COLUMNS, *CORRECTION_COLUMNS, author_name=F("author__display_name"))
+ATTACHMENT_ROWS: QuerySet[Attachment, Any] = Attachment.objects.order_by(
+    "occurred_at", "recorded_at"
+).values("id", "job_id", "author_id", "kind", "signer_name", "occurred_at")
+TASK_ROWS: QuerySet[Task, Any] = (
+    Task.objects.filter(deleted_at=None)
+    .order_by("position")
+    .values("id", "job_id", "label", "position", "result", "not_done_reason")
+)
 
 
 def build_visit_note(row: dict[str, Any]) -> dict[str, Any]:
@@ -78,11 +80,3 @@ def build_visit_note(row: dict[str, Any]) -> dict[str, Any]:
 def build_handover_note(row: dict[str, Any]) -> dict[str, Any]:
     note = {column: row[column] for column in ("id", "author_name", "body", "occurred_at")}
     return {**note, "is_concern": row["concern"] is not None}
-
-
-def get_attachment_rows(job_ids: Collection[UUID]) -> list[Any]:
-    return list(
-        Attachment.objects.filter(job_id__in=job_ids)
-        .order_by("occurred_at", "recorded_at")
-        .values("id", "job_id", "author_id", "kind", "signer_name", "occurred_at")
-    )

@@ -10,7 +10,7 @@ from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.disclosure import get_disclosure_interval
 from doorstep.jobs.models import Job
 from doorstep.jobs.services.changes import publish_job_changes
-from doorstep.live.publishing import publish_change
+from doorstep.live.publishing import batch_changes, publish_change
 from doorstep.visits.choices import Review
 from doorstep.visits.models import VisitNote
 from doorstep.visits.selectors.concerns import get_concern
@@ -24,6 +24,7 @@ from doorstep.visits.services.writes import (
 
 
 @transaction.atomic
+@batch_changes()
 def record_note(
     *,
     sender: Profile,
@@ -50,6 +51,7 @@ def record_note(
 
 
 @transaction.atomic
+@batch_changes()
 def resolve_concern(*, coordinator: Profile, concern_id: UUID, id: UUID, body: str) -> WriteResult:
     concern = get_concern(coordinator=coordinator, concern_id=concern_id)
     job = lock_job_for_visit_write(
@@ -119,4 +121,4 @@ def _publish_handover_change(job: Job) -> None:
         .filter_intersecting(*get_disclosure_interval())
         .filter(client_id=job.client_id, scheduled_start__gt=job.scheduled_start)
     )
-    publish_job_changes(list(next_jobs))
+    publish_job_changes(next_jobs)

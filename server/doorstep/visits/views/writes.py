@@ -22,6 +22,7 @@ from doorstep.visits.services.notes import record_correction, record_note
 from doorstep.visits.services.task_results import record_task_result
 from doorstep.visits.services.writes import WriteResult
 
+JOB_ROWS = get_job_rows(Job.objects.all())
 WRITE_RESPONSES = {
     200: OpenApiResponse(JobSerializer, "The sender has already stored a record with this id."),
     201: JobSerializer,
@@ -30,7 +31,7 @@ WRITE_RESPONSES = {
 
 def build_write_response(profile: Profile, result: WriteResult) -> Response:
     # The write authorised the job, which a former assignee may no longer be able to list.
-    job_rows = list(get_job_rows(Job.objects.filter(id=result.job_id)))
+    job_rows = list(JOB_ROWS.filter(id=result.job_id))
     status = HTTPStatus.OK if result.is_replay else HTTPStatus.CREATED
     return Response(build_job_details(profile, job_rows)[0], status=status)
 
