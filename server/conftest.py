@@ -5,7 +5,6 @@ import pytest
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.conf import settings
-from django.core.cache import cache
 from rest_framework.test import APIClient
 
 from doorstep.accounts.tests.api_clients import create_api_client
@@ -18,11 +17,6 @@ def _remove_media_root():
     media_root = settings.MEDIA_ROOT
     yield
     shutil.rmtree(media_root, ignore_errors=True)
-
-
-@pytest.fixture(autouse=True)
-def _clear_cache():
-    cache.clear()
 
 
 @pytest.fixture

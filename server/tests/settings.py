@@ -23,8 +23,6 @@ os.environ.update(
 from config.settings import *
 
 DATABASES["default"]["TEST"] = {"NAME": f"doorstep_test_{RUN_ID}"}
-# `clear()` on the Redis cache would flush the keys of every other user of that Redis database.
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
