@@ -50,9 +50,10 @@ export function findClippedLabels(root: Element, maxUnbrokenWordLength: number):
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lineBoxes = [...range.getClientRects()].filter(box => box.width > 0);
+      const lineCount = new Set(lineBoxes.map(box => box.top)).size;
       if (lineBoxes.some(box => isClipped(box, element))) {
         problems.add(`Clipped label: "${node.data.slice(0, 60)}"`);
-      } else if (lineBoxes.length > 1 && word.length <= maxUnbrokenWordLength) {
+      } else if (lineCount > 1 && word.length <= maxUnbrokenWordLength) {
         problems.add(`Word broken across lines: "${word}"`);
       }
     }

@@ -32,7 +32,10 @@ export function findControlProblems(root: Element, minTargetSize: number): strin
       width * height === 0 ||
       control.closest('[aria-hidden=true], [inert]') !== null ||
       !control.checkVisibility({ visibilityProperty: true });
-    if (isHidden) {
+    // react-native-web ignores the `accessible={false}` of a touchable that only wraps controls.
+    const isWrapper =
+      !control.matches(roleSelector) && control.querySelector(roleSelector) !== null;
+    if (isHidden || isWrapper) {
       return [];
     }
     const name = getAccessibleName(control);
