@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { cleanup } from '@testing-library/react-native';
+
 import { type Runtime, startRuntime } from '../../src/redux/runtime';
 import { signInWithTokens } from '../../src/redux/session/session-thunks';
 import type { Profile } from '../../src/services/api/generated/types.gen';
@@ -23,7 +25,11 @@ export interface TestRuntime extends Runtime {
 
 const activeRuntimes = new Set<Runtime>();
 
-afterEach(() => activeRuntimes.forEach(runtime => runtime.stop()));
+afterEach(() => {
+  // Stopping dispatches actions, which must not reach mounted components.
+  cleanup();
+  activeRuntimes.forEach(runtime => runtime.stop());
+});
 
 /** Resolves when all in-memory requests have been answered. Works with real and fake timers. */
 export function flushPromises(): Promise<void> {

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LocationReading } from '../domain/location-outcome';
+
 export type WorkerTabParams = {
   Schedule: undefined;
   Messages: undefined;
@@ -30,7 +32,11 @@ export type StackParams = {
   WorkerTabs: NavigatorScreenParams<WorkerTabParams> | undefined;
   JobDetail: { jobId: string };
   Route: { jobId: string };
-  LocationCheck: { jobId: string; kind: 'check_in' | 'check_out' };
+  LocationCheck: {
+    jobId: string;
+    kind: 'check_in' | 'check_out';
+    initialReading?: LocationReading;
+  };
   VisitCompletion: { jobId: string };
   NoteEditor: { jobId: string; isConcern?: boolean };
   Signature: { jobId: string };

@@ -6,7 +6,7 @@ import { fetchAllPages } from '../../services/api/pagination';
 import { getDayRange } from '../../services/format/calendar';
 import type { AppThunk } from '../app-thunk';
 import { selectRole } from '../session/session-selectors';
-import { MAX_PARTIAL_FETCH_IDS, runFetch, runFullFetch } from '../sync/fetch-thunks';
+import { runFullFetch, runPartialFetch } from '../sync/fetch-thunks';
 import { jobSummariesReceived } from './job-summaries-slice';
 
 function fetchSummaries(api: ApiClient, params: QueryParams): Promise<JobSummary[]> {
@@ -29,20 +29,21 @@ export function refetchJobSummaries(): AppThunk<Promise<void>> {
   };
 }
 
-export function fetchChangedJobSummaries(jobIds: string[]): AppThunk<Promise<void>> {
+export function fetchChangedJobSummaries(changedIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectRole(getState()) !== 'coordinator') {
       return;
     }
-    if (jobIds.length > MAX_PARTIAL_FETCH_IDS) {
-      return dispatch(refetchJobSummaries());
-    }
     await dispatch(
-      runFetch('jobSummaries', async api => {
-        const changedSummaries = await fetchSummaries(api, { ids: jobIds.join(',') });
-        const range = getDayRange(getState().sync.today);
-        const summaries = changedSummaries.filter(summary => isOpenOrInRange(summary, range));
-        dispatch(jobSummariesReceived({ summaries, coveredIds: jobIds }));
+      runPartialFetch('jobSummaries', {
+        ids: changedIds,
+        async task(api, jobIds) {
+          const changedSummaries = await fetchSummaries(api, { ids: jobIds.join(',') });
+          const range = getDayRange(getState().sync.today);
+          const summaries = changedSummaries.filter(summary => isOpenOrInRange(summary, range));
+          dispatch(jobSummariesReceived({ summaries, coveredIds: jobIds }));
+        },
+        fullFetch: refetchJobSummaries(),
       }),
     );
   };

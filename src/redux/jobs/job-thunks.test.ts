@@ -172,3 +172,32 @@ it('recovers a change whose fetch failed', async () => {
 
   expect(getScheduleIds(runtime)).toEqual([job.id]);
 });
+
+it('merges the changes that arrive during a slow fetch into one request', async () => {
+  const runtime = await startTestRuntime();
+  const slowRoute = createDeferredHandler();
+  runtime.server.setHandler('GET /jobs', slowRoute.handler);
+  for (const jobId of ['a', 'b', 'c']) {
+    await publishJobChange(runtime, [jobId]);
+    await jest.advanceTimersByTimeAsync(1_000);
+  }
+
+  slowRoute.sendResponse(buildPageResponse([]));
+  await flushPromises();
+
+  expect(runtime.server.getRequests('GET /jobs').at(-1)?.query).toEqual({ ids: 'b,c' });
+});
+
+it('refetches the range when a frame names more than 100 jobs', async () => {
+  const runtime = await startTestRuntime();
+  const jobs = Array.from({ length: 101 }, (_, dayIndex) => buildJobInDays(dayIndex));
+  runtime.server.data.jobs = jobs;
+
+  await publishJobChange(
+    runtime,
+    jobs.map(job => job.id),
+  );
+
+  expect(runtime.server.getRequests('GET /jobs').at(-1)?.query.ids).toBeUndefined();
+  expect(getScheduleIds(runtime)).toHaveLength(8);
+});

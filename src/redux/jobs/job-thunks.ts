@@ -7,7 +7,7 @@ import { fetchAllPages } from '../../services/api/pagination';
 import type { AppThunk } from '../app-thunk';
 import type { RootState } from '../root-state';
 import { selectRole } from '../session/session-selectors';
-import { MAX_PARTIAL_FETCH_IDS, runFetch, runFullFetch } from '../sync/fetch-thunks';
+import { runFullFetch, runPartialFetch } from '../sync/fetch-thunks';
 import { selectScheduleRange, selectVisitItems } from './job-selectors';
 import { jobsReceived, scheduleLoaded } from './jobs-slice';
 
@@ -81,18 +81,15 @@ export function refetchJobs(): AppThunk<Promise<void>> {
 export function fetchChangedJobs(changedIds: string[]): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const state = getState();
-    const jobIds =
-      selectRole(state) === 'worker'
-        ? changedIds
-        : changedIds.filter(
-            jobId => state.subscriptions.job.includes(jobId) || jobId in state.jobs.byId,
-          );
+    const isWorker = selectRole(state) === 'worker';
     return dispatch(
-      jobIds.length > MAX_PARTIAL_FETCH_IDS
-        ? refetchJobs()
-        : runFetch('jobs', api =>
-            dispatch(reconcileJobs(jobIds, () => fetchJobsByIds(api, jobIds))),
-          ),
+      runPartialFetch('jobs', {
+        ids: changedIds.filter(
+          jobId => isWorker || state.subscriptions.job.includes(jobId) || jobId in state.jobs.byId,
+        ),
+        task: (api, jobIds) => dispatch(reconcileJobs(jobIds, () => fetchJobsByIds(api, jobIds))),
+        fullFetch: refetchJobs(),
+      }),
     );
   };
 }

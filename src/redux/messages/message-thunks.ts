@@ -6,7 +6,7 @@ import type { ApiClient } from '../../services/api/http-client';
 import { buildPageRequest, fetchAllPages } from '../../services/api/pagination';
 import type { AppThunk } from '../app-thunk';
 import { enqueueOutboxItems } from '../outbox/outbox-thunks';
-import { MAX_PARTIAL_FETCH_IDS, runFetch, runFullFetch } from '../sync/fetch-thunks';
+import { runFullFetch, runPartialFetch } from '../sync/fetch-thunks';
 import { latestPageReceived, liveMessagesReceived, olderPageReceived } from './messages-slice';
 
 const MESSAGES_REQUEST = { path: '/messages', schema: zMessageList };
@@ -34,15 +34,16 @@ export function refetchThreads(): AppThunk<Promise<void>> {
     );
 }
 
-export function fetchChangedMessages(messageIds: string[]): AppThunk<Promise<void>> {
-  if (messageIds.length > MAX_PARTIAL_FETCH_IDS) {
-    return refetchThreads();
-  }
+export function fetchChangedMessages(changedIds: string[]): AppThunk<Promise<void>> {
   return dispatch =>
     dispatch(
-      runFetch('messages', async api => {
-        const params = { ids: messageIds.join(',') };
-        dispatch(liveMessagesReceived(await fetchAllPages(api, { ...MESSAGES_REQUEST, params })));
+      runPartialFetch('messages', {
+        ids: changedIds,
+        async task(api, messageIds) {
+          const params = { ids: messageIds.join(',') };
+          dispatch(liveMessagesReceived(await fetchAllPages(api, { ...MESSAGES_REQUEST, params })));
+        },
+        fullFetch: refetchThreads(),
       }),
     );
 }

@@ -15,6 +15,11 @@ import type { UserStores } from '../storage/user-stores';
 export type CachedResource = 'profile' | 'jobs' | 'jobSummaries' | 'messages';
 export type SessionListeners = OutboxListeners & LiveListeners;
 
+interface FetchQueue extends TaskQueue {
+  /** Ids from live frames whose fetch has not started. */
+  changedIds: Set<string>;
+}
+
 /** The services of one signed-in user. None of them outlives `close`. */
 export interface Session {
   userId: string;
@@ -23,8 +28,12 @@ export interface Session {
   outbox: Outbox;
   live: LiveConnection;
   /** Fetches of one resource run in sequence, so an older response never follows a newer one. */
-  fetchQueues: Record<CachedResource, TaskQueue>;
+  fetchQueues: Record<CachedResource, FetchQueue>;
   close(): void;
+}
+
+function createFetchQueue(): FetchQueue {
+  return { ...createTaskQueue(), changedIds: new Set() };
 }
 
 export function createSession(options: {
@@ -54,10 +63,10 @@ export function createSession(options: {
     outbox,
     live,
     fetchQueues: {
-      profile: createTaskQueue(),
-      jobs: createTaskQueue(),
-      jobSummaries: createTaskQueue(),
-      messages: createTaskQueue(),
+      profile: createFetchQueue(),
+      jobs: createFetchQueue(),
+      jobSummaries: createFetchQueue(),
+      messages: createFetchQueue(),
     },
     close() {
       outbox.close();
