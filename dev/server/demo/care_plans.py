@@ -63,6 +63,11 @@ SOCIAL_SUPPORT = CarePlan(
         "A little quiet at first, and brighter after the crossword.",
     ],
 )
+EVENING_ROUTINE = CarePlan(
+    "Evening routine",
+    ["Prepare dinner", "Prompt evening medication", "Lock up"],
+    ["Ate a good dinner and settled in front of the news.", "Tired tonight and in bed early."],
+)
 
 CARE_PLANS = [
     PERSONAL_CARE,
@@ -70,4 +75,5 @@ CARE_PLANS = [
     MEAL_PREPARATION,
     DOMESTIC_ASSISTANCE,
     SOCIAL_SUPPORT,
+    EVENING_ROUTINE,
 ]

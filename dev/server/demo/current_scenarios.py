@@ -15,7 +15,6 @@ from dev.server.demo.routine_visits import complete_ended_jobs
 from dev.server.demo.visit_files import attach_photos_and_signature
 from doorstep.core.errors import ApiError
 from doorstep.jobs.services.cancellation import cancel_job
-from doorstep.jobs.services.missed import mark_missed_jobs
 from doorstep.visits.choices import Concern, ExceptionReason
 
 HOUR = timedelta(hours=1)
@@ -63,10 +62,9 @@ def _seed_mayas_day(base_time: datetime) -> None:
 
 
 def _seed_missed_and_sent_late_jobs(base_time: datetime) -> None:
-    JobScript("Ali", "Vince Russo", base_time - 2.5 * HOUR, duration_min=45)
+    JobScript("Ali", "Vince Russo", base_time - 2.5 * HOUR, duration_min=45).mark_missed(107)
     offline_script = JobScript("Jo", "Agnes Molnar", base_time - 2.5 * HOUR)
-    with offline_script.set_clock(125):
-        mark_missed_jobs()
+    offline_script.mark_missed(122)
     offline_script.check_in(2, upload_minute=150)
     offline_script.check_out(58, upload_minute=151)
 

@@ -4,8 +4,3 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 def derive_id(*key_parts: object) -> UUID:
     """Return the same id for the same `key_parts`, so that a later run finds its own rows."""
     return uuid5(NAMESPACE_URL, "/".join(["doorstep://demo", *map(str, key_parts)]))
-
-
-def is_derived_id(row_id: UUID) -> bool:
-    """Tell seeded rows from those that a user created, whose ids are version 4."""
-    return row_id.version == 5

@@ -11,9 +11,11 @@ from dev.server.demo.fixes import build_fix
 from dev.server.demo.ids import derive_id
 from dev.server.demo.lookups import get_client, get_coordinator, get_profile
 from dev.server.demo.routine_jobs import delete_seeded_jobs
-from doorstep.jobs.models import Job, TaskOutcome
+from doorstep.audit.models import AuditAction
+from doorstep.jobs.models import Job, JobStatus, TaskOutcome
 from doorstep.jobs.services.availability import get_bookable_client, reserve_intervals
 from doorstep.jobs.services.booking import create_jobs
+from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
 from doorstep.visits.choices import CorrectionReason, EventKind, Review
 from doorstep.visits.services.events import record_visit_event
 from doorstep.visits.services.notes import record_correction, record_note
@@ -127,6 +129,13 @@ class JobScript:
                 corrected_start=None if is_voided else self.job.scheduled_start,
                 corrected_end=None if is_voided else self.job.scheduled_end,
             )
+
+    def mark_missed(self, minute: int) -> None:
+        # `mark_missed_jobs` would also change the jobs of other organisations.
+        new_values = {"status": JobStatus.MISSED}
+        with self.set_clock(minute):
+            audit_job_changes([self.job], new_values, author=None, action=AuditAction.MISSED)
+            save_job_changes([self.job], **new_values)
 
     def _record_event(
         self,

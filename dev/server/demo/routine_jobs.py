@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from dev.server.demo import care_plans
 from dev.server.demo.accounts import DEMO_ORG_ID
-from dev.server.demo.ids import derive_id, is_derived_id
+from dev.server.demo.ids import derive_id
 from dev.server.demo.lookups import get_coordinator, get_local_time, get_profile
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import Client
@@ -90,8 +90,13 @@ def delete_seeded_jobs(start: datetime, end: datetime, *filters: Q) -> None:
         .filter_intersecting(start, end)
         .filter(*filters, org_id=DEMO_ORG_ID, status=JobStatus.SCHEDULED, visits=None)
     )
-    if seeded_jobs := [job for job in jobs if is_derived_id(job.id)]:
+    if seeded_jobs := [job for job in jobs if is_seeded_job(job)]:
         delete_jobs(seeded_jobs, coordinator=get_coordinator())
+
+
+def is_seeded_job(job: Job) -> bool:
+    # The server's own ids, including those of the demo series' jobs, are version 4.
+    return job.id.version == 5 or job.service_type == care_plans.EVENING_ROUTINE.service_type
 
 
 def _exclude_unbookable_jobs(jobs: list[Job], worker: Profile) -> list[Job]:

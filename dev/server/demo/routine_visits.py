@@ -9,7 +9,7 @@ from django.utils import timezone
 from dev.server.demo.accounts import DEMO_ORG_ID
 from dev.server.demo.care_plans import CARE_PLANS
 from dev.server.demo.fixes import build_fix
-from dev.server.demo.ids import is_derived_id
+from dev.server.demo.routine_jobs import is_seeded_job
 from doorstep.jobs.models import Job, JobStatus, Task, TaskOutcome
 from doorstep.jobs.services.changes import save_job_changes
 from doorstep.visits.choices import EventKind
@@ -28,7 +28,7 @@ def complete_ended_jobs() -> None:
     jobs = [
         job
         for job in ended_jobs.select_related("client").prefetch_related("events")
-        if is_derived_id(job.id)
+        if is_seeded_job(job)
     ]
     chained_jobs = _chain_adjacent_jobs(jobs)
     automatic_events = {(job.id, EventKind.CHECK_IN) for job in chained_jobs} | {

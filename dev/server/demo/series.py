@@ -1,6 +1,6 @@
 from django.utils import timezone
 
-from dev.server.demo.care_plans import MOBILITY_SUPPORT
+from dev.server.demo.care_plans import EVENING_ROUTINE, MOBILITY_SUPPORT
 from dev.server.demo.job_script import JobScript
 from dev.server.demo.lookups import get_client, get_coordinator, get_local_time
 from doorstep.roster.definition import SeriesDefinition
@@ -26,8 +26,8 @@ def seed_series() -> None:
             time_zone=timezone.get_current_timezone_name(),
             interval_weeks=1,
             weekdays=[timezone.localdate(first_start).weekday(), conflict_date.weekday()],
-            service_type="Evening routine",
-            tasks=[{"label": "Prepare dinner"}, {"label": "Prompt evening medication"}],
+            service_type=EVENING_ROUTINE.service_type,
+            tasks=[{"label": label} for label in EVENING_ROUTINE.task_labels],
             skipped_dates=[conflict_date],
         ),
     )

@@ -17,9 +17,9 @@ def list_clients(
         return clients.filter(id__in=ids)
     for word in search.split():
         clients = clients.filter(
-            Q(name__icontains=word)
-            | Q(address__icontains=word)
-            | Q(suburb__icontains=word)
+            Q(name__unaccent__icontains=word)
+            | Q(address__unaccent__icontains=word)
+            | Q(suburb__unaccent__icontains=word)
             | Q(external_id__icontains=word)
         )
     return clients.filter(archived=archived)

@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import suppress
 
 from doorstep.clients.importing.errors import InvalidFileError
@@ -15,18 +15,23 @@ COLUMN_ALIASES = {"latitude": "lat", "longitude": "lng", "lon": "lng"}
 MAX_HEADER_LINE_NUMBER = 50
 
 
-def read_rows(text: str) -> dict[int, dict[str, str]]:
+def read_rows(text: str, ignored_headers: Iterable[str] = ()) -> dict[int, dict[str, str]]:
     """Map the spreadsheet row number of each data row to its non-empty cells by column."""
     records = _parse_records(text, _find_delimiter(text))
     header_number, header = next((record for record in records if _is_header(record[1])), (1, []))
-    columns = _parse_columns(header, header_number)
+    ignored_columns = set(map(_normalize_column, ignored_headers))
+    columns = _parse_columns(header, header_number, ignored_columns)
 
     rows = {}
     messages = []
     for row_number, cells in records:
         if not any(cells) or _is_header(cells):
             continue
-        row = {column: cell for column, cell in zip(columns, cells, strict=False) if cell}
+        row = {
+            column: cell
+            for column, cell in zip(columns, cells, strict=False)
+            if cell and column not in ignored_columns
+        }
         if len(cells) > len(columns):
             messages.append(
                 f"Row {row_number} has {len(cells)} cells, but the header has {len(columns)}. "
@@ -76,17 +81,19 @@ def _normalize_column(cell: str) -> str:
     return COLUMN_ALIASES.get(column, column)
 
 
-def _parse_columns(header: list[str], row_number: int) -> list[str]:
+def _parse_columns(header: list[str], row_number: int, ignored_columns: set[str]) -> list[str]:
     columns = [_normalize_column(cell) for cell in header]
     messages = []
     for index, column in enumerate(columns):
+        if not column or column in ignored_columns:
+            continue
         location = f"Row {row_number}, column {header[index]!r}"
-        if column and column not in WRITABLE_FIELDS:
+        if column not in WRITABLE_FIELDS:
             messages.append(
-                f"{location}: Unknown column. Remove it, or rename it to one of "
-                f"{', '.join(WRITABLE_FIELDS)}."
+                f"{location}: Unknown column. Skip it with --ignore-column, or rename it to "
+                f"one of {', '.join(WRITABLE_FIELDS)}."
             )
-        elif column and column in columns[:index]:
+        elif column in columns[:index]:
             messages.append(f"{location}: The column appears twice.")
     if messages:
         raise InvalidFileError(*messages)

@@ -1,5 +1,10 @@
+import re
+import unicodedata
 from collections.abc import Mapping
 from typing import Any, Generic, TypeVar
+
+# Spreadsheets replace quotes and hyphens with the typographic ones in U+2010 to U+201F.
+WORD_PATTERN = re.compile(r"""[^\s,.'"\u2010-\u201f-]+""")
 
 Reference = TypeVar("Reference")
 
@@ -33,4 +38,4 @@ def _build_key(values: Mapping[str, Any]) -> tuple[str, str]:
 
 
 def _normalize_text(text: str) -> str:
-    return " ".join(text.casefold().replace(",", " ").split())
+    return " ".join(WORD_PATTERN.findall(unicodedata.normalize("NFKC", text).casefold()))

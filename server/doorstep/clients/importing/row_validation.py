@@ -12,6 +12,7 @@ from doorstep.clients.serializers import ClientWriteSerializer
 PROGRESS_INTERVAL_ROWS = 500
 MULTILINE_COLUMNS = ("access_notes", "care_notes")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+THOUSANDS_SEPARATOR = re.compile(r"(?<=^\d)[,.\s](?=\d{3}$)")
 FORMULA_ERROR = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE)!)")
 
 
@@ -73,5 +74,7 @@ def _normalize_cell(column: str, cell: str) -> str:
     if column in ("lat", "lng"):
         # A coordinate is below 1,000, so a comma in it can only be the decimal separator.
         return cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+    if column == "geofence_m":
+        return THOUSANDS_SEPARATOR.sub("", cell.removesuffix("m").strip())
     text = unicodedata.normalize("NFC", cell)
     return text if column in MULTILINE_COLUMNS else " ".join(text.split())

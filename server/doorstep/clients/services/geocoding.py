@@ -62,7 +62,8 @@ def _look_up_location(address: str) -> dict[str, Any]:
     try:
         result = geocoder.geocode_address(address)
     except GeocoderError as error:
-        logger.warning("Geocoding failed: %s", error)
+        # The log formatter hides the text of an exception argument. This one holds no address.
+        logger.warning("Geocoding failed: %s", str(error))
         return {"geocode_status": GeocodeStatus.FAILED}
     if result is None:
         return {"geocode_status": GeocodeStatus.NOT_FOUND}

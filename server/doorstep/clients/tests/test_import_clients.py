@@ -59,6 +59,27 @@ def test_empty_cells_take_the_defaults(run_import):
     assert Client.objects.values_list("geofence_m", "archived", "lat").get() == (150, False, None)
 
 
+@pytest.mark.parametrize(
+    ("cell", "expected"), [("1,000", 1000), ("1.000", 1000), ("150 m", 150), ("150.000", 150)]
+)
+def test_formatted_radius_is_parsed(run_import, cell, expected):
+    run_import(f"name;address;geofence_m\nIda Berg;7 Elm St;{cell}\n")
+
+    assert Client.objects.get().geofence_m == expected
+
+
+def test_ignored_column_is_skipped(run_import):
+    text = "name,Next of kin,address\nIda Berg,Eva Berg,7 Elm St\n"
+
+    assert "1 new" in run_import(text, "--ignore-column", "Next of kin")
+
+
+def test_typographic_punctuation_is_no_new_client(run_import, organisation):
+    ClientFactory(org=organisation, name="Kevin O'Rourke", address="6-8 Elm St., Coburg")
+
+    assert "0 new" in run_import("name,address\nKevin O\u2019Rourke,6\u20138 Elm St Coburg\n")
+
+
 def test_notes_keep_their_line_breaks(run_import):
     run_import('name,address,access_notes\r\nIda Berg,7 Elm St,"Side gate.\r\nDog."\r\n')
 

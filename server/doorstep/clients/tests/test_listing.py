@@ -40,6 +40,13 @@ def test_search_matches_every_word(coordinator_api_client, organisation, search)
     assert fetch_names(coordinator_api_client, search=search) == ["Tuan Pham"]
 
 
+@pytest.mark.parametrize("search", ["zoe", "O\N{RIGHT SINGLE QUOTATION MARK}Rourke"])
+def test_search_ignores_accents_and_apostrophe_style(coordinator_api_client, organisation, search):
+    ClientFactory(org=organisation, name="Zoë O'Rourke")
+
+    assert fetch_names(coordinator_api_client, search=search) == ["Zoë O'Rourke"]
+
+
 def test_ids_include_archived_clients_but_no_foreign_ones(coordinator_api_client, organisation):
     ClientFactory(org=organisation)
     archived_client = ClientFactory(org=organisation, archived=True)

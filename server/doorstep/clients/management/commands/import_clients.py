@@ -1,3 +1,4 @@
+import json
 from pathlib import Path
 from typing import Any
 from uuid import UUID
@@ -23,6 +24,9 @@ class Command(BaseCommand):
         parser.add_argument("--organisation", type=UUID, required=True, metavar="ID")
         parser.add_argument("--dry-run", action="store_true", help="Check the file; save nothing.")
         parser.add_argument("--encoding", default="utf-8-sig", help="The default is UTF-8.")
+        parser.add_argument(
+            "--ignore-column", action="append", default=[], metavar="HEADER", help="Repeatable."
+        )
 
     def handle(self, *args: Any, **options: Any) -> None:
         org_id = options["organisation"]
@@ -30,7 +34,7 @@ class Command(BaseCommand):
             raise CommandError(f"Organisation {org_id} does not exist.")
         text = _read_text(options["file"], options["encoding"])
         try:
-            rows = validate_rows(read_rows(text), self._report_progress)
+            rows = validate_rows(read_rows(text, options["ignore_column"]), self._report_progress)
         except InvalidFileError as error:
             raise CommandError(_format_errors(error.messages)) from error
 
@@ -38,7 +42,9 @@ class Command(BaseCommand):
 
         if options["verbosity"] > 1:
             for client in clients:
-                self.stdout.write(str({field: getattr(client, field) for field in WRITABLE_FIELDS}))
+                self.stdout.write(
+                    json.dumps({field: getattr(client, field) for field in WRITABLE_FIELDS})
+                )
         outcome = "Dry run, nothing saved" if options["dry_run"] else "Import complete"
         self.stdout.write(
             f"{outcome}: {len(clients)} new, {len(rows) - len(clients)} existing and unchanged."
