@@ -31,3 +31,8 @@ SECURE_SSL_REDIRECT = False
 
 GEOCODER_CLASS = GEOCODER_CLASS or "dev.server.fake_geocoder.FakeGeocoder"
 ROUTER_CLASS = ROUTER_CLASS or "dev.server.fake_router.FakeRouter"
+
+if os.environ["EMAIL_URL"] == DEFAULT_ENVIRONMENT["EMAIL_URL"]:
+    EMAIL_BACKEND = "dev.server.console_mail.TextOnlyEmailBackend"
+# Redirected output passes through the log formatter, which removes the code from a printed link.
+CELERY_WORKER_REDIRECT_STDOUTS = False

@@ -66,6 +66,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # Caps the pool's exponential backoff, so that it recovers promptly from a long outage.
+    "reconnect_timeout": 5,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -82,6 +84,8 @@ CHANNEL_LAYERS = {
             "prefix": f"{REDIS_KEY_PREFIX}:live",
             # All sockets of one process share a queue, and `group_send` drops what overflows it.
             "capacity": 10_000,
+            # Removes a crashed process's subscriptions. Must exceed ACCESS_TOKEN_LIFETIME.
+            "group_expiry": 30 * 60,
             "hosts": [
                 {
                     "address": REDIS_URL,

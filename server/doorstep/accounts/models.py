@@ -1,5 +1,3 @@
-from typing import ClassVar
-
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.utils import timezone
@@ -37,7 +35,7 @@ class Profile(DomainModel, AbstractBaseUser):
     large_ui = models.BooleanField(default=False)
     app_lock = models.BooleanField(default=False)
 
-    objects: ClassVar[BaseUserManager["Profile"]] = BaseUserManager()
+    objects = BaseUserManager()
 
     USERNAME_FIELD = "email"
 

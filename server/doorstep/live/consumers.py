@@ -39,7 +39,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except (RedisError, OperationalError):
+        except RedisError:
             await self.close_once(CloseCode.SERVICE_UNAVAILABLE)
         finally:
             self.cancel_close_timer()
@@ -53,6 +53,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.close_once(CloseCode.NOT_AUTHENTICATED)
         except AccountDisabledError:
             await self.close_once(CloseCode.ACCOUNT_DISABLED)
+        except OperationalError:
+            await self.close_once(CloseCode.SERVICE_UNAVAILABLE)
 
     async def connect(self) -> None:
         await self.accept()

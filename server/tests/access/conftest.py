@@ -1,8 +1,10 @@
 import pytest
+from django.db import transaction
+from rest_framework.test import APIClient
 
-from doorstep.accounts.tests.api_clients import create_token_pair
+from doorstep.accounts.tests.api_clients import create_bearer_client, create_token_pair
 from doorstep.accounts.tests.factories import CoordinatorFactory, WorkerFactory
-from tests.access.records import create_records
+from tests.access.records import build_bodies, create_records
 
 
 @pytest.fixture
@@ -22,3 +24,19 @@ def access_tokens(records):
     }
     tokens = {caller: create_token_pair(profile)["access"] for caller, profile in profiles.items()}
     return {**tokens, "signed_out": None}
+
+
+@pytest.fixture
+def send_request(records, access_tokens):
+    bodies = build_bodies(records)
+
+    def send_and_roll_back(rule, caller):
+        token = access_tokens[caller]
+        api_client = create_bearer_client(token) if token else APIClient()
+        body = bodies[rule.body_name] if rule.body_name else None
+        with transaction.atomic():
+            response = getattr(api_client, rule.method.lower())(rule.build_url(records), body)
+            transaction.set_rollback(True)
+        return response
+
+    return send_and_roll_back

@@ -14,10 +14,12 @@ class Statuses(NamedTuple):
 
 class AccessRule(NamedTuple):
     method: str
-    # Formatted with the attributes of `create_records()`.
     url_template: str
     body_name: str | None
     statuses: Statuses
+
+    def build_url(self, records):
+        return self.url_template.format(**vars(records))
 
 
 def expect_for_all(status):
