@@ -2736,13 +2736,6 @@ paths:
           format: date-time
         required: true
       - in: query
-        name: offset
-        schema:
-          type: integer
-          maximum: 10000000
-          minimum: 0
-          default: 0
-      - in: query
         name: to
         schema:
           type: string

@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from doorstep.attachments.errors import ImageTooLargeError, InvalidImageError
 
@@ -16,17 +16,15 @@ def normalize_photo(content: bytes) -> bytes:
     if len(content) > MAX_PHOTO_BYTES:
         raise ImageTooLargeError(f"Image has {len(content)} bytes; the limit is {MAX_PHOTO_BYTES}.")
     try:
-        image = _decode_image(content)
+        photo = _decode_image(content)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"Image has more than {MAX_PHOTO_PIXELS} pixels.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
+        # Pillow's parsers have no common exception type for damaged input.
         raise InvalidImageError(
             f"Content is not a complete image in one of: {', '.join(ACCEPTED_FORMATS)}."
         ) from error
 
-    # A new image inherits no metadata, and gives transparent pixels a white background.
-    photo = Image.new("RGB", image.size, "white")
-    photo.paste(image, mask=image)
     output = BytesIO()
     photo.save(output, format="JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
@@ -38,4 +36,12 @@ def _decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
         image.thumbnail((MAX_STORED_EDGE_PX, MAX_STORED_EDGE_PX))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        pixels = image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+
+    # A new image inherits no metadata, and gives transparent pixels a white background.
+    photo = Image.new("RGB", pixels.size, "white")
+    photo.paste(pixels, mask=pixels)
+    # On the original, exif_transpose would re-encode every EXIF tag and raise on a damaged one.
+    photo.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(photo)

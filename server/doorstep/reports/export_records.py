@@ -45,8 +45,8 @@ def iterate_record_batches(visits: QuerySet[Visit]) -> Iterator[list[VisitRecord
     while batch := list(remaining_rows[:BATCH_SIZE]):
         yield _load_records(batch)
         last_start, last_id = batch[-1]["scheduled_start"], batch[-1]["id"]
-        remaining_rows = rows.filter(scheduled_start__gte=last_start).exclude(
-            scheduled_start=last_start, id__lte=last_id
+        remaining_rows = rows.filter(job__scheduled_start__gte=last_start).exclude(
+            job__scheduled_start=last_start, id__lte=last_id
         )
 
 

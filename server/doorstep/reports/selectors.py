@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, F, Q, QuerySet, Sum
-from django.db.models.functions import Lower
 
 from doorstep.accounts.models import Profile
 from doorstep.core.errors import NotFoundError
@@ -24,24 +23,30 @@ def find_visits(profile: Profile, start: datetime, end: datetime) -> QuerySet[Vi
     visits = Visit.objects.filter(
         job__org_id=profile.org_id, job__scheduled_start__gte=start, job__scheduled_start__lt=end
     )
-    return visits if profile.is_coordinator else visits.filter(worker_id=profile.id)
+    return visits if profile.is_coordinator else visits.filter(_build_worker_filter(profile.id))
 
 
-def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> QuerySet[Visit, Any]:
+def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> list[dict[str, Any]]:
     """Return the totals of each worker who has a visit, in the shape of `TimesheetSerializer`."""
     is_verified = Q(state=VisitState.VERIFIED)
     is_unresolved = Q(state__in=UNRESOLVED_STATES)
-    return (
+    totals = (
         find_visits(profile, start, end)
-        .values("worker_id", worker_name=F("worker__display_name"))
+        .values("worker_id")
         .annotate(
             verified_minutes=Sum("minutes", filter=is_verified, default=0),
             unresolved_minutes=Sum("minutes", filter=is_unresolved, default=0),
-            verified_count=Count("id", filter=is_verified),
-            unresolved_count=Count("id", filter=is_unresolved),
+            verified_count=Count("state", filter=is_verified),
+            unresolved_count=Count("state", filter=is_unresolved),
         )
-        .order_by(Lower("worker_name"), "worker_id")
     )
+    # With names in the same query, PostgreSQL sorts every visit by name before it aggregates.
+    workers = Profile.objects.filter(id__in=[row["worker_id"] for row in totals])
+    worker_names = dict(workers.values_list("id", "display_name"))
+    rows: list[dict[str, Any]] = [
+        {**row, "worker_name": worker_names[row["worker_id"]]} for row in totals
+    ]
+    return sorted(rows, key=lambda row: (row["worker_name"].casefold(), row["worker_id"]))
 
 
 def get_timesheet_visit_rows(
@@ -53,7 +58,7 @@ def get_timesheet_visit_rows(
         raise NotFoundError(f"Worker {worker_id} does not exist.")
     return (
         find_visits(profile, start, end)
-        .filter(worker_id=worker_id)
+        .filter(_build_worker_filter(worker_id))
         .order_by("job__scheduled_start", "id")
         .values(
             "job_id",
@@ -66,3 +71,9 @@ def get_timesheet_visit_rows(
             scheduled_start=F("job__scheduled_start"),
         )
     )
+
+
+def _build_worker_filter(worker_id: UUID) -> Q:
+    # Every visit's worker is an assignee. Stating it lets PostgreSQL use the job's worker indexes.
+    is_assignee = Q(job__worker_id=worker_id) | Q(job__former_worker_ids__contains=[worker_id])
+    return Q(is_assignee, worker_id=worker_id)

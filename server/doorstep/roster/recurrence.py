@@ -41,9 +41,9 @@ def get_current_date(series: JobSeries) -> date:
     return timezone.localdate(timezone=ZoneInfo(series.time_zone))
 
 
-def get_horizon_date(series: JobSeries) -> date:
-    """Return the last date for which `series` should have its job by now."""
-    return max(get_current_date(series), series.start_date) + BOOKING_HORIZON - timedelta(days=1)
+def get_horizon_date(first_date: date) -> date:
+    """Return the last date of the booking horizon that begins on `first_date`."""
+    return first_date + BOOKING_HORIZON - timedelta(days=1)
 
 
 def get_anchor_date(

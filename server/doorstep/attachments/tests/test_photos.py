@@ -57,6 +57,17 @@ def test_metadata_is_removed():
     assert not decode_image(stored_content).getexif()
 
 
+def test_photo_with_a_damaged_exif_tag_is_stored_upright():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
+    exif[ExifTags.Base.Artist] = "not a number"
+    damaged_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    assert decode_image(normalize_photo(encode_image(exif=damaged_exif))).size == (30, 40)
+
+
 def test_transparent_pixels_become_white():
     content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
 

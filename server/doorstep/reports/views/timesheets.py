@@ -11,20 +11,20 @@ from doorstep.core.views import ApiView
 from doorstep.reports.selectors import get_timesheet_rows, get_timesheet_visit_rows
 from doorstep.reports.serializers import TimesheetSerializer, TimesheetVisitSerializer
 
-TIMESHEET_PAGE_SIZE = 1000
+VISIT_PAGE_SIZE = 1000
 
 
 class TimesheetListView(ApiView):
     @extend_schema(
         operation_id="listTimesheets",
-        parameters=[RangeSerializer, PageQuerySerializer],
+        parameters=[RangeSerializer],
         responses=TimesheetSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
         """Lists the totals of each worker with a visit in the range. A worker gets their own."""
         query = parse_query(request, RangeSerializer)
         rows = get_timesheet_rows(profile=self.profile, start=query["from"], end=query["to"])
-        return build_list_response(*paginate_queryset(request, rows, TIMESHEET_PAGE_SIZE))
+        return build_list_response(rows)
 
 
 class TimesheetVisitListView(ApiView):
@@ -39,4 +39,4 @@ class TimesheetVisitListView(ApiView):
         rows = get_timesheet_visit_rows(
             profile=self.profile, worker_id=worker_id, start=query["from"], end=query["to"]
         )
-        return build_list_response(*paginate_queryset(request, rows, TIMESHEET_PAGE_SIZE))
+        return build_list_response(*paginate_queryset(request, rows, VISIT_PAGE_SIZE))

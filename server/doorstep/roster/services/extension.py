@@ -8,7 +8,12 @@ from django.db.models import F, Q
 
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import JobSeries
-from doorstep.roster.recurrence import Occurrence, get_horizon_date, list_occurrences
+from doorstep.roster.recurrence import (
+    Occurrence,
+    get_current_date,
+    get_horizon_date,
+    list_occurrences,
+)
 from doorstep.roster.services.conflicts import record_conflicts
 from doorstep.roster.services.occurrences import create_occurrence_jobs, find_overlaps
 
@@ -31,7 +36,7 @@ def extend_all_series() -> None:
 @transaction.atomic
 def _extend_series(series_id: UUID) -> None:
     series = JobSeries.objects.select_for_update(no_key=True).get(id=series_id)
-    horizon_date = get_horizon_date(series)
+    horizon_date = get_horizon_date(get_current_date(series))
     if horizon_date <= series.generated_until:
         return
     first_date = series.generated_until + timedelta(days=1)

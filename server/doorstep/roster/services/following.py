@@ -4,8 +4,7 @@ A series row is only the template of its future jobs, so an edit rewrites it in 
 jobs stay in the same series, and "this and following" from one of them reaches every later job.
 """
 
-from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -15,8 +14,7 @@ from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction
 from doorstep.audit.services import apply_changes, record_audit_entry
 from doorstep.core.errors import InvalidTransitionError
-from doorstep.jobs.models import Job, JobSeries, JobStatus
-from doorstep.jobs.selectors.scope import get_job
+from doorstep.jobs.models import Job, JobSeries
 from doorstep.jobs.services.cancellation import cancel_jobs, delete_jobs
 from doorstep.live.publishing import batch_changes, publish_change
 from doorstep.roster.definition import SeriesDefinition, build_series_values
@@ -24,8 +22,10 @@ from doorstep.roster.recurrence import (
     Occurrence,
     get_anchor_date,
     get_current_date,
+    get_horizon_date,
     list_occurrences,
 )
+from doorstep.roster.selectors.tails import SeriesTail, lock_series_tail
 from doorstep.roster.services.conflicts import resolve_conflicts
 from doorstep.roster.services.occurrences import (
     create_occurrence_jobs,
@@ -33,17 +33,6 @@ from doorstep.roster.services.occurrences import (
     update_occurrence_jobs,
 )
 from doorstep.roster.services.series import end_series
-from doorstep.visits.models import Visit
-
-
-@dataclass(frozen=True)
-class SeriesTail:
-    """A locked series, with its locked unstarted jobs from `first_date`, that of `first_job`."""
-
-    series: JobSeries
-    first_job: Job
-    first_date: date
-    jobs: list[Job]
 
 
 @transaction.atomic
@@ -51,14 +40,15 @@ class SeriesTail:
 def update_following_jobs(
     *, coordinator: Profile, job_id: UUID, definition: SeriesDefinition
 ) -> JobSeries:
-    tail = _lock_series_tail(coordinator, job_id)
+    tail = lock_series_tail(coordinator, job_id)
     if tail.first_job not in tail.jobs:
         raise InvalidTransitionError(f"Cannot edit job {job_id}: it has started or is final.")
     series = tail.series
     old_values, new_values = apply_changes(series, _build_edited_values(tail, definition))
     # The new first day can lie near or beyond the horizon, so book at least one full cycle.
     cycle_end_date = series.start_date + timedelta(weeks=series.interval_weeks, days=-1)
-    series.generated_until = max(series.generated_until, cycle_end_date)
+    horizon_date = get_horizon_date(get_current_date(series))
+    series.generated_until = max(series.generated_until, horizon_date, cycle_end_date)
     occurrences = _list_edited_occurrences(tail, definition)
     reserve_occurrences(series, occurrences, excluded_job_ids=[job.id for job in tail.jobs])
 
@@ -84,7 +74,7 @@ def update_following_jobs(
 @batch_changes()
 def cancel_following_jobs(*, coordinator: Profile, job_id: UUID, cancellation_reason: str) -> int:
     """End the series before `job_id`, and return the number of jobs that were cancelled."""
-    tail = _lock_series_tail(coordinator, job_id)
+    tail = lock_series_tail(coordinator, job_id)
     cancel_jobs(tail.jobs, coordinator=coordinator, cancellation_reason=cancellation_reason)
     end_series(
         JobSeries.objects.filter(id=tail.series.id),
@@ -93,26 +83,6 @@ def cancel_following_jobs(*, coordinator: Profile, job_id: UUID, cancellation_re
     )
     resolve_conflicts(tail.series.conflicts.filter(occurrence_date__gte=tail.first_date))
     return len(tail.jobs)
-
-
-def _lock_series_tail(coordinator: Profile, job_id: UUID) -> SeriesTail:
-    first_job = get_job(profile=coordinator, job_id=job_id)
-    if first_job.series_id is None or first_job.occurrence_date is None:
-        raise InvalidTransitionError(f"Job {job_id} does not belong to a series.")
-    series = JobSeries.objects.select_for_update(no_key=True).get(id=first_job.series_id)
-    jobs = (
-        Job.objects.exclude_deleted()
-        .filter(
-            series=series,
-            occurrence_date__gte=first_job.occurrence_date,
-            status=JobStatus.SCHEDULED,
-        )
-        .lock_rows()
-    )
-    # A former assignee's check-in leaves the status at `scheduled`.
-    attended_ids = set(Visit.objects.filter(job__in=jobs).values_list("job_id", flat=True))
-    unstarted_jobs = [job for job in jobs if job.id not in attended_ids]
-    return SeriesTail(series, first_job, first_job.occurrence_date, unstarted_jobs)
 
 
 def _keeps_moved_date(tail: SeriesTail, definition: SeriesDefinition) -> bool:

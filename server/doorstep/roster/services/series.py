@@ -10,7 +10,7 @@ from doorstep.audit.services import record_audit_entries, record_audit_entry
 from doorstep.jobs.models import JobSeries
 from doorstep.live.publishing import publish_change
 from doorstep.roster.definition import SeriesDefinition, build_series_values
-from doorstep.roster.recurrence import get_horizon_date, list_occurrences
+from doorstep.roster.recurrence import get_current_date, get_horizon_date, list_occurrences
 from doorstep.roster.services.occurrences import create_occurrence_jobs, reserve_occurrences
 
 
@@ -23,7 +23,7 @@ def create_series(
     series = JobSeries(
         org_id=coordinator.org_id, client_id=client_id, created_by=coordinator, **field_values
     )
-    series.generated_until = get_horizon_date(series)
+    series.generated_until = get_horizon_date(max(get_current_date(series), series.start_date))
     occurrences = list_occurrences(
         series, first_date=series.start_date, last_date=series.generated_until
     )

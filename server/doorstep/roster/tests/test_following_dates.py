@@ -84,6 +84,15 @@ def test_edit_from_a_moved_job_keeps_its_day_and_the_pattern(
     assert get_booked_starts()[:4] == [get_local_time(index, hour=13) for index in (3, 8, 14, 17)]
 
 
+def test_removed_end_date_books_up_to_the_horizon(post_series, edit_following, move_to_day):
+    post_series(end_date=get_date(28))
+    move_to_day(28)
+
+    edit_following(28, end_date=None)
+
+    assert get_booked_day_indexes() == list(range(0, 112, 7))
+
+
 def test_cancellation_ends_the_series(post_series, cancel_following, move_to_day):
     post_series()
 
