@@ -55,27 +55,36 @@ export function requiresReason(outcome: LocationOutcome): boolean {
   return outcome !== 'inside' && outcome !== 'not_geocoded';
 }
 
+export function isPoorGpsOutcome(outcome: LocationOutcome): boolean {
+  return outcome === 'poor_accuracy' || outcome === 'approximate' || outcome === 'no_fix';
+}
+
+export function requiresExceptionText(outcome: LocationOutcome, input: ExceptionInput): boolean {
+  return outcome === 'denied' || (outcome === 'outside' && input.reason === 'other');
+}
+
+function getExceptionReason(
+  outcome: LocationOutcome,
+  input: ExceptionInput,
+): ExceptionReason | null {
+  if (outcome === 'outside') {
+    return input.reason;
+  }
+  if (outcome === 'denied') {
+    return 'no_permission';
+  }
+  return isPoorGpsOutcome(outcome) ? 'gps_poor' : null;
+}
+
 /** Uses only the parts of `input` that `outcome` asks for, since a retry can change the outcome. */
 export function buildLocationEvidence(
   outcome: LocationOutcome,
   fix: LocationFix | null,
   input: ExceptionInput,
 ): LocationEvidence {
-  switch (outcome) {
-    case 'inside':
-    case 'not_geocoded':
-      return { fix };
-    case 'outside':
-      return {
-        fix,
-        exceptionReason: input.reason,
-        exceptionText: input.reason === 'other' ? input.text.trim() : undefined,
-      };
-    case 'denied':
-      return { fix, exceptionReason: 'no_permission', exceptionText: input.text.trim() };
-    case 'poor_accuracy':
-    case 'approximate':
-    case 'no_fix':
-      return { fix, exceptionReason: 'gps_poor' };
-  }
+  return {
+    fix,
+    exceptionReason: getExceptionReason(outcome, input),
+    exceptionText: requiresExceptionText(outcome, input) ? input.text.trim() : undefined,
+  };
 }

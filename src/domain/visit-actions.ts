@@ -45,6 +45,12 @@ export function isInOpenChain(job: Job, jobs: Job[]): boolean {
   );
 }
 
+/** A check-out locks each task that has a result, also while the job's chain is open. */
+export function isTaskLocked(job: Job, taskId: string): boolean {
+  const hasResult = job.tasks.some(task => task.id === taskId && task.result !== 'pending');
+  return hasResult && job.attendance_status === 'checked_out';
+}
+
 export function countPendingTasks(tasks: Job['tasks']): number {
   return tasks.filter(task => task.result === 'pending').length;
 }

@@ -8,6 +8,7 @@ export interface LocationReader {
   /** The latest completed reading. Null until the first one completes. */
   reading: LocationReading | null;
   isLocating: boolean;
+  hasRequestedPermission: boolean;
   refreshReading(): Promise<LocationReading>;
   /** Resolves with `reading`, or with a new one if that is in progress or its fix is stale. */
   getFreshReading(): Promise<LocationReading>;
@@ -20,6 +21,7 @@ export function useLocationReading(initialReading?: LocationReading): LocationRe
   const { appLifecycle, crashReporter, locationProvider } = useDevice();
   const [reading, setReading] = useState(initialReading ?? null);
   const [isLocating, setIsLocating] = useState(initialReading === undefined);
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
   const pendingRequest = useRef<Promise<LocationReading> | null>(null);
   // Android reports `blocked` only in the result of a permission request.
   const isBlocked = useRef(false);
@@ -72,8 +74,16 @@ export function useLocationReading(initialReading?: LocationReading): LocationRe
     } catch (error) {
       crashReporter.reportError(error);
     }
+    setHasRequestedPermission(true);
     refreshReading();
   }
 
-  return { reading, isLocating, refreshReading, getFreshReading, requestPermission };
+  return {
+    reading,
+    isLocating,
+    hasRequestedPermission,
+    refreshReading,
+    getFreshReading,
+    requestPermission,
+  };
 }

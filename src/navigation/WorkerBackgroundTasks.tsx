@@ -1,6 +1,22 @@
 import type { ReactNode } from 'react';
 
+import { useAppSelector } from '../redux/hooks';
+import { selectOpenVisit } from '../redux/visits/visit-selectors';
+import { OpenVisitMonitor } from '../screens/visit/OpenVisitMonitor';
+import { useIsCheckOutOnScreen } from './useIsCheckOutOnScreen';
+
 /** Runs the hooks and prompts that apply on every screen while a worker is signed in. */
 export function WorkerBackgroundTasks(): ReactNode {
-  return null;
+  const openVisit = useAppSelector(selectOpenVisit);
+  const isCheckOutOnScreen = useIsCheckOutOnScreen(openVisit?.id);
+
+  return (
+    openVisit && (
+      <OpenVisitMonitor
+        key={openVisit.id}
+        job={openVisit}
+        isCheckOutOnScreen={isCheckOutOnScreen}
+      />
+    )
+  );
 }

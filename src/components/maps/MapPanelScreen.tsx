@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import type { MapViewProps } from '../../device/map-view';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { FloatingHeader } from '../headers/FloatingHeader';
-import { BottomPanel } from '../sheets/BottomPanel';
+import { BottomPanel, type BottomPanelProps } from '../sheets/BottomPanel';
 import { MapSurface } from './MapSurface';
 
 interface MapPanelScreenProps {
@@ -15,6 +15,8 @@ interface MapPanelScreenProps {
   mapAction?: ReactNode;
   /** Stays visible below `children` and above the keyboard. */
   footer?: ReactNode;
+  /** The panel's scroll view. */
+  scrollRef?: BottomPanelProps['scrollRef'];
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function MapPanelScreen({
   map,
   mapAction,
   footer,
+  scrollRef,
   children,
 }: MapPanelScreenProps): ReactElement {
   const { radii, sizes } = useTheme();
@@ -42,7 +45,9 @@ export function MapPanelScreen({
         <MapSurface {...map} insets={{ top: headerHeight, bottom: bottomInset }} />
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
-      <BottomPanel footer={footer}>{children}</BottomPanel>
+      <BottomPanel footer={footer} scrollRef={scrollRef}>
+        {children}
+      </BottomPanel>
     </KeyboardAvoidingView>
   );
 }

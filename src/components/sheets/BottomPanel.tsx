@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,18 +10,20 @@ export interface BottomPanelProps {
   children?: ReactNode;
   /** Stays visible below `children`. */
   footer?: ReactNode;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
-export function BottomPanel({ children, footer }: BottomPanelProps): ReactElement {
+export function BottomPanel({ children, footer, scrollRef }: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const panelStyle = usePanelStyle();
-  const scrollRef = useRef<ScrollView>(null);
-  const focusProps = useFocusedInputScroll(scrollRef);
+  const defaultRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? defaultRef;
+  const focusProps = useFocusedInputScroll(ref);
 
   return (
     <View style={panelStyle}>
       <ScrollView
-        ref={scrollRef}
+        ref={ref}
         {...focusProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

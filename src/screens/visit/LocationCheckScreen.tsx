@@ -1,8 +1,24 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
+import { getVisitAction } from '../../domain/visit-actions';
+import { useNow } from '../../hooks/useNow';
+import { useSchedule } from '../../hooks/useSchedule';
+import type { ScreenProps } from '../../types/navigation';
+import { LocationCheck } from './LocationCheck';
+import { VisitUnavailable } from './VisitUnavailable';
 
-export function LocationCheckScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="LocationCheck" />}>{null}</Screen>;
+export function LocationCheckScreen({ route }: ScreenProps<'LocationCheck'>): ReactElement {
+  const { jobId, kind, initialReading } = route.params;
+  const { t } = useTranslation('visit');
+  const nowMs = useNow();
+  const { jobs } = useSchedule();
+  const job = jobs.find(({ id }) => id === jobId);
+  const action = job && getVisitAction(job, jobs, nowMs);
+
+  return job && action?.type === kind ? (
+    <LocationCheck job={job} kind={kind} initialReading={initialReading} />
+  ) : (
+    <VisitUnavailable title={t(`${kind}.title`)} job={job} action={action} />
+  );
 }

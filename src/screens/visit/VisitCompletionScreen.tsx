@@ -1,8 +1,23 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
+import { isInOpenChain } from '../../domain/visit-actions';
+import { useSchedule } from '../../hooks/useSchedule';
+import type { ScreenProps } from '../../types/navigation';
+import { CheckOutForm } from './CheckOutForm';
+import { RemainingTasksForm } from './RemainingTasksForm';
+import { VisitUnavailable } from './VisitUnavailable';
 
-export function VisitCompletionScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="VisitCompletion" />}>{null}</Screen>;
+export function VisitCompletionScreen({ route }: ScreenProps<'VisitCompletion'>): ReactElement {
+  const { t } = useTranslation('visit');
+  const { jobs } = useSchedule();
+  const job = jobs.find(({ id }) => id === route.params.jobId);
+
+  if (job?.attendance_status === 'checked_in') {
+    return <CheckOutForm job={job} />;
+  }
+  if (job && isInOpenChain(job, jobs)) {
+    return <RemainingTasksForm job={job} />;
+  }
+  return <VisitUnavailable title={t('completion.title')} job={job} />;
 }

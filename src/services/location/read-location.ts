@@ -4,6 +4,7 @@ import {
   isPermissionDenied,
   type LocationReading,
 } from '../../domain/location-outcome';
+import { waitForDelay } from '../scheduling/delay';
 
 const FIX_TIMEOUT_MS = 20_000;
 const STALE_FIX_RETRY_DELAY_MS = 1000;
@@ -27,7 +28,7 @@ export async function readLocation(
     if (isFreshFix(result.fix, Date.now())) {
       return { permission, fix: result.fix };
     }
-    await new Promise<void>(resolve => setTimeout(resolve, STALE_FIX_RETRY_DELAY_MS));
+    await waitForDelay(STALE_FIX_RETRY_DELAY_MS);
   }
   return { permission, fix: null };
 }

@@ -1,0 +1,131 @@
+import type { FakeDeviceState } from '../../dev/fakes/fake-device-state';
+import { createClient, createJob, getLocalTime, getTimeFromNow } from '../support/builders';
+import { captureState } from '../support/capture-state';
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import {
+  createOpenVisit,
+  expectText,
+  fillVisitNote,
+  markTaskDone,
+  markTaskNotDone,
+  selectReason,
+  suspendUntil,
+} from '../support/visit-steps';
+
+const TASKS = ['Help with shower', 'Prepare breakfast', 'Short walk in the garden'] as const;
+
+/** Each state is applied on top of the previous one. */
+const CHECK_IN_STATES: [name: string, text: string, state: Partial<FakeDeviceState>][] = [
+  ['locating', 'Finding your location', { fixDelayMs: 60_000 }],
+  ['inside', "You're at the home", { fixDelayMs: 0 }],
+  ['poor-accuracy', 'The GPS signal is weak', { fixAccuracyM: 350 }],
+  [
+    'approximate',
+    'Precise location is off',
+    { locationPermission: 'approximate', fixAccuracyM: 2000 },
+  ],
+  ['rationale', 'Use your location?', { locationPermission: 'requestable' }],
+  ['blocked', "Location isn't allowed", { locationPermission: 'blocked' }],
+  ['no-fix', "We couldn't find you", { locationPermission: 'granted', fixFailure: 'timeout' }],
+];
+
+async function captureText(phone: Phone, stateName: string, text: string): Promise<void> {
+  await expectText(phone, text);
+  await captureState(phone, stateName);
+}
+
+test.slow();
+
+test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
+  const job = await createJob(coordinator, { worker });
+  const phone = await openPhone(worker);
+
+  for (const [name, text, state] of CHECK_IN_STATES) {
+    await phone.setDeviceState(state);
+    await phone.pressButton('Check in');
+    await captureText(phone, `check-in-${name}`, text);
+    await phone.pressButton('Back');
+  }
+
+  await phone.setDeviceState({ fixFailure: null, fixDistanceM: 900, fixAccuracyM: 12 });
+  await phone.pressButton('Check in');
+  await selectReason(phone, 'Client is elsewhere');
+  await captureText(phone, 'check-in-outside', "You're not at the home");
+
+  await phone.setDeviceState({ isStorageFull: true });
+  await phone.pressButton('Confirm check-in');
+  await expectText(phone, 'Free up some space');
+  await phone.setDeviceState({ isStorageFull: false });
+  await captureState(phone, 'check-in-storage-full');
+
+  await coordinator.api.patch(`/clients/${job.client_id}`, {
+    name: 'Wilhelmina Featherstone-Papadopoulos',
+    address: '1 Nowhere Road',
+  });
+  await captureText(phone, 'check-in-not-geocoded', "This home isn't on the map yet");
+
+  await coordinator.api.post(`/jobs/${job.id}/cancel`, { cancellation_reason: 'In hospital' });
+  await captureText(phone, 'check-in-cancelled', 'If you did visit');
+});
+
+test('visit completion', async ({ coordinator, worker, openPhone }) => {
+  const job = await createOpenVisit(coordinator, {
+    worker,
+    start: getTimeFromNow(-35),
+    tasks: [...TASKS],
+  });
+  const client = await createClient(coordinator, { name: 'Ron Hale' });
+  await createJob(coordinator, {
+    worker,
+    client,
+    start: job.scheduled_end,
+    tasks: ['Prompt morning medication from the blister pack on the fridge'],
+  });
+  const phone = await openPhone(worker);
+
+  await phone.pressButton('Check out');
+  await markTaskDone(phone, TASKS[0]);
+  await markTaskNotDone(phone, TASKS[2]);
+  await captureText(phone, 'completion-task-reason', "Why wasn't it done?");
+  await phone.pressButton('Client declined');
+  await fillVisitNote(phone, 'In good spirits and ate well. Did not want to walk in the heat.');
+  await phone.page.getByRole('textbox').blur();
+  await captureState(phone, 'completion');
+
+  await phone.pressButton('Confirm check-out');
+  await phone.setPosition(client, { distanceM: 900 });
+  await phone.pressButton('Check out');
+  await phone.advanceClock({ seconds: 10 });
+  await phone.pressButton(/1 task left from earlier/);
+  await captureText(phone, 'completion-remaining-tasks', 'Finish tasks');
+  await phone.pressButton('Back');
+
+  await phone.page.getByRole('switch', { name: 'Mark as a concern' }).click();
+  await phone.pressButton('Confirm check-out');
+  await captureText(phone, 'completion-concern', 'Tell the office what the concern is.');
+  await fillVisitNote(phone, 'Unsteady on his feet today.');
+  await phone.pressButton('Confirm check-out');
+  await captureText(phone, 'completion-unmarked-tasks', "2 tasks aren't marked");
+  await phone.pressButton('Check out anyway');
+  await selectReason(phone, 'Another reason');
+  await phone.pressButton('Confirm check-out');
+  await captureText(phone, 'check-out-outside', 'Add a few words for the office.');
+});
+
+test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
+  const job = await createOpenVisit(coordinator, { worker, start: getLocalTime('06:00') });
+  await createJob(coordinator, {
+    worker,
+    client: await createClient(coordinator, { name: 'Ron Hale' }),
+    start: job.scheduled_end,
+  });
+  const phone = await openPhone(worker, { time: getLocalTime('06:10') });
+
+  await suspendUntil(phone, new Date());
+  await captureText(phone, 'visit-stay-confirmation', 'Did you stay for the next visit?');
+  await phone.pressButton('No, I left');
+  await captureText(phone, 'completion-late', 'This check-out is late');
+  await phone.pressButton('Back');
+  await captureText(phone, 'visit-forgotten-check-out', 'Did you forget to check out?');
+});

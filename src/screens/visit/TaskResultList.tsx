@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+
+import { ListGroup } from '../../components/list-items/ListGroup';
+import { applyDraftResults } from '../../domain/completion-draft';
+import { isTaskLocked } from '../../domain/visit-actions';
+import { useCompletionDraft } from '../../hooks/useCompletionDraft';
+import type { Job, Task } from '../../services/api/generated/types.gen';
+import { NotDoneReasonSheet } from './NotDoneReasonSheet';
+import { TaskResultRow } from './TaskResultRow';
+
+/** Edits the task results of the job's completion draft. */
+export function TaskResultList({ job }: { job: Job }): ReactNode {
+  const { draft, setTaskResult } = useCompletionDraft(job.id);
+  const [taskNeedingReason, setTaskNeedingReason] = useState<Task | null>(null);
+
+  if (job.tasks.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <ListGroup>
+        {applyDraftResults(job.tasks, draft).map(task => (
+          <TaskResultRow
+            key={task.id}
+            task={task}
+            isLocked={isTaskLocked(job, task.id)}
+            onSelect={result =>
+              result === 'done'
+                ? setTaskResult(task.id, { result, not_done_reason: null })
+                : setTaskNeedingReason(task)
+            }
+          />
+        ))}
+      </ListGroup>
+      {taskNeedingReason && (
+        <NotDoneReasonSheet
+          task={taskNeedingReason}
+          onSelect={reason => {
+            setTaskResult(taskNeedingReason.id, { result: 'not_done', not_done_reason: reason });
+            setTaskNeedingReason(null);
+          }}
+          onClose={() => setTaskNeedingReason(null)}
+        />
+      )}
+    </>
+  );
+}

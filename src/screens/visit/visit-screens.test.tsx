@@ -1,0 +1,215 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeDevice } from '../../../dev/fakes/fake-device';
+import type { FakeDeviceState } from '../../../dev/fakes/fake-device-state';
+import { buildClient, buildTask } from '../../../dev/testing/api-builders';
+import { renderApp } from '../../../dev/testing/render-app';
+import { flushUpdates } from '../../../dev/testing/render-with-store';
+import {
+  buildFix,
+  buildOpenVisit,
+  buildTimedJob,
+  getTimeMs,
+  getTimestamp,
+} from '../../../dev/testing/visit-builders';
+import type { Job } from '../../services/api/generated/types.gen';
+
+const scheduledJob = buildTimedJob('10:00', '11:00');
+const openVisit = buildOpenVisit('09:00', '10:00');
+
+afterEach(() => jest.useRealTimers());
+
+async function launchApp(clockTime: string, jobs: Job[], state: Partial<FakeDeviceState> = {}) {
+  jest.useFakeTimers({ now: getTimeMs(clockTime) });
+  const { device, server } = await renderApp({
+    jobs,
+    device: createFakeDevice({ state: { hasMap: false, ...state } }),
+  });
+  return {
+    controls: device.controls,
+    getEvents: () => server.getRequests('POST /events').map(({ body }) => body),
+  };
+}
+
+function pressButton(name: string) {
+  return flushUpdates(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+function advanceClock(durationMs: number) {
+  return flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function openCompletion() {
+  await pressButton('Check out');
+  await advanceClock(1000);
+}
+
+describe('check-in', () => {
+  it('shows the rationale before it requests permission', async () => {
+    const { controls } = await launchApp('10:00', [scheduledJob], {
+      locationPermission: 'requestable',
+    });
+
+    await pressButton('Check in');
+    expect(controls.getState().locationPermission).toBe('requestable');
+    await pressButton('Continue');
+
+    expect(screen.getByText("You're at the home")).toBeOnTheScreen();
+  });
+
+  it('does not confirm with a fix that became stale on screen', async () => {
+    const { controls, getEvents } = await launchApp('10:00', [scheduledJob]);
+    await pressButton('Check in');
+    controls.setState({ fixDistanceM: 900 });
+    await advanceClock(61_000);
+
+    await pressButton('Confirm check-in');
+
+    expect(screen.getByText("You're not at the home")).toBeOnTheScreen();
+    expect(getEvents()).toEqual([]);
+  });
+
+  it('asks for no reason when the client has no confirmed location', async () => {
+    const client = buildClient({ has_confirmed_location: false });
+    const { getEvents } = await launchApp('10:00', [{ ...scheduledJob, client }], {
+      fixDistanceM: 900,
+    });
+
+    await pressButton('Check in');
+    await pressButton('Confirm check-in');
+
+    expect(getEvents()).toMatchObject([{ kind: 'check_in', exception_reason: null }]);
+  });
+
+  it('reports full storage and records on the next attempt', async () => {
+    const { controls, getEvents } = await launchApp('10:00', [scheduledJob]);
+    await pressButton('Check in');
+    controls.setState({ isStorageFull: true });
+
+    await pressButton('Confirm check-in');
+    expect(screen.getByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+    controls.setState({ isStorageFull: false });
+    await pressButton('Confirm check-in');
+
+    expect(getEvents()).toHaveLength(1);
+  });
+});
+
+describe('check-out', () => {
+  it('ignores the second press of a double tap on Check out', async () => {
+    const { getEvents } = await launchApp('09:50', [openVisit]);
+
+    await pressButton('Check out');
+    await pressButton('Confirm check-out');
+
+    expect(getEvents()).toEqual([]);
+  });
+
+  it('refreshes a stale fix before it records', async () => {
+    const { controls, getEvents } = await launchApp('09:50', [openVisit]);
+    await openCompletion();
+    controls.setState({ fixDistanceM: 90 });
+    await advanceClock(61_000);
+
+    await pressButton('Confirm check-out');
+
+    expect(getEvents()).toMatchObject([
+      { lat: buildFix(90).lat, occurred_at: getTimestamp('09:51:02') },
+    ]);
+  });
+
+  it('records nothing if the worker goes back while it is locating', async () => {
+    const { getEvents } = await launchApp('09:50', [openVisit], { fixDelayMs: 5000 });
+    await openCompletion();
+
+    await pressButton('Confirm check-out');
+    await pressButton('Back');
+    await advanceClock(5000);
+
+    expect(getEvents()).toEqual([]);
+  });
+
+  it('asks before it locks unmarked tasks', async () => {
+    const { getEvents } = await launchApp('09:50', [{ ...openVisit, tasks: [buildTask()] }]);
+    await openCompletion();
+
+    await pressButton('Confirm check-out');
+
+    expect(screen.getByText("1 task isn't marked")).toBeOnTheScreen();
+    expect(getEvents()).toEqual([]);
+  });
+
+  it.each([
+    [2000, 1],
+    [2001, 0],
+  ])('with a note of %i code points records %i events', async (codePointCount, eventCount) => {
+    const { getEvents } = await launchApp('09:50', [openVisit]);
+    await openCompletion();
+
+    fireEvent.changeText(screen.getByLabelText('Visit note'), '🙂'.repeat(codePointCount));
+    await pressButton('Confirm check-out');
+
+    expect(getEvents()).toHaveLength(eventCount);
+  });
+});
+
+describe('timed transition', () => {
+  it('waits until the check-out has left the screen', async () => {
+    const { getEvents } = await launchApp('09:59', [openVisit, scheduledJob]);
+    await openCompletion();
+
+    await advanceClock(120_000);
+    expect(getEvents()).toEqual([]);
+    await pressButton('Back');
+
+    expect(getEvents()).toMatchObject([
+      { kind: 'check_out', lat: null },
+      { kind: 'check_in', lat: null },
+    ]);
+  });
+
+  it('catches up with a chain of three on launch', async () => {
+    const { getEvents } = await launchApp('11:10', [
+      openVisit,
+      scheduledJob,
+      buildTimedJob('11:00', '12:00'),
+    ]);
+
+    await advanceClock(1000);
+
+    expect(getEvents().map(event => event.occurred_at)).toEqual(
+      ['10:00', '10:00', '11:00', '11:00'].map(getTimestamp),
+    );
+  });
+
+  it('retries after a storage failure', async () => {
+    const { controls, getEvents } = await launchApp('09:59:50', [openVisit, scheduledJob]);
+    controls.setState({ isStorageFull: true });
+
+    await advanceClock(10_000);
+    expect(screen.getByText(/Your next visit hasn't started/)).toBeOnTheScreen();
+    controls.setState({ isStorageFull: false });
+    await advanceClock(60_000);
+
+    expect(getEvents()).toHaveLength(2);
+  });
+
+  it('starts no visit for a worker who did not stay', async () => {
+    const { getEvents } = await launchApp('11:20', [openVisit, scheduledJob]);
+
+    await pressButton('No, I left');
+    await advanceClock(1000);
+    await pressButton('Confirm check-out');
+
+    expect(getEvents()).toMatchObject([{ job_id: openVisit.id, kind: 'check_out', auto: false }]);
+  });
+
+  it('repeats a dismissed question at check-out', async () => {
+    await launchApp('11:30', [openVisit, scheduledJob]);
+
+    await pressButton('Close');
+    await openCompletion();
+
+    expect(screen.getByRole('button', { name: 'Yes, I stayed' })).toBeOnTheScreen();
+  });
+});
