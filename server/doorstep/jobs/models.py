@@ -58,7 +58,7 @@ class JobSeries(DomainModel):
     time_zone = models.CharField(max_length=64)
     start_date = models.DateField()
     end_date = models.DateField(null=True)
-    # Fixes which weeks a fortnightly series uses, also after it is split.
+    # Fixes which weeks a fortnightly series uses, also after an edit moves `start_date`.
     anchor_date = models.DateField()
     start_time = models.TimeField()
     end_time = models.TimeField()

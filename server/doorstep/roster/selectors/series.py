@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db.models import F, QuerySet
 
-from doorstep.accounts.models import Profile
+from doorstep.accounts.models import Organisation, Profile
 from doorstep.core.errors import NotFoundError
 from doorstep.jobs.models import JobSeries
 from doorstep.roster.models import SeriesConflict
@@ -14,6 +14,13 @@ def get_series(*, coordinator: Profile, series_id: UUID) -> JobSeries:
         return JobSeries.objects.get(org_id=coordinator.org_id, id=series_id)
     except JobSeries.DoesNotExist as error:
         raise NotFoundError(f"Series {series_id} does not exist.") from error
+
+
+def lock_series(*, org_id: UUID, series_id: UUID) -> JobSeries:
+    # A series writer locks the worker after the series, and `update_worker` does the reverse.
+    # Both lock the organisation first, so they cannot deadlock.
+    Organisation.objects.select_for_update(no_key=True).get(id=org_id)
+    return JobSeries.objects.select_for_update(no_key=True).get(org_id=org_id, id=series_id)
 
 
 def get_series_conflict(*, coordinator: Profile, conflict_id: UUID) -> SeriesConflict:

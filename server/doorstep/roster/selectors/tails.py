@@ -6,6 +6,7 @@ from doorstep.accounts.models import Profile
 from doorstep.core.errors import InvalidTransitionError
 from doorstep.jobs.models import Job, JobSeries, JobStatus
 from doorstep.jobs.selectors.scope import get_job
+from doorstep.roster.selectors.series import lock_series
 from doorstep.visits.models import Visit
 
 
@@ -23,7 +24,7 @@ def lock_series_tail(coordinator: Profile, job_id: UUID) -> SeriesTail:
     first_job = get_job(profile=coordinator, job_id=job_id)
     if first_job.series_id is None or first_job.occurrence_date is None:
         raise InvalidTransitionError(f"Job {job_id} does not belong to a series.")
-    series = JobSeries.objects.select_for_update(no_key=True).get(id=first_job.series_id)
+    series = lock_series(org_id=coordinator.org_id, series_id=first_job.series_id)
     jobs = (
         Job.objects.exclude_deleted()
         .filter(

@@ -10,7 +10,7 @@ from doorstep.jobs.models import JobSeries
 from doorstep.live.publishing import publish_change
 from doorstep.roster.models import SeriesConflict
 from doorstep.roster.recurrence import Occurrence
-from doorstep.roster.selectors.series import get_series_conflict
+from doorstep.roster.selectors.series import get_series_conflict, lock_series
 
 
 def record_conflicts(series: JobSeries, occurrences: Collection[Occurrence]) -> None:
@@ -38,7 +38,7 @@ def resolve_conflicts(conflicts: QuerySet[SeriesConflict]) -> None:
 def dismiss_conflict(*, coordinator: Profile, conflict_id: UUID) -> None:
     """Skip the conflict's date permanently: the coordinator may have booked it separately."""
     conflict = get_series_conflict(coordinator=coordinator, conflict_id=conflict_id)
-    series = JobSeries.objects.select_for_update(no_key=True).get(id=conflict.series_id)
+    series = lock_series(org_id=coordinator.org_id, series_id=conflict.series_id)
     unresolved_conflicts = series.conflicts.filter(id=conflict.id, resolved_at=None)
     if unresolved_conflicts.exists():
         series.skipped_dates = sorted({*series.skipped_dates, conflict.occurrence_date})

@@ -14,6 +14,7 @@ from doorstep.roster.recurrence import (
     get_horizon_date,
     list_occurrences,
 )
+from doorstep.roster.selectors.series import lock_series
 from doorstep.roster.services.conflicts import record_conflicts
 from doorstep.roster.services.occurrences import create_occurrence_jobs, find_overlaps
 
@@ -25,17 +26,17 @@ def extend_all_series() -> None:
     running_series = JobSeries.objects.filter(
         Q(end_date=None) | Q(end_date__gt=F("generated_until"))
     )
-    for series_id in running_series.values_list("id", flat=True):
+    for org_id, series_id in running_series.values_list("org_id", "id"):
         try:
-            _extend_series(series_id)
+            _extend_series(org_id, series_id)
         except DatabaseError as error:
             # The next run retries this series, long before its booked jobs run out.
             logger.error("Could not extend series %s: %s.", series_id, type(error).__name__)
 
 
 @transaction.atomic
-def _extend_series(series_id: UUID) -> None:
-    series = JobSeries.objects.select_for_update(no_key=True).get(id=series_id)
+def _extend_series(org_id: UUID, series_id: UUID) -> None:
+    series = lock_series(org_id=org_id, series_id=series_id)
     horizon_date = get_horizon_date(get_current_date(series))
     if horizon_date <= series.generated_until:
         return
