@@ -9,7 +9,7 @@ import { selectRole } from '../session/session-selectors';
 import { runFullFetch, runPartialFetch } from '../sync/fetch-thunks';
 import { jobSummariesReceived } from './job-summaries-slice';
 
-function fetchSummaries(api: ApiClient, params: QueryParams): Promise<JobSummary[]> {
+export function fetchSummaries(api: ApiClient, params: QueryParams): Promise<JobSummary[]> {
   return fetchAllPages(api, { path: '/job-summaries', params, schema: zJobSummaryList });
 }
 
