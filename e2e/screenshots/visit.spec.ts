@@ -59,11 +59,13 @@ test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
   await phone.setDeviceState({ isStorageFull: false });
   await captureState(phone, 'check-in-storage-full');
 
+  await phone.pressButton('Back');
+  await phone.pressButton('Check in');
   await coordinator.api.patch(`/clients/${job.client_id}`, {
     name: 'Wilhelmina Featherstone-Papadopoulos',
     address: '1 Nowhere Road',
   });
-  await captureText(phone, 'check-in-not-geocoded', "This home isn't on the map yet");
+  await captureText(phone, 'check-in-not-geocoded', 'No map pin yet');
 
   await coordinator.api.post(`/jobs/${job.id}/cancel`, { cancellation_reason: 'In hospital' });
   await captureText(phone, 'check-in-cancelled', 'If you did visit');
@@ -124,6 +126,7 @@ test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
 
   await suspendUntil(phone, new Date());
   await captureText(phone, 'visit-stay-confirmation', 'Did you stay for the next visit?');
+  await phone.setAirplaneMode(true);
   await phone.pressButton('No, I left');
   await captureText(phone, 'completion-late', 'This check-out is late');
   await phone.pressButton('Back');

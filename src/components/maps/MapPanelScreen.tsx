@@ -1,11 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '../../device/map-view';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { FloatingHeader } from '../headers/FloatingHeader';
 import { BottomPanel, type BottomPanelProps } from '../sheets/BottomPanel';
 import { MapSurface } from './MapSurface';
+
+const MIN_VISIBLE_MAP_HEIGHT = 72;
 
 interface MapPanelScreenProps {
   header: ReactNode;
@@ -34,6 +36,9 @@ export function MapPanelScreen({
   const styles = useStyles();
   const [headerHeight, setHeaderHeight] = useState(0);
   const bottomInset = radii.sheet + (mapAction ? sizes.control : 0);
+  const [mapHeight, setMapHeight] = useState(Number.POSITIVE_INFINITY);
+  // In less space, the pins would be drawn under the header's text.
+  const isMapHidden = mapHeight - headerHeight - bottomInset < MIN_VISIBLE_MAP_HEIGHT;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -41,8 +46,16 @@ export function MapPanelScreen({
         {header}
         {banner}
       </FloatingHeader>
-      <View style={[styles.map, { minHeight: headerHeight + bottomInset }]}>
-        <MapSurface {...map} insets={{ top: headerHeight, bottom: bottomInset }} />
+      <View
+        style={[styles.map, { minHeight: headerHeight + bottomInset }]}
+        onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
+      >
+        <View
+          aria-hidden={isMapHidden}
+          style={[StyleSheet.absoluteFill, isMapHidden && styles.hidden]}
+        >
+          <MapSurface {...map} insets={{ top: headerHeight, bottom: bottomInset }} />
+        </View>
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
       <BottomPanel footer={footer} scrollRef={scrollRef}>
@@ -56,5 +69,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // The map continues behind the panel's rounded corners.
   map: { flexGrow: 1, marginBottom: -radii.sheet },
+  hidden: { opacity: 0 },
   mapAction: { position: 'absolute', right: spacing.page, bottom: radii.sheet + spacing.md },
 }));

@@ -18,6 +18,7 @@ import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
+import { SyncBanner } from '../shared/SyncBanner';
 import { ChainToggle } from './ChainToggle';
 import { CheckOutFooter } from './CheckOutFooter';
 import { CompletionFields } from './CompletionFields';
@@ -83,6 +84,7 @@ export function CheckOutForm({ job }: { job: ProjectedJob }): ReactElement {
   return (
     <ScrollScreen
       header={<ScreenHeader title={t('completion.title')} />}
+      banner={<SyncBanner />}
       scrollRef={scrollRef}
       footer={
         <CheckOutFooter

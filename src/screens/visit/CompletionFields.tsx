@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/TextField';
 import type { ProjectedJob } from '../../domain/outbox-projection';
 import { useCompletionDraft } from '../../hooks/useCompletionDraft';
+import type { Concern } from '../../services/api/generated/types.gen';
 import { ConcernField } from './ConcernField';
 import { TaskResultList } from './TaskResultList';
 import type { CompletionNote } from './useCompletionNote';
@@ -17,6 +18,11 @@ interface CompletionFieldsProps {
 export function CompletionFields({ job, note }: CompletionFieldsProps): ReactElement {
   const { t } = useTranslation('visit');
   const { draft, updateDraft } = useCompletionDraft(job.id);
+
+  function changeConcern(concern: Concern | null): void {
+    // A worker who could not get in is not staying for the back-to-back job.
+    updateDraft(concern === 'no_answer' ? { concern, isChainEnabled: false } : { concern });
+  }
 
   return (
     <>
@@ -32,7 +38,7 @@ export function CompletionFields({ job, note }: CompletionFieldsProps): ReactEle
         error={note.error}
         onChangeText={text => updateDraft({ note: text })}
       />
-      <ConcernField value={draft.concern} onChange={concern => updateDraft({ concern })} />
+      <ConcernField value={draft.concern} onChange={changeConcern} />
     </>
   );
 }

@@ -19,6 +19,7 @@ export function TaskResultRow({ task, isLocked, onSelect }: TaskResultRowProps):
   const { t } = useTranslation('visit');
   const isDone = task.result === 'done';
   const isNotDone = task.result === 'not_done';
+  const reason = task.not_done_reason ?? undefined;
   const resultChip = isDone ? (
     <Chip icon={Check} tone="success" label={t('tasks.done')} />
   ) : (
@@ -29,9 +30,7 @@ export function TaskResultRow({ task, isLocked, onSelect }: TaskResultRowProps):
     <ListRow
       title={task.label}
       titleWeight="regular"
-      subtitle={
-        isNotDone ? t('tasks.notDoneWithReason', { reason: task.not_done_reason }) : undefined
-      }
+      subtitle={isNotDone && !isLocked ? t('tasks.notDoneWithReason', { reason }) : reason}
       subtitleColor="danger"
       trailing={
         isLocked ? (

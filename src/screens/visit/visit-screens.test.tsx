@@ -139,6 +139,18 @@ describe('check-out', () => {
     expect(getEvents()).toEqual([]);
   });
 
+  it('does not start the back-to-back job when nobody answered the door', async () => {
+    const { getEvents } = await launchApp('09:05', [openVisit, scheduledJob]);
+    await openCompletion();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Mark as a concern' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Nobody answered the door' }));
+    fireEvent.changeText(screen.getByLabelText('Visit note'), 'Knocked three times.');
+    await pressButton('Confirm check-out');
+
+    expect(getEvents()).toMatchObject([{ kind: 'check_out', auto: false }]);
+  });
+
   it.each([
     [2000, 1],
     [2001, 0],
