@@ -51,7 +51,9 @@ def list_threads(*, profile: Profile, search: str) -> QuerySet[Any]:
     """Return one profile per thread, with `thread` and `unread_count`, latest message first."""
     return (
         get_thread_workers(profile)
-        .filter(Q(role=Role.WORKER) | Q(thread__isnull=False), display_name__icontains=search)
+        .filter(
+            Q(role=Role.WORKER) | Q(thread__isnull=False), display_name__unaccent__icontains=search
+        )
         .select_related("thread__last_message__sender")
         .annotate(unread_count=_build_unread_count(profile))
         .order_by(
