@@ -4019,7 +4019,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/HandoverNote'
+        are_notes_withheld:
+          type: boolean
+          description: The caller may not read the access notes and handover notes,
+            so both are empty.
       required:
+      - are_notes_withheld
       - attachments
       - attendance_status
       - cancellation_reason

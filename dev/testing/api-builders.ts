@@ -109,6 +109,7 @@ export function buildJob(overrides: Partial<Job> = {}): Job {
     notes: [],
     attachments: [],
     handover_notes: [],
+    are_notes_withheld: false,
     ...overrides,
   };
 }

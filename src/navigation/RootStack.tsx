@@ -53,7 +53,6 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Route" component={RouteScreen} />
             <Stack.Screen name="LocationCheck" component={LocationCheckScreen} />
             <Stack.Screen name="VisitCompletion" component={VisitCompletionScreen} />
-            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
             <Stack.Screen name="Signature" component={SignatureScreen} />
           </>
         )}
@@ -78,6 +77,7 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Conversation" component={ConversationScreen} />
             <Stack.Screen name="WorkerHours" component={WorkerHoursScreen} />
             <Stack.Screen name="Attachment" component={AttachmentScreen} />
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
           </>
         )}
         <Stack.Screen name="MagicLinkVerify" component={MagicLinkVerifyScreen} />

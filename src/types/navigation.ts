@@ -38,7 +38,7 @@ export type StackParams = {
     initialReading?: LocationReading;
   };
   VisitCompletion: { jobId: string };
-  NoteEditor: { jobId: string; isConcern?: boolean };
+  NoteEditor: { jobId: string; isNoAnswerReport?: boolean };
   Signature: { jobId: string };
 
   CoordinatorTabs: NavigatorScreenParams<CoordinatorTabParams> | undefined;

@@ -111,7 +111,8 @@ def build_job_details(profile: Profile, job_rows: Sequence[Row]) -> Sequence[Row
         )
         job["attendance_status"] = attendance.attendance_status
         job["is_voided"] = attendance.state == VisitState.VOIDED
-        if not can_read_restricted_notes(profile, job):
+        job["are_notes_withheld"] = not can_read_restricted_notes(profile, job)
+        if job["are_notes_withheld"]:
             job["client"]["access_notes"] = ""
             job["handover_notes"] = []
         del job["deleted_at"]

@@ -64,6 +64,9 @@ class JobSerializer(JobBaseSerializer):
     notes = VisitNoteSerializer(many=True)
     attachments = AttachmentSerializer(many=True)
     handover_notes = HandoverNoteSerializer(many=True)
+    are_notes_withheld = serializers.BooleanField(
+        help_text="The caller may not read the access notes and handover notes, so both are empty."
+    )
 
 
 class JobSummarySerializer(JobBaseSerializer):

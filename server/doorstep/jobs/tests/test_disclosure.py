@@ -16,8 +16,8 @@ from doorstep.visits.tests.factories import (
     build_note_payload,
 )
 
-DISCLOSED = ("Key safe 4821", 1)
-WITHHELD = ("", 0)
+DISCLOSED = ("Key safe 4821", 1, False)
+WITHHELD = ("", 0, True)
 
 
 @pytest.fixture(autouse=True)
@@ -26,7 +26,8 @@ def earlier_note(job, other_worker):
 
 
 def get_restricted_notes(response):
-    return response.data["client"]["access_notes"], len(response.data["handover_notes"])
+    job = response.data
+    return job["client"]["access_notes"], len(job["handover_notes"]), job["are_notes_withheld"]
 
 
 @pytest.mark.parametrize(
