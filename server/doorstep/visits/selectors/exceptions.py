@@ -46,8 +46,13 @@ def build_flagged_events(event_rows: Sequence[Row]) -> list[Row]:
     return [{**event, "latest_reply": find_latest_reply(event)} for event in event_rows]
 
 
-def count_exceptions(coordinator: Profile) -> dict[str, int]:
+def count_exceptions(
+    coordinator: Profile, time_range: tuple[datetime, datetime] | None
+) -> dict[str, int]:
     events = VisitEvent.objects.filter(org_id=coordinator.org_id, review__in=UNRESOLVED_REVIEWS)
+    if time_range is not None:
+        start, end = time_range
+        events = events.filter(occurred_at__gte=start, occurred_at__lt=end)
     return events.aggregate(
         pending=Count("id", filter=Q(review=Review.PENDING)),
         queried=Count("id", filter=Q(review=Review.QUERIED)),

@@ -60,6 +60,15 @@ def test_counts_cover_the_organisations_unresolved_events(coordinator_api_client
     assert coordinator_api_client.get("/exceptions/counts").data == {"pending": 2, "queried": 1}
 
 
+def test_counts_can_be_limited_to_a_range(coordinator_api_client, job, event):
+    VisitEventFactory(job=create_offset_job(job, DAY), review="pending")
+    query = build_range_query(event.occurred_at, event.occurred_at + DAY)
+
+    response = coordinator_api_client.get("/exceptions/counts", query)
+
+    assert response.data == {"pending": 1, "queried": 0}
+
+
 def test_flagged_event_is_published_to_coordinators(post_event, job, coordinator, capture_frames):
     with capture_frames(coordinator) as frames:
         event = post_event(job, distance_m=900)

@@ -6,7 +6,11 @@ from rest_framework.response import Response
 
 from doorstep.core.pagination import build_list_response, paginate_queryset
 from doorstep.core.permissions import IsCoordinator
-from doorstep.core.serializers import ApiErrorSerializer, PageQuerySerializer
+from doorstep.core.serializers import (
+    ApiErrorSerializer,
+    OptionalRangeSerializer,
+    PageQuerySerializer,
+)
 from doorstep.core.validation import parse_body, parse_query
 from doorstep.core.views import ApiView
 from doorstep.visits.choices import UNRESOLVED_REVIEWS
@@ -50,9 +54,16 @@ class ExceptionListView(ApiView):
 class ExceptionCountsView(ApiView):
     permission_classes = [IsCoordinator]
 
-    @extend_schema(operation_id="getExceptionCounts", responses=ExceptionCountsSerializer)
+    @extend_schema(
+        operation_id="getExceptionCounts",
+        parameters=[OptionalRangeSerializer],
+        responses=ExceptionCountsSerializer,
+    )
     def get(self, request: Request) -> Response:
-        return Response(count_exceptions(self.profile))
+        """Counts of unresolved events. `from` and `to` bound `occurred_at`."""
+        query = parse_query(request, OptionalRangeSerializer)
+        time_range = (query["from"], query["to"]) if "from" in query else None
+        return Response(count_exceptions(self.profile, time_range))
 
 
 class ExceptionAcceptanceView(ApiView):
