@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { FloatingHeader } from '../../components/headers/FloatingHeader';
+import { Screen } from '../../components/layout/Screen';
+import { MapSurface } from '../../components/maps/MapSurface';
+import { useDevice } from '../../device/device-context';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
+import { SyncBanner } from '../shared/SyncBanner';
+import type { ScheduleMap } from './schedule-map';
+
+const VISIBLE_MAP_HEIGHT = 124;
+/** Window height, at the default font scale, below which the list needs the map's space. */
+const MIN_WINDOW_HEIGHT_FOR_MAP = 640;
+
+interface ScheduleLayoutProps {
+  header: ReactNode;
+  map: ScheduleMap | null;
+  onMarkerPress(jobId: string): void;
+  children: ReactNode;
+}
+
+export function ScheduleLayout({
+  header,
+  map,
+  onMarkerPress,
+  children,
+}: ScheduleLayoutProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { MapView } = useDevice();
+  const { isLarge, radii } = useTheme();
+  const { fontScale, height } = useWindowDimensions();
+  const styles = useStyles();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const hasSpaceForMap = !isLarge && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_MAP;
+
+  if (map === null || MapView === null || !hasSpaceForMap) {
+    return (
+      <Screen header={header} banner={<SyncBanner />}>
+        {children}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isEdgeToEdge
+      header={
+        <FloatingHeader onHeightChange={setHeaderHeight}>
+          {header}
+          <SyncBanner />
+        </FloatingHeader>
+      }
+    >
+      <MapSurface
+        {...map}
+        accessibilityLabel={t('mapLabel')}
+        height={headerHeight + VISIBLE_MAP_HEIGHT + radii.sheet}
+        insets={{ top: headerHeight, bottom: radii.sheet }}
+        onMarkerPress={onMarkerPress}
+      />
+      <View style={styles.sheet}>{children}</View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  sheet: {
+    flex: 1,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));

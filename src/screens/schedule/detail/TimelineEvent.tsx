@@ -1,0 +1,52 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../../components/layout/Row';
+import { TimelineRow } from '../../../components/list-items/TimelineRow';
+import { Typography } from '../../../components/texts/Typography';
+import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { useProfile } from '../../../hooks/useProfile';
+import { EventChip } from '../../shared/EventChip';
+import { EventExplanation } from '../../shared/EventExplanation';
+import { RecordDeliveryStatus } from './RecordDeliveryStatus';
+
+interface TimelineEventProps {
+  event: ProjectedJob['events'][number];
+  time: string;
+  isLast: boolean;
+}
+
+export function TimelineEvent({ event, time, isLast }: TimelineEventProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const isOwnEvent = event.worker_id === useProfile().id;
+  const isUnderReview = event.review === 'pending' || event.review === 'queried';
+
+  return (
+    <TimelineRow
+      icon={event.kind === 'check_in' ? LogIn : LogOut}
+      tone={isUnderReview ? 'warning' : 'success'}
+      title={t(`timeline.${event.auto ? 'automaticEvents' : 'events'}.${event.kind}`)}
+      subtitle={isOwnEvent ? undefined : event.worker_name}
+      time={time}
+      isLast={isLast}
+    >
+      <Row isWrapping>
+        <EventChip event={event} />
+        {event.review !== 'none' && (
+          <Typography variant="label" color="textSecondary">
+            {t(`timeline.reviews.${event.review}`)}
+          </Typography>
+        )}
+      </Row>
+      <EventExplanation event={event} />
+      {event.review === 'accepted' && event.review_comment !== null && (
+        <Typography variant="label" color="textSecondary">
+          {t('timeline.reviewComment', { comment: event.review_comment })}
+        </Typography>
+      )}
+      <RecordDeliveryStatus record={event} />
+    </TimelineRow>
+  );
+}

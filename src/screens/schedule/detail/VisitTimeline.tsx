@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../../components/cards/Card';
+import { SectionHeader } from '../../../components/headers/SectionHeader';
+import { listTimelineEntries, type TimelineEntry } from '../../../domain/job-detail';
+import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { toCalendarDate } from '../../../services/format/calendar';
+import { TimelineEvent } from './TimelineEvent';
+import { TimelineNote } from './TimelineNote';
+
+export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { formatDayAndTime, formatTime } = useFormatters();
+  const entries = listTimelineEntries(job);
+
+  function renderEntry({ type, record }: TimelineEntry, index: number): ReactElement {
+    const isToday = toCalendarDate(record.occurred_at) === today;
+    const time = isToday ? formatTime(record.occurred_at) : formatDayAndTime(record.occurred_at);
+    const isLast = index === entries.length - 1;
+    return type === 'event' ? (
+      <TimelineEvent key={record.id} event={record} time={time} isLast={isLast} />
+    ) : (
+      <TimelineNote key={record.id} note={record} time={time} isLast={isLast} />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('timeline.title')} />
+      {entries.length > 0 && (
+        <Card>
+          <View>{entries.map(renderEntry)}</View>
+        </Card>
+      )}
+    </>
+  );
+}
