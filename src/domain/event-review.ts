@@ -1,4 +1,4 @@
-import type { ReviewFlag, VisitEvent } from '../services/api/generated/types.gen';
+import type { Client, ReviewFlag, VisitEvent } from '../services/api/generated/types.gen';
 import type { Coordinates } from './coordinates';
 
 const FLAG_PRIORITIES: Record<ReviewFlag, number> = {
@@ -37,4 +37,16 @@ export function getSuggestedPin(event: VisitEvent): Coordinates | null {
     event.exception_reason === 'wrong_address' || flags.includes('client_not_geocoded');
   const isReliable = !flags.includes('mock_location') && !flags.includes('poor_accuracy');
   return needsPin && isReliable ? getEventCoordinates(event) : null;
+}
+
+/** A position that was recorded for an earlier address must not replace the current pin. */
+export function getPinOffer(event: VisitEvent, client: Client): 'available' | 'applied' | 'none' {
+  const pin = getSuggestedPin(event);
+  if (pin === null) {
+    return 'none';
+  }
+  if (client.has_confirmed_location && client.lat === pin.lat && client.lng === pin.lng) {
+    return 'applied';
+  }
+  return client.address === event.client_address ? 'available' : 'none';
 }

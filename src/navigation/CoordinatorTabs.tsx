@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetExceptionCountsQuery } from '../redux/api/exceptions-api';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { ExceptionsScreen } from '../screens/exceptions/ExceptionsScreen';
 import { InboxScreen } from '../screens/messages/InboxScreen';
@@ -22,6 +23,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function CoordinatorTabs(): ReactElement {
   const { t } = useTranslation('navigation');
+  const { data: exceptionCounts } = useGetExceptionCountsQuery({});
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
@@ -33,7 +35,11 @@ export function CoordinatorTabs(): ReactElement {
       <Tab.Screen
         name="Exceptions"
         component={ExceptionsScreen}
-        options={{ title: t('tabs.exceptions'), tabBarIcon: createTabIcon(Flag) }}
+        options={{
+          title: t('tabs.exceptions'),
+          tabBarIcon: createTabIcon(Flag),
+          tabBarBadge: exceptionCounts?.pending,
+        }}
       />
       <Tab.Screen
         name="People"

@@ -1,0 +1,64 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from '../support/accounts';
+import { createClient, createEvent, createJob, getTimeFromNow } from '../support/builders';
+import { captureState } from '../support/capture-state';
+import { test } from '../support/fixtures';
+
+test('dashboard with demo data', async ({ demo, openPhone }) => {
+  const phone = await openPhone(demo.coordinator);
+  const { page } = phone;
+  await expect(page.getByText('Nobody answered the door').first()).toBeVisible();
+  await expect(page.getByText(/repeating job not booked/)).toBeVisible();
+  await captureState(phone, 'dashboard');
+
+  await page.getByRole('button', { name: 'Resolve' }).first().click();
+  await expect(page.getByLabel('What was done?')).toBeVisible();
+  await captureState(phone, 'dashboard-resolve-concern');
+  await phone.pressButton('Cancel');
+
+  await phone.pressButton(/repeating job not booked/);
+  await expect(page.getByText('Dates not booked')).toBeVisible();
+  await captureState(phone, 'dashboard-series-conflicts');
+  await phone.pressButton('Close');
+
+  await page
+    .getByRole('heading', { name: 'Overdue' })
+    .evaluate(heading => heading.scrollIntoView());
+  await captureState(phone, 'dashboard-groups');
+});
+
+test('dashboard from empty to offline', async ({ organisation, coordinator, openPhone }) => {
+  const phone = await openPhone(null);
+  const { page } = phone;
+  const restoreRequests = await phone.failRequests('/job-summaries');
+  const releaseRequests = await phone.stallRequests('/job-summaries');
+  await phone.signIn(coordinator);
+  await captureState(phone, 'dashboard-loading');
+
+  await releaseRequests();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureState(phone, 'dashboard-error');
+
+  await restoreRequests();
+  await phone.restartApp();
+  await expect(page.getByText('Add a client')).toBeVisible();
+  await captureState(phone, 'dashboard-empty');
+
+  const worker = await createAccount(organisation, 'worker', 'Alexandrina Featherstonehaugh');
+  await coordinator.api.patch(`/workers/${worker.id}`, { phone: '0491 570 156' });
+  const client = await createClient(coordinator, { name: 'Konstantina Papadopoulos-Whitfield' });
+  await expect(page.getByText(/open the roster/)).toBeVisible();
+  await captureState(phone, 'dashboard-no-jobs');
+
+  const earlierJob = await createJob(coordinator, { worker, start: getTimeFromNow(-100) });
+  await createEvent(worker, earlierJob, 'check_in', { time: getTimeFromNow(-98) });
+  await createJob(coordinator, { worker, client, start: getTimeFromNow(-22) });
+  await phone.pressButton('1 Late');
+  await phone.setAirplaneMode(true);
+  await expect(page.getByText(/Still at an earlier visit/)).toBeVisible();
+  await captureState(phone, 'dashboard-filtered-offline');
+
+  await phone.pressButton('0 Flagged');
+  await captureState(phone, 'dashboard-filter-empty');
+});

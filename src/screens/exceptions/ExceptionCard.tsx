@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BasePressable } from '../../components/buttons/BasePressable';
+import { Card } from '../../components/cards/Card';
+import { CheckMark } from '../../components/icons/CheckMark';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { Typography } from '../../components/texts/Typography';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../themes/sizes';
+import { EventChip } from '../shared/EventChip';
+import { EventExplanation } from '../shared/EventExplanation';
+import { EventMap } from '../shared/EventMap';
+import { ClientPinButton } from './ClientPinButton';
+import { getEventSubtitle } from './event-subtitle';
+import { ReviewButtons } from './ReviewButtons';
+import { ReviewComments } from './ReviewComments';
+import type { ExceptionActionProps } from './sheet-props';
+import type { EventSelection } from './useEventSelection';
+
+const MAP_HEIGHT = 140;
+
+interface ExceptionCardProps extends ExceptionActionProps {
+  today: string;
+  hasMap: boolean;
+  selection: EventSelection;
+}
+
+export function ExceptionCard({
+  event,
+  today,
+  hasMap,
+  selection,
+  onOpenSheet,
+}: ExceptionCardProps): ReactElement {
+  const formatters = useFormatters();
+  const isSelecting = selection.isActive;
+  const isSelected = selection.selectedIds.includes(event.id);
+
+  return (
+    <Card isFlush isHighlighted={isSelected} style={styles.card}>
+      <BasePressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        onPress={() => (isSelecting ? selection.toggleEvent(event.id) : onOpenSheet('details'))}
+      >
+        {hasMap && !isSelecting && (
+          <View aria-hidden>
+            <EventMap event={event} height={MAP_HEIGHT} />
+          </View>
+        )}
+        <Row gap="md" align="flex-start" style={styles.content}>
+          {isSelecting && <CheckMark isChecked={isSelected} />}
+          <Column isFlexible gap="sm">
+            <Column gap="xxs">
+              <Row isWrapping justify="space-between">
+                <Typography variant="heading">{event.client_name}</Typography>
+                <EventChip event={event} />
+              </Row>
+              <Typography variant="label" color="textSecondary">
+                {getEventSubtitle(event, today, formatters)}
+              </Typography>
+            </Column>
+            <EventExplanation event={event} />
+            <ReviewComments event={event} />
+          </Column>
+        </Row>
+      </BasePressable>
+      {!isSelecting && event.review !== 'accepted' && (
+        <Column gap="sm" style={styles.actions}>
+          <ClientPinButton event={event} onOpenSheet={onOpenSheet} />
+          <ReviewButtons event={event} onOpenSheet={onOpenSheet} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
