@@ -49,8 +49,10 @@ async function waitForStableLayout(): Promise<void> {
 
 export async function applyVariant(phone: Phone, variant: Variant): Promise<void> {
   const { page } = phone;
-  await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  // A media query that a render reads before the next frame fires no change event.
+  await page.evaluate(waitForStableLayout);
+  await page.setViewportSize(variant.viewport);
   await phone.setDeviceState({ fontScale: variant.fontScale });
   await page.evaluate(
     action => window.appStore.dispatch(action),
