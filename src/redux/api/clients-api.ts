@@ -32,6 +32,15 @@ export const clientsApi = baseApi.injectEndpoints({
         body: changes,
         schema: zClient,
       }),
+      // The editor stays open after an address change, and must not show the old pin meanwhile.
+      onQueryStarted({ clientId }, { dispatch, queryFulfilled }): void {
+        queryFulfilled.then(
+          ({ data }) =>
+            dispatch(clientsApi.util.updateQueryData('getClient', clientId, () => data)),
+          // The caller of the mutation handles its failure.
+          () => undefined,
+        );
+      },
       invalidatesTags: ['client'],
     }),
   }),

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type {
   Worker,
   WorkerRequest,
@@ -34,6 +36,13 @@ export const workersApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['worker'],
     }),
+    resendInvitation: build.mutation<unknown, string>({
+      query: workerId => ({
+        method: 'POST',
+        path: `/workers/${workerId}/invitation`,
+        schema: z.unknown(),
+      }),
+    }),
   }),
 });
 
@@ -42,4 +51,5 @@ export const {
   useGetWorkerQuery,
   useCreateWorkerMutation,
   useUpdateWorkerMutation,
+  useResendInvitationMutation,
 } = workersApi;

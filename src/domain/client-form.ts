@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import type {
+  Client,
+  GeocodeStatus,
+  PatchedClientWriteRequest,
+} from '../services/api/generated/types.gen';
+import { zClientWriteRequest } from '../services/api/generated/zod.gen';
+import { getChangedValues } from './changed-values';
+import type { Coordinates } from './coordinates';
+
+export const GEOFENCE_RANGE_M = { minimum: 50, maximum: 1000, step: 50 };
+const DEFAULT_GEOFENCE_M = 150;
+const COORDINATES_PATTERN = /^\(?(-?\d+(?:\.\d+)?)[,\s]+(-?\d+(?:\.\d+)?)\)?$/;
+
+export interface ClientFormValues extends Pick<
+  Client,
+  'name' | 'address' | 'suburb' | 'geofence_m' | 'access_notes' | 'care_notes' | 'external_id'
+> {
+  /** A pin that was set by hand and is not saved yet. */
+  pin: Coordinates | null;
+}
+
+export type PinStatus = GeocodeStatus | 'unsaved_pin' | 'unsaved_address';
+
+export const clientFormSchema = zClientWriteRequest.extend({
+  name: z.string().trim().pipe(zClientWriteRequest.shape.name),
+  address: z.string().trim().pipe(zClientWriteRequest.shape.address),
+});
+
+const coordinatesSchema = zClientWriteRequest.pick({ lat: true, lng: true }).required();
+
+export function getClientFormValues(client?: Client): ClientFormValues {
+  return {
+    name: client?.name ?? '',
+    address: client?.address ?? '',
+    suburb: client?.suburb ?? '',
+    geofence_m: client?.geofence_m ?? DEFAULT_GEOFENCE_M,
+    access_notes: client?.access_notes ?? '',
+    care_notes: client?.care_notes ?? '',
+    external_id: client?.external_id ?? '',
+    pin: null,
+  };
+}
+
+/** Returns the stored pin, whether or not it is confirmed. */
+export function getSavedPin(client?: Client): Coordinates | null {
+  return client && client.lat !== null && client.lng !== null
+    ? { lat: client.lat, lng: client.lng }
+    : null;
+}
+
+/** Returns the pin that the client will have once `values` are saved. */
+export function getPinState(
+  values: ClientFormValues,
+  client?: Client,
+): { status: PinStatus; coordinates: Coordinates | null } {
+  if (values.pin) {
+    return { status: 'unsaved_pin', coordinates: values.pin };
+  }
+  if (client?.address !== values.address.trim()) {
+    return { status: 'unsaved_address', coordinates: null };
+  }
+  return { status: client.geocode_status, coordinates: getSavedPin(client) };
+}
+
+/** Returns only the edited fields, so that a save overwrites no concurrent edit of the others. */
+export function getClientChanges(
+  values: ClientFormValues,
+  client: Client,
+): PatchedClientWriteRequest {
+  const { pin, ...changes } = getChangedValues(getClientFormValues(client), values);
+  // A new address clears an omitted `suburb`, and no lookup refills it after a manual pin.
+  const isSuburbNeeded = pin && 'address' in changes;
+  return { ...changes, ...pin, ...(isSuburbNeeded && { suburb: values.suburb }) };
+}
+
+/** Parses "latitude, longitude" in decimal degrees. Returns null for any other text. */
+export function parseCoordinates(text: string): Coordinates | null {
+  const [, lat, lng] = COORDINATES_PATTERN.exec(text.trim()) ?? [];
+  return coordinatesSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data ?? null;
+}

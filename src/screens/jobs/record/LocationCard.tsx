@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/cards/Card';
+import { SettingsRow } from '../../../components/list-items/SettingsRow';
+import { useDevice } from '../../../device/device-context';
+import { getEventCoordinates } from '../../../domain/event-review';
+import type { Job } from '../../../services/api/generated/types.gen';
+import { EventMap } from '../../shared/EventMap';
+
+/** The visit's address, under the map of its first flagged event, or else its first event. */
+export function LocationCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  const hasMap = useDevice().MapView !== null;
+  const locatedEvents = job.events.filter(getEventCoordinates);
+  const event = locatedEvents.find(({ review }) => review !== 'none') ?? locatedEvents[0];
+
+  return (
+    <Card isFlush>
+      {event && <EventMap event={event} />}
+      <SettingsRow
+        icon={MapPin}
+        title={job.events[0]?.client_address ?? job.client.address}
+        subtitle={event && hasMap ? t(`event.mapCaptions.${event.kind}`) : undefined}
+        onPress={() => navigation.navigate('ClientEditor', { clientId: job.client_id })}
+      />
+    </Card>
+  );
+}

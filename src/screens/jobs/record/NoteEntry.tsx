@@ -1,0 +1,95 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Timer from 'lucide-react-native/icons/timer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../../components/badges/Chip';
+import { Card } from '../../../components/cards/Card';
+import { DeliveryStatus } from '../../../components/feedback/DeliveryStatus';
+import type { IconComponent } from '../../../components/icons/Icon';
+import { Row } from '../../../components/layout/Row';
+import { TimelineRow } from '../../../components/list-items/TimelineRow';
+import { Typography } from '../../../components/texts/Typography';
+import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { listRecordedVisits } from '../../../domain/recorded-visit';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useAppDispatch } from '../../../redux/hooks';
+import { retryOutboxItems } from '../../../redux/outbox/outbox-thunks';
+import type { Correction, Job } from '../../../services/api/generated/types.gen';
+import { isVoidingCorrection } from '../../../services/corrections/correction-form';
+import type { Tone } from '../../../themes/tones';
+
+interface NoteEntryProps {
+  note: ProjectedJob['notes'][number];
+  job: Job;
+  time: string;
+  isLast: boolean;
+}
+
+export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElement {
+  const { t } = useTranslation('record', { keyPrefix: 'note' });
+  const dispatch = useAppDispatch();
+  const { correction, concern, outbox_item_id: outboxItemId } = note;
+  const isOpenConcern =
+    concern !== null && job.notes.every(other => other.resolves_note_id !== note.id);
+
+  function getHeading(): { icon: IconComponent; tone: Tone; title: string } {
+    if (correction) {
+      return isVoidingCorrection(correction)
+        ? { icon: Ban, tone: 'danger', title: t('voided') }
+        : { icon: Timer, tone: 'info', title: t('correction') };
+    }
+    if (concern) {
+      return { icon: TriangleAlert, tone: 'danger', title: t(`concerns.${concern}`) };
+    }
+    return note.resolves_note_id
+      ? { icon: Check, tone: 'success', title: t('resolution') }
+      : { icon: NotebookPen, tone: 'neutral', title: t('title') };
+  }
+
+  return (
+    <TimelineRow {...rowProps} {...getHeading()} subtitle={note.author_name}>
+      {correction && <CorrectionSummary correction={correction} job={job} />}
+      <Typography selectable>{note.body}</Typography>
+      {isOpenConcern && (
+        <Row>
+          <Chip icon={TriangleAlert} tone="danger" label={t('open')} />
+        </Row>
+      )}
+      {outboxItemId !== null && (
+        <DeliveryStatus
+          status={note.delivery_status}
+          onRetry={() => dispatch(retryOutboxItems([outboxItemId]))}
+        />
+      )}
+    </TimelineRow>
+  );
+}
+
+function CorrectionSummary({
+  correction,
+  job,
+}: {
+  correction: Correction;
+  job: Job;
+}): ReactElement {
+  const { t } = useTranslation('record');
+  const { formatDayAndTimeRange } = useFormatters();
+  const { corrected_start: start, corrected_end: end } = correction;
+  const visit = listRecordedVisits(job).find(({ workerId }) => workerId === correction.worker_id);
+
+  return (
+    <Card accessible>
+      {start && end && <Typography weight="bold">{formatDayAndTimeRange(start, end)}</Typography>}
+      <Typography variant="label" color="textSecondary">
+        {t('note.correctionReason', {
+          name: visit?.workerName ?? t('note.formerWorker'),
+          reason: t(`correction.reasons.${correction.reason}`),
+        })}
+      </Typography>
+    </Card>
+  );
+}

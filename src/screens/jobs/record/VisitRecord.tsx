@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { JobStatusChip } from '../../../components/badges/JobStatusChip';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { ScreenHeader } from '../../../components/headers/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { ListRow } from '../../../components/list-items/ListRow';
+import { IconText } from '../../../components/texts/IconText';
+import { Typography } from '../../../components/texts/Typography';
+import { getDisplayStatus } from '../../../domain/display-status';
+import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { listRecordedVisits } from '../../../domain/recorded-visit';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useNow } from '../../../hooks/useNow';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useSynchronize } from '../../../hooks/useSynchronize';
+import { VisitTimesCard } from '../../record/VisitTimesCard';
+import { SyncBanner } from '../../shared/SyncBanner';
+import { LocationCard } from './LocationCard';
+import { TaskResults } from './TaskResults';
+import { Timeline } from './Timeline';
+
+interface VisitRecordProps {
+  job: ProjectedJob;
+  /** Omitted once the job's status is final. */
+  onCancelJob?(): void;
+}
+
+export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElement {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  const { formatDayAndTimeRange } = useFormatters();
+  const nowMs = useNow();
+  const refreshProps = usePullToRefresh(useSynchronize());
+  const jobId = job.id;
+
+  return (
+    <ScrollScreen
+      {...refreshProps}
+      header={
+        <ScreenHeader
+          title={t('title')}
+          trailing={<JobStatusChip status={getDisplayStatus(job, nowMs)} />}
+        />
+      }
+      banner={<SyncBanner />}
+      footer={
+        <PillButton
+          variant="secondary"
+          icon={NotebookPen}
+          label={t('addNote')}
+          onPress={() => navigation.navigate('NoteEditor', { jobId })}
+        />
+      }
+    >
+      <View>
+        <Typography role="heading" variant="display">
+          {job.client.name}
+        </Typography>
+        <Typography color="textSecondary">
+          {formatDayAndTimeRange(job.scheduled_start, job.scheduled_end)}
+        </Typography>
+      </View>
+      {listRecordedVisits(job).map(visit => (
+        <VisitTimesCard key={visit.workerId} job={job} visit={visit}>
+          <ListRow
+            icon={Timer}
+            title={t('correctTimes')}
+            titleColor="success"
+            aria-label={t('correctTimesFor', { name: visit.workerName })}
+            onPress={() => navigation.navigate('Correction', { jobId, workerId: visit.workerId })}
+          />
+        </VisitTimesCard>
+      ))}
+      <LocationCard job={job} />
+      <Timeline job={job} />
+      {job.tasks.length > 0 && <TaskResults tasks={job.tasks} />}
+      <IconText icon={Lock} text={t('readOnly')} />
+      {onCancelJob && <TextButton label={t('cancelJob')} color="danger" onPress={onCancelJob} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import Hash from 'lucide-react-native/icons/hash';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import User from 'lucide-react-native/icons/user';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { FormTextField } from '../../../components/forms/FormTextField';
+import type { Client } from '../../../services/api/generated/types.gen';
+import { PinCard } from './PinCard';
+
+export function ClientFields({ client }: { client?: Client }): ReactElement {
+  const { t } = useTranslation('people', { keyPrefix: 'client' });
+  const addressRef = useRef<TextInput>(null);
+
+  // Autofill is off because it would offer the coordinator's own name and address.
+  return (
+    <>
+      <FormTextField
+        name="name"
+        label={t('name')}
+        icon={User}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => addressRef.current?.focus()}
+      />
+      <FormTextField
+        ref={addressRef}
+        name="address"
+        label={t('address')}
+        icon={MapPin}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <PinCard client={client} />
+      <FormTextField
+        name="suburb"
+        label={t('suburb')}
+        hint={t('suburbHint')}
+        icon={Signpost}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <FormTextField
+        name="access_notes"
+        label={t('accessNotes')}
+        hint={t('accessNotesHint')}
+        icon={KeyRound}
+        multiline
+        minLineCount={2}
+      />
+      <FormTextField
+        name="care_notes"
+        label={t('careNotes')}
+        icon={HeartHandshake}
+        multiline
+        minLineCount={2}
+      />
+      <FormTextField
+        name="external_id"
+        label={t('externalId')}
+        hint={t('externalIdHint')}
+        icon={Hash}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </>
+  );
+}

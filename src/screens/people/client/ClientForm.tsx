@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { type FormikHelpers, FormikProvider } from 'formik';
+import Archive from 'lucide-react-native/icons/archive';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { PillButton } from '../../../components/buttons/PillButton';
+import { NoticeCard } from '../../../components/cards/NoticeCard';
+import { useToast } from '../../../components/feedback/toast-context';
+import { createFormValidator } from '../../../components/forms/form-validator';
+import { ScreenHeader } from '../../../components/headers/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
+import {
+  clientFormSchema,
+  type ClientFormValues,
+  getClientChanges,
+  getClientFormValues,
+  getPinState,
+} from '../../../domain/client-form';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCreateClientMutation, useUpdateClientMutation } from '../../../redux/api/clients-api';
+import type { Client } from '../../../services/api/generated/types.gen';
+import { FormFooter } from '../../shared/FormFooter';
+import { SyncBanner } from '../../shared/SyncBanner';
+import { useLiveForm } from '../editor/useLiveForm';
+import { ArchiveButton } from './ArchiveButton';
+import { ClientFields } from './ClientFields';
+import { ClientLinks } from './ClientLinks';
+
+const validate = createFormValidator(clientFormSchema);
+
+interface ClientFormProps {
+  client?: Client;
+  hasSaved: boolean;
+  onSaved(client: Client): void;
+}
+
+export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const [createClient] = useCreateClientMutation();
+  const [updateClient] = useUpdateClientMutation();
+  const scrollRef = useRef<ScrollView>(null);
+  const savedValues = useMemo(() => getClientFormValues(client), [client]);
+  const { formik, isDirty } = useLiveForm({ savedValues, validate, onSubmit: submitForm });
+  const { discardSheetProps, allowRemoval } = useDiscardGuard(isDirty);
+
+  function saveClient(values: ClientFormValues): Promise<Client> {
+    const { pin, ...fields } = values;
+    return client
+      ? updateClient({ clientId: client.id, changes: getClientChanges(values, client) }).unwrap()
+      : createClient({ ...fields, ...pin }).unwrap();
+  }
+
+  async function submitForm(
+    values: ClientFormValues,
+    form: FormikHelpers<ClientFormValues>,
+  ): Promise<void> {
+    const needsLookup = getPinState(values, client).status === 'unsaved_address';
+    const savedClient = await saveClient(values);
+    showToast(t('client.saved'), 'success');
+    if (needsLookup) {
+      form.resetForm({ values: getClientFormValues(savedClient) });
+      onSaved(savedClient);
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    } else {
+      allowRemoval();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormikProvider value={formik}>
+      <ScrollScreen
+        scrollRef={scrollRef}
+        header={
+          <ScreenHeader
+            title={t(client ? 'client.editTitle' : 'client.newTitle')}
+            trailing={client && <ArchiveButton client={client} />}
+          />
+        }
+        banner={<SyncBanner />}
+        footer={
+          hasSaved && !isDirty ? (
+            <PillButton label={t('common:actions.done')} onPress={navigation.goBack} />
+          ) : (
+            <FormFooter label={t('client.save')} />
+          )
+        }
+      >
+        {client?.archived && (
+          <NoticeCard
+            icon={Archive}
+            tone="warning"
+            title={t('client.archivedTitle')}
+            message={t('client.archivedMessage')}
+          />
+        )}
+        <ClientFields client={client} />
+        {client && <ClientLinks client={client} />}
+      </ScrollScreen>
+      <DiscardChangesSheet {...discardSheetProps} />
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,89 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Search from 'lucide-react-native/icons/search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PillButton } from '../../../components/buttons/PillButton';
+import { NoticeCard } from '../../../components/cards/NoticeCard';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import type { IconComponent } from '../../../components/icons/Icon';
+import { Typography } from '../../../components/texts/Typography';
+import { getSavedPin, type PinStatus } from '../../../domain/client-form';
+import type { Coordinates } from '../../../domain/coordinates';
+import { useUpdateClientMutation } from '../../../redux/api/clients-api';
+import type { Client } from '../../../services/api/generated/types.gen';
+import { spacing } from '../../../themes/sizes';
+import type { Tone } from '../../../themes/tones';
+import { useOutcomeToast } from '../editor/useOutcomeToast';
+
+const APPEARANCES: Record<PinStatus, { icon: IconComponent; tone: Tone }> = {
+  unsaved_address: { icon: Search, tone: 'info' },
+  unsaved_pin: { icon: MapPin, tone: 'info' },
+  pending: { icon: Clock, tone: 'info' },
+  matched: { icon: ShieldCheck, tone: 'success' },
+  manual: { icon: ShieldCheck, tone: 'success' },
+  needs_confirmation: { icon: MapPin, tone: 'warning' },
+  not_found: { icon: MapPinOff, tone: 'warning' },
+  failed: { icon: MapPinOff, tone: 'warning' },
+  unavailable: { icon: MapPinOff, tone: 'warning' },
+};
+
+interface PinStatusNoticeProps {
+  status: PinStatus;
+  client?: Client;
+  onPinChange(pin: Coordinates | null): void;
+}
+
+export function PinStatusNotice({
+  status,
+  client,
+  onPinChange,
+}: PinStatusNoticeProps): ReactElement {
+  const { t } = useTranslation('people', { keyPrefix: 'pin' });
+  const showOutcome = useOutcomeToast();
+  const [updateClient, { isLoading }] = useUpdateClientMutation();
+  const savedPin = getSavedPin(client);
+  const title = t(`status.${status}.title`);
+  useAnnouncement(title);
+
+  function getAction(): { label: string; onPress(): void } | undefined {
+    if (status === 'unsaved_pin') {
+      return { label: t('undo'), onPress: () => onPinChange(null) };
+    }
+    if (status === 'unsaved_address' && client?.has_confirmed_location) {
+      return { label: t('keep'), onPress: () => onPinChange(savedPin) };
+    }
+    if (status === 'needs_confirmation' && client && savedPin) {
+      const request = { clientId: client.id, changes: savedPin };
+      return {
+        label: t('confirm'),
+        onPress: () => showOutcome(updateClient(request).unwrap(), t('confirmed')),
+      };
+    }
+    return undefined;
+  }
+
+  const action = getAction();
+  return (
+    <NoticeCard {...APPEARANCES[status]} title={title}>
+      <Typography variant="label">{t(`status.${status}.message`)}</Typography>
+      {action && (
+        <PillButton
+          {...action}
+          isCompact
+          variant="inverse"
+          isBusy={isLoading}
+          style={styles.action}
+        />
+      )}
+    </NoticeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});

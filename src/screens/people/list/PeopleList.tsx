@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+
+import { TextButton } from '../../../components/buttons/TextButton';
+import { SkeletonList } from '../../../components/feedback/SkeletonList';
+import { SearchField } from '../../../components/inputs/SearchField';
+import { Column } from '../../../components/layout/Column';
+import { useListProps } from '../../../components/layout/useListProps';
+import { ListGroupItem } from '../../../components/list-items/ListGroupItem';
+import { FilterChips } from '../../../components/selectors/FilterChips';
+import { usePagedRows } from '../../../hooks/usePagedRows';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import type { Page } from '../../../services/api/pagination';
+import { spacing } from '../../../themes/sizes';
+import { useTheme } from '../../../themes/theme-context';
+import { LoadErrorState } from '../../shared/LoadErrorState';
+import { PeopleEmptyState, type PeopleEmptyStateProps } from './PeopleEmptyState';
+
+const STATUSES = ['active', 'inactive'] as const;
+
+interface PeopleListProps<Person> extends PeopleEmptyStateProps {
+  query: {
+    data?: { pages: Page<Person>[] };
+    currentData?: { pages: Page<Person>[] };
+    error?: unknown;
+    hasNextPage: boolean;
+    isFetching: boolean;
+    fetchNextPage(): unknown;
+    refetch(): unknown;
+  };
+  renderRow(person: Person): ReactElement;
+}
+
+export function PeopleList<Person extends { id: string }>({
+  section,
+  filter,
+  query,
+  renderRow,
+  onAdd,
+}: PeopleListProps<Person>): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const { colors } = useTheme();
+  const listProps = useListProps(usePullToRefresh(query.refetch));
+  const hasFailed = Boolean(query.error) && !query.isFetching;
+  // The previous filter's rows stay while the next load, but not after that load fails.
+  const { rows, loadNextPage } = usePagedRows({
+    ...query,
+    data: query.error ? query.currentData : query.data,
+  });
+  const statusLabels = { active: t('list.active'), inactive: t(`${section}.inactive`) };
+
+  function renderEmptyState(): ReactElement {
+    if (hasFailed) {
+      return <LoadErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return query.currentData ? (
+      <PeopleEmptyState section={section} filter={filter} onAdd={onAdd} />
+    ) : (
+      <SkeletonList variant="rows" count={6} />
+    );
+  }
+
+  function renderNextPageStatus(): ReactElement {
+    return hasFailed ? (
+      <TextButton label={t('list.loadMoreFailed')} onPress={loadNextPage} />
+    ) : (
+      <ActivityIndicator
+        aria-label={t('common:states.loading')}
+        color={colors.textSecondary}
+        style={styles.spinner}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      data={rows}
+      keyboardDismissMode="on-drag"
+      renderItem={({ item, index }) => (
+        <ListGroupItem index={index} count={rows.length}>
+          {renderRow(item)}
+        </ListGroupItem>
+      )}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <Column gap="xs" style={styles.header}>
+          <SearchField
+            label={t(`${section}.search`)}
+            value={filter.searchText}
+            onChangeText={filter.setSearchText}
+          />
+          <FilterChips
+            label={t('list.filter')}
+            options={STATUSES.map(value => ({ value, label: statusLabels[value] }))}
+            value={filter.status}
+            onChange={filter.setStatus}
+          />
+        </Column>
+      }
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={query.hasNextPage && rows.length > 0 ? renderNextPageStatus() : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
+  spinner: { padding: spacing.lg },
+});
