@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocationReading } from '../domain/location-outcome';
+import type { SeriesConflict } from '../services/api/generated/types.gen';
 
 export type WorkerTabParams = {
   Schedule: undefined;
@@ -42,7 +43,14 @@ export type StackParams = {
   Signature: { jobId: string };
 
   CoordinatorTabs: NavigatorScreenParams<CoordinatorTabParams> | undefined;
-  JobEditor: { jobId?: string; clientId?: string; workerId?: string; date?: string };
+  JobEditor: {
+    jobId?: string;
+    clientId?: string;
+    workerId?: string;
+    date?: string;
+    /** Books a replacement for this unbooked date of a series, and dismisses the conflict. */
+    seriesConflict?: SeriesConflict;
+  };
   Correction: { jobId: string; workerId: string; acceptedEventId?: string };
   ClientEditor: { clientId?: string };
   ClientHistory: { clientId: string };

@@ -1,0 +1,34 @@
+import House from 'lucide-react-native/icons/house';
+import { type ReactElement, useState } from 'react';
+
+import type { Option } from '../../components/inputs/option';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useGetClientQuery, useListClientsInfiniteQuery } from '../../redux/api/clients-api';
+import type { Client } from '../../services/api/generated/types.gen';
+import { PersonPicker, type PersonPickerOptions } from './PersonPicker';
+
+function buildClientOption(client: Client): Option {
+  return { value: client.id, label: client.name, description: client.address };
+}
+
+export function ClientPicker({ valueLabel, ...pickerProps }: PersonPickerOptions): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const listQuery = useListClientsInfiniteQuery({ search });
+  const { currentData: client } = useGetClientQuery(pickerProps.value, {
+    skip: pickerProps.value === '' || valueLabel !== undefined,
+  });
+
+  return (
+    <PersonPicker
+      icon={House}
+      {...pickerProps}
+      kind="client"
+      valueLabel={valueLabel ?? client?.name}
+      buildOption={buildClientOption}
+      listQuery={listQuery}
+      search={search}
+      onSearchChange={setSearchText}
+    />
+  );
+}

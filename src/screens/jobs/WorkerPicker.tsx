@@ -1,0 +1,33 @@
+import User from 'lucide-react-native/icons/user';
+import { type ReactElement, useState } from 'react';
+
+import type { Option } from '../../components/inputs/option';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useListWorkersInfiniteQuery } from '../../redux/api/workers-api';
+import type { Worker } from '../../services/api/generated/types.gen';
+import { PersonPicker, type PersonPickerOptions } from './PersonPicker';
+import { useWorkerName } from './useWorkerName';
+
+function buildWorkerOption(worker: Worker): Option {
+  return { value: worker.id, label: worker.display_name, description: worker.email };
+}
+
+export function WorkerPicker({ valueLabel, ...pickerProps }: PersonPickerOptions): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const listQuery = useListWorkersInfiniteQuery({ search, active: true, role: 'worker' });
+  const workerName = useWorkerName(pickerProps.value);
+
+  return (
+    <PersonPicker
+      icon={User}
+      {...pickerProps}
+      kind="worker"
+      valueLabel={valueLabel ?? workerName}
+      buildOption={buildWorkerOption}
+      listQuery={listQuery}
+      search={search}
+      onSearchChange={setSearchText}
+    />
+  );
+}
