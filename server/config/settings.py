@@ -91,8 +91,11 @@ CHANNEL_LAYERS = {
                     "address": REDIS_URL,
                     "max_connections": 2_000,
                     "socket_connect_timeout": 5,
-                    # Must exceed the layer's 5 s blocking read, or idle sockets are closed.
-                    "socket_timeout": 15,
+                    # A timeout would interrupt the layer's blocking read, and on Python 3.11 it
+                    # makes redis-py swallow the cancellation of a closed socket's reader.
+                    # Publishing applies REDIS_TIMEOUT_S itself.
+                    "socket_timeout": None,
+                    "socket_keepalive": True,
                 }
             ],
         },

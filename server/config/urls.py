@@ -6,7 +6,6 @@ urlpatterns = [
     path("", include("doorstep.clients.urls")),
     path("", include("doorstep.jobs.urls")),
     path("", include("doorstep.visits.urls")),
-    path("", include("doorstep.geo.urls")),
     path("", include("doorstep.attachments.urls")),
     path("", include("doorstep.messaging.urls")),
     path("", include("doorstep.reports.urls")),

@@ -12,7 +12,9 @@ def list_workers(
 ) -> QuerySet[Profile]:
     workers = Profile.objects.filter(org_id=coordinator.org_id)
     for term in search.split():
-        workers = workers.filter(Q(display_name__icontains=term) | Q(email__icontains=term))
+        workers = workers.filter(
+            Q(display_name__unaccent__icontains=term) | Q(email__icontains=term)
+        )
     if active is not None:
         workers = workers.filter(active=active)
     if role is not None:

@@ -101,7 +101,7 @@ def test_update_is_published(coordinator_api_client, coordinator, worker, captur
     ("query", "expected_names"),
     [
         ({"role": "worker"}, ["ana Silva", "Ben Silva"]),
-        ({"search": "silva BEN"}, ["Ben Silva"]),
+        ({"search": "silva BÉN"}, ["Ben Silva"]),
         ({"search": "%"}, []),
         ({"active": "false"}, ["ana Silva"]),
     ],
