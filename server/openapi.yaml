@@ -921,6 +921,18 @@ paths:
   /exceptions/counts:
     get:
       operationId: getExceptionCounts
+      description: Counts of unresolved events. `from` and `to` bound `occurred_at`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
       tags:
       - exceptions
       security:
