@@ -15,6 +15,8 @@ export interface FakeDeviceState {
   lifecycleState: LifecycleState;
   isAirplaneMode: boolean;
   isStorageFull: boolean;
+  /** False makes opening a store fail, as when the keychain that holds its key is locked. */
+  canOpenStores: boolean;
   isSplashVisible: boolean;
 
   locationPermission: LocationPermissionStatus;
@@ -61,6 +63,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   lifecycleState: 'active',
   isAirplaneMode: false,
   isStorageFull: false,
+  canOpenStores: true,
   isSplashVisible: true,
   locationPermission: 'granted',
   locationPromptResult: 'granted',

@@ -9,6 +9,9 @@ export function createFakeEncryptedStorage(
 ): EncryptedStorage {
   return {
     async openStore(name) {
+      if (!controls.getState().canOpenStores) {
+        throw new Error(`Cannot open store "${name}": canOpenStores is false.`);
+      }
       const store = createNamespacedStore(createNamespacedStore(disk, 'stores'), name);
       return {
         ...store,

@@ -10,6 +10,7 @@ import type { StackParams } from '../types/navigation';
 import { CoordinatorBackgroundTasks } from './CoordinatorBackgroundTasks';
 import { RootStack } from './RootStack';
 import { useDeepLinks } from './useDeepLinks';
+import { usePasswordOffer } from './usePasswordOffer';
 import { WorkerBackgroundTasks } from './WorkerBackgroundTasks';
 
 export function NavigationRoot(): ReactElement {
@@ -22,6 +23,7 @@ export function NavigationRoot(): ReactElement {
 
   // Outside the boundary, so that a restart does not reopen the link that launched the app.
   useDeepLinks(navigationRef, isReady);
+  usePasswordOffer(navigationRef, isReady);
 
   return (
     <ErrorBoundary crashReporter={crashReporter}>

@@ -40,12 +40,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group navigationKey={`${role}:${userId}`}>
-        {role === undefined && (
-          <>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="MagicLinkRequest" component={MagicLinkRequestScreen} />
-          </>
-        )}
+        {role === undefined && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {role === 'worker' && (
           <>
             <Stack.Screen name="WorkerTabs" component={WorkerTabs} />
@@ -80,6 +75,7 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
           </>
         )}
+        <Stack.Screen name="MagicLinkRequest" component={MagicLinkRequestScreen} />
         <Stack.Screen name="MagicLinkVerify" component={MagicLinkVerifyScreen} />
       </Stack.Group>
     </Stack.Navigator>

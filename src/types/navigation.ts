@@ -24,7 +24,7 @@ export type StackParams = {
   MagicLinkVerify: { code: string };
 
   Settings: undefined;
-  Password: undefined;
+  Password: { isOffer: boolean } | undefined;
   Sync: undefined;
   Conversation: { workerId: string };
   WorkerHours: { workerId: string; fromDate?: string; toDate?: string };

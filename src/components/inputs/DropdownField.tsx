@@ -1,7 +1,8 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { IDropdownRef } from 'react-native-element-dropdown';
 
+import { ModalSuspensionContext } from '../sheets/modal-suspension-context';
 import { DropdownList, type DropdownListOptions } from './DropdownList';
 import type { Option } from './option';
 import { PickerField, type PickerFieldOptions } from './PickerField';
@@ -30,6 +31,13 @@ export function DropdownField<Value extends string>({
   // Server-side search replaces `options`, which can drop the chosen one.
   const [chosenOption, setChosenOption] = useState<Option<Value>>();
   const selectedOption = [...options, chosenOption].find(option => option?.value === value);
+  const isSuspended = useContext(ModalSuspensionContext);
+
+  useEffect(() => {
+    if (isOpen && isSuspended) {
+      listRef.current?.close();
+    }
+  }, [isOpen, isSuspended]);
 
   return (
     <View>

@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
+
+import { ModalSuspensionContext } from './modal-suspension-context';
 
 const DISMISSAL_DURATION_MS = 450;
 
@@ -8,7 +10,9 @@ let lastDismissalTimeMs = Number.NEGATIVE_INFINITY;
  * Returns the `visible` prop for a Modal. iOS ignores a presentation that starts while another
  * modal is being dismissed, so opening is delayed until the latest dismissal has finished.
  */
-export function useModalPresentation(isVisible: boolean): boolean {
+export function useModalPresentation(isRequested: boolean): boolean {
+  const isSuspended = useContext(ModalSuspensionContext);
+  const isVisible = isRequested && !isSuspended;
   const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {

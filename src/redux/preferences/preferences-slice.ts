@@ -2,7 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../services/api/generated/types.gen';
 import type { ThemePreference } from '../../themes/theme';
-import { profileReceived, sessionEnded, sessionStarted } from '../session/session-slice';
+import {
+  magicLinkConsumed,
+  profileReceived,
+  sessionEnded,
+  sessionStarted,
+} from '../session/session-slice';
 
 const PROFILE_SETTING_NAMES = ['large_ui', 'app_lock'] as const;
 
@@ -12,6 +17,8 @@ interface PreferencesState extends ProfileSettings {
   theme: ThemePreference;
   /** Changes made on this device that the profile does not have yet. They override the profile. */
   unsavedSettings: Partial<ProfileSettings>;
+  /** Lower-case address of a requested password reset. Persisted, as its link can launch the app. */
+  passwordResetEmail: string | null;
 }
 
 const initialState: PreferencesState = {
@@ -19,6 +26,7 @@ const initialState: PreferencesState = {
   large_ui: false,
   app_lock: false,
   unsavedSettings: {},
+  passwordResetEmail: null,
 };
 
 function applyProfile(state: PreferencesState, profile: Profile): void {
@@ -41,13 +49,20 @@ export const preferencesSlice = createSlice({
       Object.assign(state, action.payload);
       Object.assign(state.unsavedSettings, action.payload);
     },
+    passwordResetRequested(state, action: PayloadAction<string>) {
+      state.passwordResetEmail = action.payload.toLowerCase();
+    },
   },
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, (state, action) => applyProfile(state, action.payload.profile))
       .addCase(profileReceived, (state, action) => applyProfile(state, action.payload))
+      .addCase(magicLinkConsumed, state => {
+        state.passwordResetEmail = null;
+      })
       // The theme and large controls also apply to the sign-in screen.
       .addCase(sessionEnded, ({ theme, large_ui }) => ({ ...initialState, theme, large_ui })),
 });
 
-export const { themeChanged, profileSettingsChanged } = preferencesSlice.actions;
+export const { themeChanged, profileSettingsChanged, passwordResetRequested } =
+  preferencesSlice.actions;

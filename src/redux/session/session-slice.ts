@@ -9,6 +9,8 @@ export interface MagicLinkSignIn {
   /** Already consumed. Android passes a launch link to the app again on later launches. */
   code: string;
   signedInAt: string;
+  /** The user has no password or asked to reset it, and has not yet seen the Password screen. */
+  isPasswordOfferDue: boolean;
 }
 
 interface SessionState {
@@ -49,6 +51,11 @@ export const sessionSlice = createSlice({
     magicLinkConsumed(state, action: PayloadAction<MagicLinkSignIn>) {
       state.magicLinkSignIn = action.payload;
     },
+    passwordOfferShown(state) {
+      if (state.magicLinkSignIn) {
+        state.magicLinkSignIn.isPasswordOfferDue = false;
+      }
+    },
     profileReceived(state, action: PayloadAction<Profile>) {
       state.profile = reuseUnchangedParts(state.profile, action.payload);
     },
@@ -58,5 +65,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, magicLinkConsumed, profileReceived, syncCompleted } =
-  sessionSlice.actions;
+export const {
+  sessionStarted,
+  sessionEnded,
+  magicLinkConsumed,
+  passwordOfferShown,
+  profileReceived,
+  syncCompleted,
+} = sessionSlice.actions;

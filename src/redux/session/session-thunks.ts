@@ -1,8 +1,11 @@
+import { z } from 'zod';
+
 import type { Profile, TokenPair } from '../../services/api/generated/types.gen';
 import { zProfile, zTokenPair } from '../../services/api/generated/zod.gen';
 import type { AccessLossReason } from '../../services/api/session-client';
 import { baseApi } from '../api/base-api';
 import type { AppThunk } from '../app-thunk';
+import { passwordResetRequested } from '../preferences/preferences-slice';
 import { synchronize } from '../sync/sync-thunks';
 import { syncProfile } from './profile-thunks';
 import { selectProfile } from './session-selectors';
@@ -82,8 +85,23 @@ export function signInWithPassword(body: {
   };
 }
 
-export function signInWithMagicLink(code: string): AppThunk<Promise<void>> {
+/** A password reset uses an ordinary link: only this device remembers its purpose. */
+export function requestMagicLink(email: string, isPasswordReset: boolean): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { httpClient }) => {
+    await httpClient.sendRequest({
+      method: 'POST',
+      path: '/auth/magic-link',
+      body: { email },
+      schema: z.unknown(),
+    });
+    if (isPasswordReset) {
+      dispatch(passwordResetRequested(email));
+    }
+  };
+}
+
+export function signInWithMagicLink(code: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { httpClient }) => {
     const tokens = await httpClient.sendRequest({
       method: 'POST',
       path: '/auth/magic-link/verify',
@@ -91,7 +109,10 @@ export function signInWithMagicLink(code: string): AppThunk<Promise<void>> {
       schema: zTokenPair,
     });
     await dispatch(signInWithTokens(tokens));
-    dispatch(magicLinkConsumed({ code, signedInAt: new Date().toISOString() }));
+    const profile = selectProfile(getState());
+    const isPasswordOfferDue =
+      !profile?.has_password || profile.email === getState().preferences.passwordResetEmail;
+    dispatch(magicLinkConsumed({ code, signedInAt: new Date().toISOString(), isPasswordOfferDue }));
   };
 }
 

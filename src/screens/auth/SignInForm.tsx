@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Formik, type FormikHelpers } from 'formik';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { z } from 'zod';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { createFormValidator } from '../../components/forms/form-validator';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { Column } from '../../components/layout/Column';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { signInWithPassword } from '../../redux/session/session-thunks';
@@ -19,13 +15,12 @@ import { showSubmitError } from '../../services/api/form-errors';
 import type { LoginRequest } from '../../services/api/generated/types.gen';
 import { zLoginRequest } from '../../services/api/generated/zod.gen';
 import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { EmailField, emailSchema } from './EmailField';
+import { PasswordField } from './PasswordField';
 
 const INITIAL_VALUES: LoginRequest = { email: '', password: '' };
 
-// Keyboards append a space to a suggested address.
-const validateForm = createFormValidator(
-  zLoginRequest.extend({ email: z.string().trim().pipe(zLoginRequest.shape.email) }),
-);
+const validateForm = createFormValidator(zLoginRequest.extend({ email: emailSchema }));
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation('auth');
@@ -56,31 +51,17 @@ export function SignInForm(): ReactElement {
       {({ values: { email }, isSubmitting, handleSubmit }) => (
         <Column gap="lg">
           <FormErrorNotice />
-          <FormTextField
-            name="email"
-            label={t('signIn.email')}
+          <EmailField
             labelVariant="hidden"
-            icon={Mail}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="username"
-            autoCorrect={false}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => passwordRef.current?.focus()}
           />
-          <FormTextField
+          <PasswordField
             ref={passwordRef}
             name="password"
             label={t('signIn.password')}
             labelVariant="hidden"
-            icon={Lock}
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="current-password"
-            autoCorrect={false}
-            enterKeyHint="go"
-            onSubmitEditing={() => !isSubmitting && handleSubmit()}
           />
           <PillButton label={t('signIn.submit')} isBusy={isSubmitting} onPress={handleSubmit} />
           <PillButton

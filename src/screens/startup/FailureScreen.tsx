@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '../../components/buttons/PillButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 
@@ -21,8 +22,8 @@ export function FailureScreen({ kind, onRetry }: FailureScreenProps): ReactEleme
         tone="danger"
         title={t(`${kind}.title`)}
         message={t(`${kind}.message`)}
-        action={{ label: t(`${kind}.action`), icon: RotateCw, onPress: onRetry }}
       />
+      <PillButton icon={RotateCw} label={t(`${kind}.action`)} onPress={onRetry} />
     </ScrollScreen>
   );
 }

@@ -5,6 +5,7 @@ import { ToastProvider } from '../../components/feedback/ToastProvider';
 import { useAppSelector } from '../../redux/hooks';
 import type { AppStore } from '../../redux/store';
 import { ThemeProvider } from '../../themes/ThemeProvider';
+import { AppLock } from '../lock/AppLock';
 
 /** Provides the store, and the contexts that depend on its preferences. */
 export function StoreProviders({
@@ -17,7 +18,9 @@ export function StoreProviders({
   return (
     <Provider store={store}>
       <PreferredThemeProvider>
-        <ToastProvider>{children}</ToastProvider>
+        <AppLock>
+          <ToastProvider>{children}</ToastProvider>
+        </AppLock>
       </PreferredThemeProvider>
     </Provider>
   );
