@@ -24,7 +24,7 @@ export async function openPeople(
 
 export async function openClient(phone: Phone, name: string): Promise<void> {
   await openPeople(phone);
-  await fillField(phone, 'Search clients', name);
+  await phone.page.getByRole('searchbox', { name: 'Search clients' }).fill(name);
   await phone.pressButton(new RegExp(name));
 }
 

@@ -1,8 +1,29 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
+import { getRecordedVisit } from '../../domain/recorded-visit';
+import { useJob } from '../../hooks/useJob';
+import type { ScreenProps } from '../../types/navigation';
+import { DeletedJobState } from '../jobs/DeletedJobState';
+import { LoadingScreen } from '../shared/LoadingScreen';
+import { CorrectionForm } from './CorrectionForm';
 
-export function CorrectionScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Correction" />}>{null}</Screen>;
+export function CorrectionScreen({ route }: ScreenProps<'Correction'>): ReactElement {
+  const { jobId, workerId, acceptedEventId } = route.params;
+  const { t } = useTranslation('record');
+  const { job, error, isNotFound, refetch } = useJob(jobId);
+
+  if (isNotFound) {
+    return <DeletedJobState />;
+  }
+  if (!job) {
+    return <LoadingScreen title={t('correction.title')} error={error} onRetry={refetch} />;
+  }
+  return (
+    <CorrectionForm
+      job={job}
+      visit={getRecordedVisit(job, workerId)}
+      acceptedEventId={acceptedEventId}
+    />
+  );
 }

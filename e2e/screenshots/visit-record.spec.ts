@@ -1,0 +1,85 @@
+import { expect } from '@playwright/test';
+
+import type { JobList } from '../../src/services/api/generated/types.gen';
+import {
+  createClient,
+  createEvent,
+  createJob,
+  createNote,
+  getLocalTime,
+} from '../support/builders';
+import { captureState } from '../support/capture-state';
+import { test } from '../support/fixtures';
+import { chooseOption, fillField } from '../support/people';
+import type { Phone } from '../support/phone';
+
+async function scrollToHeading(phone: Phone, name: string) {
+  await phone.page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
+}
+
+test('a completed visit', async ({ demo, openPhone }) => {
+  const range = `from=${getLocalTime('00:00').toISOString()}&to=${new Date().toISOString()}`;
+  const { results } = await demo.worker.api.get<JobList>(`/jobs?${range}`);
+  const job = results.find(({ attachments }) => attachments.length > 0);
+  const phone = await openPhone(demo.coordinator, { link: `doorstep://jobs/${job?.id}` });
+  await expect(phone.page.getByText('Checked out', { exact: true })).toBeVisible();
+  await captureState(phone, 'visit-record');
+
+  await scrollToHeading(phone, 'Tasks');
+  await captureState(phone, 'visit-record-tasks');
+});
+
+test('a flagged visit and its correction', async ({
+  coordinator,
+  worker,
+  otherWorker,
+  openPhone,
+}) => {
+  const client = await createClient(coordinator, { name: 'Konstantina Papadopoulos-Whitfield' });
+  const job = await createJob(coordinator, {
+    worker: otherWorker,
+    client,
+    start: getLocalTime('06:00'),
+  });
+  await coordinator.api.patch(`/jobs/${job.id}`, { worker_id: worker.id });
+  const { events } = await createEvent(worker, job, 'check_in', {
+    time: getLocalTime('06:04'),
+    distanceM: 900,
+    exception_reason: 'client_elsewhere',
+    exception_text: 'Met her at the pharmacy.',
+  });
+  await createNote(worker, job, 'She seemed unsteady on her feet.', { concern: 'general' });
+  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
+    review: 'queried',
+    review_comment: 'Which pharmacy was it?',
+  });
+  const phone = await openPhone(coordinator, { link: `doorstep://jobs/${job.id}` });
+  const { page } = phone;
+  await expect(page.getByText('Worker: Maya Okafor (was Dan Lowe)')).toBeVisible();
+  await captureState(phone, 'visit-record-open');
+
+  await scrollToHeading(phone, 'Timeline');
+  await captureState(phone, 'visit-record-timeline');
+
+  await phone.pressButton(/Client is elsewhere/);
+  await captureState(phone, 'visit-record-event');
+  await phone.pressButton('Done');
+
+  await phone.pressButton('Correct times for Maya Okafor');
+  await phone.pressButton('Save correction');
+  await expect(page.getByText('Please choose one.')).toBeVisible();
+  await captureState(phone, 'correction-invalid');
+
+  await fillField(phone, 'What happened', 'Confirmed with her daughter by phone.');
+  await chooseOption(phone, 'Reason', "The visit didn't happen");
+  await captureState(phone, 'correction-void');
+
+  await chooseOption(phone, 'Reason', 'Forgot to check out');
+  await phone.pressButton('Fill in from the booking');
+  await captureState(phone, 'correction');
+
+  await phone.failRequests(`GET /jobs/${job.id}/history`, 500, 'server_error');
+  await phone.pressButton('Save correction');
+  await page.getByRole('button', { name: /Try again/ }).scrollIntoViewIfNeeded();
+  await captureState(phone, 'visit-record-corrected');
+});

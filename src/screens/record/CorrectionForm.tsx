@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { type FormikHelpers, FormikProvider, useFormik } from 'formik';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { NoticeCard } from '../../components/cards/NoticeCard';
+import { useToast } from '../../components/feedback/toast-context';
+import { createFormValidator } from '../../components/forms/form-validator';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
+import type { RecordedVisit } from '../../domain/recorded-visit';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useReviewEventMutation } from '../../redux/api/exceptions-api';
+import { useCreateCorrectionMutation } from '../../redux/api/visit-record-api';
+import { getErrorMessage } from '../../services/api/error-message';
+import { showSubmitError } from '../../services/api/form-errors';
+import type { Job } from '../../services/api/generated/types.gen';
+import {
+  buildCorrectionFields,
+  type CorrectionFormValues,
+  getCorrectionFormValues,
+  getCorrectionSchema,
+} from '../../services/corrections/correction-form';
+import { FormFooter } from '../shared/FormFooter';
+import { SyncBanner } from '../shared/SyncBanner';
+import { CorrectionFields } from './CorrectionFields';
+import { VisitTimesCard } from './VisitTimesCard';
+
+interface CorrectionFormProps {
+  job: Job;
+  visit: RecordedVisit;
+  acceptedEventId?: string;
+}
+
+export function CorrectionForm({ job, visit, acceptedEventId }: CorrectionFormProps): ReactElement {
+  const { t } = useTranslation('record', { keyPrefix: 'correction' });
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const [createCorrection] = useCreateCorrectionMutation();
+  const [reviewEvent] = useReviewEventMutation();
+  const lastAttempt = useRef<{ id: string; values: CorrectionFormValues }>(undefined);
+  const formik = useFormik({
+    initialValues: getCorrectionFormValues(job, visit),
+    validate: values => createFormValidator(getCorrectionSchema(values))(values),
+    onSubmit: submitForm,
+  });
+  const { discardSheetProps, allowRemoval } = useDiscardGuard(formik.dirty);
+
+  /** The server ignores a repeated id, so a retry keeps its id and edited values get a new one. */
+  function getCorrectionId(values: CorrectionFormValues): string {
+    if (lastAttempt.current?.values !== values) {
+      lastAttempt.current = { id: createUuid(), values };
+    }
+    return lastAttempt.current.id;
+  }
+
+  async function submitForm(
+    values: CorrectionFormValues,
+    form: FormikHelpers<CorrectionFormValues>,
+  ): Promise<void> {
+    let isCorrectionSaved = false;
+    form.setStatus(undefined);
+    try {
+      await createCorrection({
+        id: getCorrectionId(values),
+        job_id: job.id,
+        worker_id: visit.workerId,
+        ...buildCorrectionFields(values),
+      }).unwrap();
+      isCorrectionSaved = true;
+      if (acceptedEventId) {
+        await reviewEvent({ eventId: acceptedEventId, review: 'accepted' }).unwrap();
+      }
+      showToast(t(acceptedEventId ? 'savedAndAccepted' : 'saved'), 'success');
+      allowRemoval();
+      navigation.goBack();
+    } catch (error) {
+      if (isCorrectionSaved) {
+        form.setStatus(t('errors.acceptFailed', { error: getErrorMessage(error) }));
+      } else {
+        showSubmitError(error, form);
+      }
+    }
+  }
+
+  return (
+    <FormikProvider value={formik}>
+      <ScrollScreen
+        header={
+          <ScreenHeader
+            title={t(acceptedEventId ? 'acceptTitle' : 'title')}
+            subtitle={job.client.name}
+          />
+        }
+        banner={<SyncBanner />}
+        footer={<FormFooter label={t(acceptedEventId ? 'saveAndAccept' : 'save')} />}
+      >
+        {acceptedEventId && (
+          <NoticeCard icon={ClockAlert} tone="warning" message={t('acceptMessage')} />
+        )}
+        <VisitTimesCard job={job} visit={visit} />
+        <CorrectionFields job={job} />
+      </ScrollScreen>
+      <DiscardChangesSheet {...discardSheetProps} />
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { isLateCheckOut } from '../../domain/event-review';
+import type { RecordedVisit } from '../../domain/recorded-visit';
+import { i18n } from '../../i18n/i18n';
+import type { CorrectionReason, CorrectionWriteRequest, Job } from '../api/generated/types.gen';
+import { zCorrectionWriteRequest } from '../api/generated/zod.gen';
+import { toCalendarDate, toClockTime } from '../format/calendar';
+import { type LocalJobTimes, toJobInterval } from '../jobs/job-times';
+
+export interface CorrectionFormValues extends LocalJobTimes {
+  reason: CorrectionReason | '';
+  body: string;
+}
+
+export function isVoidingCorrection(values: Pick<CorrectionFormValues, 'reason'>): boolean {
+  return values.reason === 'visit_did_not_happen';
+}
+
+/** A time that was not recorded, or is in doubt, starts empty, so that none is assumed. */
+export function getCorrectionFormValues(job: Job, visit: RecordedVisit): CorrectionFormValues {
+  const isEndInDoubt = !visit.isCorrected && visit.checkOut && isLateCheckOut(visit.checkOut);
+  return {
+    reason: '',
+    body: '',
+    date: toCalendarDate(visit.startedAt ?? job.scheduled_start),
+    start_time: visit.startedAt ? toClockTime(visit.startedAt) : '',
+    end_time: visit.endedAt && !isEndInDoubt ? toClockTime(visit.endedAt) : '',
+  };
+}
+
+const voidingSchema = z.object({
+  reason: zCorrectionWriteRequest.shape.reason,
+  body: z.string().trim().pipe(zCorrectionWriteRequest.shape.body),
+});
+
+const timesSchema = z
+  .object({
+    date: z.string(),
+    start_time: z.string().min(1, { abort: true }),
+    end_time: z.string().min(1, { abort: true }),
+  })
+  .refine(times => times.start_time !== times.end_time, {
+    path: ['end_time'],
+    error: () => i18n.t('correction.errors.sameTime', { ns: 'record' }),
+  })
+  .refine(times => Date.parse(toJobInterval(times).scheduled_end) <= Date.now(), {
+    path: ['end_time'],
+    error: () => i18n.t('correction.errors.futureEnd', { ns: 'record' }),
+  });
+
+export function getCorrectionSchema(values: CorrectionFormValues): z.ZodType {
+  return isVoidingCorrection(values) ? voidingSchema : voidingSchema.and(timesSchema);
+}
+
+/** `values` must be valid. */
+export function buildCorrectionFields(
+  values: CorrectionFormValues,
+): Omit<CorrectionWriteRequest, 'id' | 'job_id' | 'worker_id'> {
+  const interval = isVoidingCorrection(values) ? undefined : toJobInterval(values);
+  return {
+    ...voidingSchema.parse(values),
+    corrected_start: interval?.scheduled_start ?? null,
+    corrected_end: interval?.scheduled_end ?? null,
+  };
+}
