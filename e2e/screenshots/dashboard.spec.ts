@@ -46,8 +46,8 @@ test('dashboard from empty to offline', async ({ organisation, coordinator, open
   await captureState(phone, 'dashboard-empty');
 
   const worker = await createAccount(organisation, 'worker', 'Alexandrina Featherstonehaugh');
-  await coordinator.api.patch(`/workers/${worker.id}`, { phone: '0491 570 156' });
   const client = await createClient(coordinator, { name: 'Konstantina Papadopoulos-Whitfield' });
+  await phone.restartApp();
   await expect(page.getByText(/open the roster/)).toBeVisible();
   await captureState(phone, 'dashboard-no-jobs');
 

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { useGetExceptionCountsQuery } from '../redux/api/exceptions-api';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { ExceptionsScreen } from '../screens/exceptions/ExceptionsScreen';
@@ -24,6 +25,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function CoordinatorTabs(): ReactElement {
   const { t } = useTranslation('navigation');
   const { data: exceptionCounts } = useGetExceptionCountsQuery({});
+  const unreadCount = useUnreadCount();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
@@ -49,7 +51,11 @@ export function CoordinatorTabs(): ReactElement {
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{ title: t('tabs.inbox'), tabBarIcon: createTabIcon(Inbox) }}
+        options={{
+          title: t('tabs.inbox'),
+          tabBarIcon: createTabIcon(Inbox),
+          tabBarBadge: unreadCount,
+        }}
       />
     </Tab.Navigator>
   );

@@ -23,7 +23,7 @@ def seed_series() -> None:
             worker_id=conflicting_job.worker_id,
             scheduled_start=first_start,
             scheduled_end=get_local_time(1, "18:00"),
-            time_zone=timezone.get_current_timezone_name(),
+            time_zone=str(timezone.get_current_timezone()),
             interval_weeks=1,
             weekdays=[timezone.localdate(first_start).weekday(), conflict_date.weekday()],
             service_type=EVENING_ROUTINE.service_type,

@@ -11,7 +11,7 @@ const TILES = [
   { name: 'in_progress', tone: 'success' },
 ] as const;
 
-const MIN_TILE_WIDTH = 88;
+const MIN_TILE_WIDTH = 76;
 const UNKNOWN_COUNT = '–';
 
 interface JobCountTilesProps {

@@ -9,8 +9,9 @@ import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useResolveConcernMutation } from '../../redux/api/concerns-api';
 import { getErrorMessage } from '../../services/api/error-message';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
+import { zNoteTextRequest } from '../../services/api/generated/zod.gen';
 
-const NOTE_CHARACTER_LIMIT = 2000;
+const NOTE_CHARACTER_LIMIT = Number(zNoteTextRequest.shape.body.maxLength);
 
 interface ResolveConcernSheetProps {
   concern: OpenConcern;

@@ -9,6 +9,7 @@ import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../themes/sizes';
+import { useTheme } from '../../themes/theme-context';
 import { EventChip } from '../shared/EventChip';
 import { EventExplanation } from '../shared/EventExplanation';
 import { EventMap } from '../shared/EventMap';
@@ -35,6 +36,7 @@ export function ExceptionCard({
   onOpenSheet,
 }: ExceptionCardProps): ReactElement {
   const formatters = useFormatters();
+  const { isLarge } = useTheme();
   const isSelecting = selection.isActive;
   const isSelected = selection.selectedIds.includes(event.id);
 
@@ -45,7 +47,7 @@ export function ExceptionCard({
         aria-checked={isSelecting ? isSelected : undefined}
         onPress={() => (isSelecting ? selection.toggleEvent(event.id) : onOpenSheet('details'))}
       >
-        {hasMap && !isSelecting && (
+        {hasMap && !isSelecting && !isLarge && (
           <View aria-hidden>
             <EventMap event={event} height={MAP_HEIGHT} />
           </View>

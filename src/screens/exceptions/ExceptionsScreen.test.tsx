@@ -15,6 +15,9 @@ import { MapSurface } from '../../components/maps/MapSurface';
 import type { FlaggedEvent } from '../../services/api/generated/types.gen';
 import { CorrectionScreen } from '../record/CorrectionScreen';
 
+/** Redux Toolkit batches the notifications of RTK Query until the next animation frame. */
+const STORE_NOTIFICATION_DELAY_MS = 20;
+
 async function renderExceptions(events: FlaggedEvent[]) {
   const server = createTestServer();
   server.setHandler('GET /exceptions', () => buildPageResponse(events));
@@ -29,7 +32,7 @@ async function renderExceptions(events: FlaggedEvent[]) {
   async function publishEvents(newEvents: FlaggedEvent[]) {
     server.setHandler('GET /exceptions', () => buildPageResponse(newEvents));
     await flushUpdates(() => server.publishChange('exception', []));
-    await flushUpdates(() => jest.advanceTimersToNextFrame());
+    await flushUpdates(() => jest.advanceTimersByTime(STORE_NOTIFICATION_DELAY_MS));
   }
   return { server, publishEvents };
 }

@@ -5,9 +5,12 @@ import { useToast } from '../../components/feedback/toast-context';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useReviewEventMutation } from '../../redux/api/exceptions-api';
 import { getErrorMessage } from '../../services/api/error-message';
+import { zEventReviewRequest } from '../../services/api/generated/zod.gen';
 import type { ExceptionSheetProps } from './sheet-props';
 
-const COMMENT_CHARACTER_LIMIT = 1000;
+const COMMENT_CHARACTER_LIMIT = Number(
+  zEventReviewRequest.shape.review_comment.unwrap().unwrap().maxLength,
+);
 const REVIEWS_BY_ACTION = { accept: 'accepted', query: 'queried' } as const;
 
 export function ReviewCommentSheet({
