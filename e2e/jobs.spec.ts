@@ -5,6 +5,30 @@ import { test } from './support/fixtures';
 import { chooseOption, chooseTime, fillNewJob, listJobs } from './support/job-editor';
 
 test(
+  'a job booked for a new client appears on the schedule without a refresh',
+  { tag: '@acceptance' },
+  async ({ coordinator, worker, openPhone }) => {
+    const workerPhone = await openPhone(worker);
+    await expect(workerPhone.page.getByText('No jobs scheduled for this day.')).toBeVisible();
+    const phone = await openPhone(coordinator);
+
+    await phone.page.getByRole('tab', { name: 'People' }).click();
+    await phone.page.getByRole('button', { name: 'Add client', exact: true }).first().click();
+    await phone.page.getByRole('textbox', { name: 'Name' }).fill('Margaret Hale');
+    await phone.page.getByRole('textbox', { name: 'Address' }).fill('14 Wattle Grove, Northcote');
+    await phone.pressButton('Save client');
+    await phone.pressButton('Done');
+    await fillNewJob(phone, '09:00');
+    await phone.pressButton('Save job');
+    await expect(phone.page.getByText('Job saved')).toBeVisible();
+
+    await expect(
+      workerPhone.page.getByRole('button', { name: /9:00 – 10:00\sam.*Margaret Hale/ }),
+    ).toBeVisible({ timeout: 5000 });
+  },
+);
+
+test(
   'an overlapping job is blocked and the clash is named',
   { tag: '@acceptance' },
   async ({ coordinator, worker, openPhone }) => {
@@ -134,6 +158,11 @@ test('a check-in locks an open form without erasing its edits', async ({
   await expect(phone.page.getByText('This visit has started')).toBeVisible();
   await expect(serviceType).toHaveValue('Respite');
   await expect(phone.page.getByRole('button', { name: /Save job|Delete job/ })).toHaveCount(0);
+
+  await phone.pressButton('Discard changes');
+
+  await expect(serviceType).toBeHidden();
+  await expect(phone.page.getByRole('button', { name: 'Cancel job' })).toBeVisible();
 });
 
 test('a job is cancelled with a reason', async ({ coordinator, worker, openPhone }) => {
@@ -163,3 +192,38 @@ test('a scheduled job is deleted', async ({ coordinator, worker, openPhone }) =>
   await expect(phone.page.getByRole('tab', { name: 'People' })).toBeVisible();
   expect(await listJobs(coordinator)).toEqual([]);
 });
+
+const LOCAL_DAY_CASES = [
+  { timezoneId: 'America/Los_Angeles', utcOffset: '-08:00', time: '17:00', label: '5:00 pm' },
+  { timezoneId: 'Australia/Sydney', utcOffset: '+11:00', time: '08:00', label: '8:00 am' },
+];
+
+for (const { timezoneId, utcOffset, time, label } of LOCAL_DAY_CASES) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test(`a job at ${time} is on its local date, not its UTC date`, async ({
+      coordinator,
+      worker,
+      openPhone,
+    }) => {
+      const noon = new Date(`2027-02-10T12:00${utcOffset}`);
+      await createClient(coordinator);
+      const phone = await openPhone(coordinator, { time: noon });
+
+      await fillNewJob(phone, time);
+      await phone.pressButton('Save job');
+
+      await expect(phone.page.getByText('Job saved')).toBeVisible();
+      const [job] = await listJobs(coordinator, noon);
+      expect(new Date(job!.scheduled_start)).toEqual(new Date(`2027-02-10T${time}${utcOffset}`));
+      await phone.pressButton(/Margaret Hale.*Maya Okafor/);
+      await expect(phone.page.getByRole('button', { name: 'Date, Wed 10 Feb' })).toBeVisible();
+      await expect(phone.page.getByRole('button', { name: `Start, ${label}` })).toBeVisible();
+      const { page: workerPage } = await openPhone(worker, { time: noon });
+      await expect(workerPage.getByRole('tab', { name: 'has jobs' })).toHaveAccessibleName(
+        /Wednesday 10 February/,
+      );
+    });
+  });
+}

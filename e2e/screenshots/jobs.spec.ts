@@ -2,16 +2,11 @@ import { expect } from '@playwright/test';
 
 import { createClient, createEvent, createJob, getLocalTime } from '../support/builders';
 import { captureState } from '../support/capture-state';
+import { captureWithText } from '../support/capture-with-text';
 import { test } from '../support/fixtures';
 import { chooseOption, chooseTime, fillNewJob, listJobs } from '../support/job-editor';
-import type { Phone } from '../support/phone';
 
 const LONG_NAME = 'Konstantina Alexandra Papadakis-Whitfield';
-
-async function captureWithText(phone: Phone, text: string, stateName: string) {
-  await expect(phone.page.getByText(text).last()).toBeVisible();
-  await captureState(phone, stateName);
-}
 
 test('new job', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(coordinator);

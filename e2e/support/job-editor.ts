@@ -29,11 +29,11 @@ export async function fillNewJob(phone: Phone, startTime: string) {
   await chooseTime(phone, 'Start', startTime);
 }
 
-/** Returns the organisation's jobs from two days ago to 90 days ahead, by start. */
-export async function listJobs(coordinator: Account): Promise<JobSummary[]> {
+/** Returns the organisation's jobs from two days before `time` to 90 days after it, by start. */
+export async function listJobs(coordinator: Account, time = new Date()): Promise<JobSummary[]> {
   const query = new URLSearchParams({
-    from: getLocalTime('00:00', -2).toISOString(),
-    to: getLocalTime('00:00', 90).toISOString(),
+    from: moment(time).subtract(2, 'days').toISOString(),
+    to: moment(time).add(90, 'days').toISOString(),
   });
   return (await coordinator.api.get<JobSummaryList>(`/job-summaries?${query}`)).results;
 }

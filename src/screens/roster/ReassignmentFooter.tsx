@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
 import { NoticeCard } from '../../components/cards/NoticeCard';
 import { useReassignJobsMutation } from '../../redux/api/roster-api';
+import { isConnectionError } from '../../services/api/app-error';
 import { getErrorMessage } from '../../services/api/error-message';
 import type { ReassignmentCandidate } from '../../services/api/generated/types.gen';
 import { getFirstName } from '../../services/format/names';
@@ -35,7 +36,8 @@ export function ReassignmentFooter({ jobIds, candidate }: ReassignmentFooterProp
           isAlert
           tone="danger"
           icon={TriangleAlert}
-          title={t('reassignment.failed')}
+          // Without a response, the outcome is unknown.
+          title={isConnectionError(error) ? undefined : t('reassignment.failed')}
           message={getErrorMessage(error)}
         />
       )}

@@ -30,7 +30,13 @@ export function SaveJobFooter({ hasOverlap, isBusy, onSave }: SaveJobFooterProps
         <IconText isCentered icon={CircleAlert} color="danger" text={t('invalid')} />
       )}
       {!hasFieldErrors && !isBlocked && <FormErrorNotice />}
-      <PillButton label={t('save')} isBusy={isBusy} isDisabled={isBlocked} onPress={onSave} />
+      <PillButton
+        label={t('save')}
+        isBusy={isBusy}
+        isDisabled={isBlocked}
+        disabledReason={t('overlap.advice')}
+        onPress={onSave}
+      />
     </>
   );
 }

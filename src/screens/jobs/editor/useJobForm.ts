@@ -44,7 +44,11 @@ export function useJobForm(source: JobFormSource, onSaved: (scope: Scope) => voi
     const { scheduled_start, scheduled_end, ...errors } = getFieldErrors<
       JobFormValues & JobInterval
     >(error);
-    formik.setErrors({ ...errors, date: scheduled_start, end_time: scheduled_end });
+    formik.setErrors({
+      ...errors,
+      ...(scheduled_start && { date: scheduled_start }),
+      ...(scheduled_end && { end_time: scheduled_end }),
+    });
     formik.setStatus(getErrorMessage(error));
   }
 

@@ -66,7 +66,7 @@ export function TaskRow({
             />
           </View>
         </GestureDetector>
-        <Column isFlexible>
+        <Column isFlexible style={styles.field}>
           <TextField
             multiline
             minLineCount={1}
@@ -98,5 +98,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xxs },
   dragged: { zIndex: 1, backgroundColor: colors.surfaceElevated },
   input: { paddingStart: spacing.sm, paddingEnd: spacing.sm },
+  // Aligns the text with the title of a ListRow.
+  field: { marginStart: -spacing.sm - spacing.xxs },
   divider: { height: sizes.divider, marginHorizontal: spacing.lg, backgroundColor: colors.divider },
 }));
