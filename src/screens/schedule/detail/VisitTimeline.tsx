@@ -7,18 +7,17 @@ import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { listTimelineEntries, type TimelineEntry } from '../../../domain/job-detail';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { toCalendarDate } from '../../../services/format/calendar';
+import { describeTime } from '../schedule-wording';
 import { TimelineEvent } from './TimelineEvent';
 import { TimelineNote } from './TimelineNote';
 
 export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatDayAndTime, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const entries = listTimelineEntries(job);
 
   function renderEntry({ type, record }: TimelineEntry, index: number): ReactElement {
-    const isToday = toCalendarDate(record.occurred_at) === today;
-    const time = isToday ? formatTime(record.occurred_at) : formatDayAndTime(record.occurred_at);
+    const time = describeTime(record.occurred_at, today, formatters);
     const isLast = index === entries.length - 1;
     return type === 'event' ? (
       <TimelineEvent key={record.id} event={record} time={time} isLast={isLast} />

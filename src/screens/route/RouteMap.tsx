@@ -1,0 +1,74 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/buttons/IconButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { MapPanelScreen } from '../../components/maps/MapPanelScreen';
+import { useDevice } from '../../device/device-context';
+import type { Coordinates } from '../../domain/coordinates';
+import { getLocationOutcome } from '../../domain/location-outcome';
+import { useLocationReading } from '../../hooks/useLocationReading';
+import type { Job } from '../../services/api/generated/types.gen';
+import { useLocationRetryAction } from '../visit/useLocationRetryAction';
+import { Destination } from './Destination';
+import { NavigationAppButton } from './NavigationAppButton';
+import { buildRouteMap } from './route-map';
+import { RouteSummary } from './RouteSummary';
+import { useJobRoute } from './useJobRoute';
+
+export function RouteMap({ job, home }: { job: Job; home: Coordinates }): ReactElement {
+  const { t } = useTranslation(['route', 'common']);
+  const { MapView } = useDevice();
+  const location = useLocationReading();
+  const fix = location.reading?.fix ?? null;
+  // A failed reading is discarded while its retry runs; a successful one stays on screen.
+  const reading = location.isLocating && fix === null ? null : location.reading;
+  const state = useJobRoute(job, reading);
+  const locationAction = useLocationRetryAction(
+    location,
+    reading && getLocationOutcome(reading, job.client),
+  );
+
+  return (
+    <MapPanelScreen
+      header={<ScreenHeader title={t('title')} />}
+      map={{
+        ...buildRouteMap(job.client, fix, state),
+        accessibilityLabel: t('mapLabel', { address: job.client.address }),
+        isInteractive: true,
+      }}
+      mapAction={
+        MapView !== null &&
+        fix !== null && (
+          <IconButton
+            icon={LocateFixed}
+            tone="floating"
+            label={t('recentre')}
+            isDisabled={location.isLocating}
+            onPress={location.refreshReading}
+          />
+        )
+      }
+      footer={
+        <>
+          <NavigationAppButton destination={home} />
+          {reading !== null && fix === null && <TextButton {...locationAction} />}
+          {state.type === 'straight_line' && state.reason === 'failed' && (
+            <TextButton
+              icon={RotateCw}
+              label={t('common:actions.tryAgain')}
+              isDisabled={location.isLocating}
+              onPress={location.refreshReading}
+            />
+          )}
+        </>
+      }
+    >
+      <RouteSummary job={job} state={state} />
+      <Destination job={job} />
+    </MapPanelScreen>
+  );
+}
