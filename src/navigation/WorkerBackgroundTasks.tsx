@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../redux/hooks';
 import { selectOpenVisit } from '../redux/visits/visit-selectors';
+import { NotificationTasks } from '../screens/notifications/NotificationTasks';
 import { OpenVisitMonitor } from '../screens/visit/OpenVisitMonitor';
 import { useIsCheckOutOnScreen } from './useIsCheckOutOnScreen';
 
@@ -11,12 +12,15 @@ export function WorkerBackgroundTasks(): ReactNode {
   const isCheckOutOnScreen = useIsCheckOutOnScreen(openVisit?.id);
 
   return (
-    openVisit && (
-      <OpenVisitMonitor
-        key={openVisit.id}
-        job={openVisit}
-        isCheckOutOnScreen={isCheckOutOnScreen}
-      />
-    )
+    <>
+      <NotificationTasks />
+      {openVisit && (
+        <OpenVisitMonitor
+          key={openVisit.id}
+          job={openVisit}
+          isCheckOutOnScreen={isCheckOutOnScreen}
+        />
+      )}
+    </>
   );
 }

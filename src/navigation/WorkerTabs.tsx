@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import type { WorkerTabParams } from '../types/navigation';
@@ -18,6 +19,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function WorkerTabs(): ReactElement {
   const { t } = useTranslation('navigation');
+  const unreadCount = useUnreadCount();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
@@ -29,7 +31,11 @@ export function WorkerTabs(): ReactElement {
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}
-        options={{ title: t('tabs.messages'), tabBarIcon: createTabIcon(MessageCircle) }}
+        options={{
+          title: t('tabs.messages'),
+          tabBarIcon: createTabIcon(MessageCircle),
+          tabBarBadge: unreadCount,
+        }}
       />
     </Tab.Navigator>
   );

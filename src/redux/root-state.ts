@@ -5,6 +5,7 @@ import { draftsSlice } from './drafts/drafts-slice';
 import { jobSummariesSlice } from './job-summaries/job-summaries-slice';
 import { jobsSlice } from './jobs/jobs-slice';
 import { messagesSlice } from './messages/messages-slice';
+import { notificationsSlice } from './notifications/notifications-slice';
 import { outboxSlice } from './outbox/outbox-slice';
 import { preferencesSlice } from './preferences/preferences-slice';
 import { sessionSlice } from './session/session-slice';
@@ -17,6 +18,7 @@ export const sliceReducers = {
   jobSummaries: jobSummariesSlice.reducer,
   jobs: jobsSlice.reducer,
   messages: messagesSlice.reducer,
+  notifications: notificationsSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,

@@ -67,5 +67,6 @@ def mark_thread_read(*, reader: Profile, thread_worker_id: UUID, message_id: UUI
         worker_id=thread_worker_id, **{f"{marker_field}__lt": message.sequence}
     ).update(**{marker_field: message.sequence})
     if updated_count and reader.is_coordinator:
-        # The other coordinators' unread counts changed too.
-        publish_change(topic="message", ids=[message.id], org_id=reader.org_id)
+        # The other coordinators' unread count for this worker changed too. The topic is not
+        # "message", because the app notifies its user of each message in such a frame.
+        publish_change(topic="worker", ids=[thread_worker_id], org_id=reader.org_id)

@@ -14,7 +14,7 @@ const threadsApi = baseApi.injectEndpoints({
     }),
     getUnreadCount: build.query<UnreadCount, void>({
       query: () => ({ path: '/threads/unread', schema: zUnreadCount }),
-      providesTags: ['message'],
+      providesTags: ['message', 'worker'],
     }),
     markThreadRead: build.mutation<unknown, { workerId: string; messageId: string }>({
       query: ({ workerId, messageId }) => ({

@@ -15,6 +15,7 @@ export type ProfileSettings = Pick<Profile, (typeof PROFILE_SETTING_NAMES)[numbe
 
 interface PreferencesState extends ProfileSettings {
   theme: ThemePreference;
+  hasAnsweredNotificationRationale: boolean;
   /** Changes made on this device that the profile does not have yet. They override the profile. */
   unsavedSettings: Partial<ProfileSettings>;
   /** Lower-case address of a requested password reset. Persisted, as its link can launch the app. */
@@ -25,6 +26,7 @@ const initialState: PreferencesState = {
   theme: 'system',
   large_ui: false,
   app_lock: false,
+  hasAnsweredNotificationRationale: false,
   unsavedSettings: {},
   passwordResetEmail: null,
 };
@@ -45,6 +47,9 @@ export const preferencesSlice = createSlice({
     themeChanged(state, action: PayloadAction<ThemePreference>) {
       state.theme = action.payload;
     },
+    notificationRationaleAnswered(state) {
+      state.hasAnsweredNotificationRationale = true;
+    },
     profileSettingsChanged(state, action: PayloadAction<Partial<ProfileSettings>>) {
       Object.assign(state, action.payload);
       Object.assign(state.unsavedSettings, action.payload);
@@ -64,5 +69,9 @@ export const preferencesSlice = createSlice({
       .addCase(sessionEnded, ({ theme, large_ui }) => ({ ...initialState, theme, large_ui })),
 });
 
-export const { themeChanged, profileSettingsChanged, passwordResetRequested } =
-  preferencesSlice.actions;
+export const {
+  themeChanged,
+  notificationRationaleAnswered,
+  profileSettingsChanged,
+  passwordResetRequested,
+} = preferencesSlice.actions;

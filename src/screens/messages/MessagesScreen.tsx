@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '../../components/headers/TabHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useProfile } from '../../hooks/useProfile';
+import { Conversation } from './Conversation';
 
 export function MessagesScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Messages" />}>{null}</Screen>;
+  const { t } = useTranslation('messages');
+  const profile = useProfile();
+
+  return <Conversation workerId={profile.id} header={<TabHeader title={t('office')} />} />;
 }

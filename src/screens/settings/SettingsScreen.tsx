@@ -22,6 +22,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { changeProfileSettings } from '../../redux/session/profile-thunks';
 import { useTheme } from '../../themes/theme-context';
 import type { ScreenProps } from '../../types/navigation';
+import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { AppLockRow } from './AppLockRow';
 import { MyHoursRow } from './MyHoursRow';
 import { SignOutSheet } from './SignOutSheet';
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <SectionHeader title={t('sections.privacy')} />
       <ListGroup>
         <AppLockRow />
+        <NotificationSettingsRow />
         <SettingsRow
           icon={KeyRound}
           title={t(profile.has_password ? 'password.change' : 'password.set')}

@@ -114,7 +114,7 @@ def test_repeated_read_is_published_once(
         mark_read(coordinator_api_client, worker, message)
         mark_read(coordinator_api_client, worker, message)
 
-    assert frames == [{"type": "message.changed", "ids": [str(message.id)]}]
+    assert frames == [{"type": "worker.changed", "ids": [str(worker.id)]}]
 
 
 def test_marker_rejects_a_message_of_another_thread(coordinator_api_client, worker):

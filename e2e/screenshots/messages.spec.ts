@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from '../support/accounts';
+import { createEvent, createJob, createMessage } from '../support/builders';
+import { captureState } from '../support/capture-state';
+import { test } from '../support/fixtures';
+import { getMessageInput, openTab, sendMessage } from '../support/message-steps';
+import { expectText } from '../support/visit-steps';
+
+test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
+  const phone = await openPhone(worker, { state: { notificationPermission: 'requestable' } });
+  await openTab(phone, 'Messages');
+  await expectText(phone, 'Turn on notifications?');
+  await captureState(phone, 'notification-rationale');
+  await phone.pressButton('Continue');
+  await expectText(phone, 'No messages yet');
+  await captureState(phone, 'conversation-empty');
+
+  const job = await createJob(coordinator, { worker });
+  const { events } = await createEvent(worker, job, 'check_in', { distanceM: 900 });
+  await createMessage(
+    coordinator,
+    worker,
+    "Tuan's visit has moved to 12:30. Does that still work?",
+  );
+  await createMessage(worker, worker, "Yes, that's fine.");
+  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
+    review: 'queried',
+    review_comment: 'Where did you meet Margaret this morning?',
+  });
+  await expectText(phone, 'Open the job');
+  await captureState(phone, 'conversation');
+
+  await phone.failRequests('POST /messages', 400, 'validation_error');
+  await sendMessage(phone, 'Margaret is nearly out of gloves.');
+  await expectText(phone, /^Not sent$/);
+  await phone.setAirplaneMode(true);
+  await sendMessage(phone, 'The side gate is sticking again.');
+  await captureState(phone, 'conversation-offline');
+
+  await getMessageInput(phone).fill('A long account of the morning. '.repeat(33));
+  await captureState(phone, 'conversation-too-long');
+});
+
+test('the Inbox', async ({ organisation, coordinator, openPhone }) => {
+  const phone = await openPhone(coordinator);
+  const restoreRequests = await phone.failRequests('GET /threads?');
+  const resumeRequests = await phone.stallRequests('GET /threads?');
+  await openTab(phone, 'Inbox');
+  await captureState(phone, 'inbox-loading');
+  await resumeRequests();
+  await expectText(phone, "We couldn't load this");
+  await captureState(phone, 'inbox-error');
+  await restoreRequests();
+  await phone.pressButton('Try again');
+  await expectText(phone, 'No conversations yet');
+  await captureState(phone, 'inbox-empty');
+
+  const worker = await createAccount(organisation, 'worker', 'Anastasia Papadopoulos-Whitfield');
+  await createMessage(worker, worker, 'My last day is Friday. Thank you all for everything.');
+  await coordinator.api.patch(`/workers/${worker.id}`, { active: false });
+  await phone.restartApp('doorstep://messages');
+  await phone.pressButton(/^Anastasia/);
+  await expectText(phone, 'Account disabled');
+  await phone.setAirplaneMode(true);
+  await sendMessage(
+    phone,
+    'All the best from everyone here. Please drop the keys in when you can.',
+  );
+  await captureState(phone, 'conversation-long-name');
+  await phone.pressButton('Back');
+  await captureState(phone, 'inbox-offline');
+});
+
+test('a conversation that is not cached', async ({ coordinator, worker, openPhone }) => {
+  const phone = await openPhone(coordinator);
+  await phone.failRequests('GET /messages');
+  const resumeRequests = await phone.stallRequests('GET /messages');
+  await phone.openLink(`doorstep://conversation/${worker.id}`);
+  await expect(phone.page.getByRole('heading', { name: worker.displayName })).toBeVisible();
+  await captureState(phone, 'conversation-loading');
+  await resumeRequests();
+  await expectText(phone, "We couldn't load this");
+  await captureState(phone, 'conversation-error');
+});
+
+test("the demo organisation's Inbox", async ({ demo, openPhone }) => {
+  const phone = await openPhone(demo.coordinator);
+  // The demo data is shared, so its read markers must not move.
+  await phone.stallRequests('POST /threads');
+  await openTab(phone, 'Inbox');
+  const row = phone.page.getByRole('button', { name: new RegExp(`^${demo.worker.displayName}`) });
+  await row.waitFor();
+  await captureState(phone, 'inbox');
+
+  await row.click();
+  await expectText(phone, /^Sent$/);
+  await captureState(phone, 'conversation-coordinator');
+
+  await phone.pressButton('Back');
+  await phone.page.getByLabel('Search by name').fill('Zed');
+  await expectText(phone, 'No one by that name');
+  await captureState(phone, 'inbox-no-matches');
+});
