@@ -15,8 +15,7 @@ export interface FakeDeviceState {
   lifecycleState: LifecycleState;
   isAirplaneMode: boolean;
   isStorageFull: boolean;
-  /** False makes opening a store fail, as when the keychain that holds its key is locked. */
-  canOpenStores: boolean;
+  isKeychainLocked: boolean;
   isSplashVisible: boolean;
 
   locationPermission: LocationPermissionStatus;
@@ -63,7 +62,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   lifecycleState: 'active',
   isAirplaneMode: false,
   isStorageFull: false,
-  canOpenStores: true,
+  isKeychainLocked: false,
   isSplashVisible: true,
   locationPermission: 'granted',
   locationPromptResult: 'granted',

@@ -66,7 +66,7 @@ export function createFakeDevice({
       requestUnlock: async () => getState().unlockResult,
     },
     encryptedStorage: createFakeEncryptedStorage(disk, controls),
-    keychain: createFakeKeychain(disk),
+    keychain: createFakeKeychain(disk, controls),
     linkHandler: createFakeLinkHandler(controls, initialUrl),
     localeSettings: {
       getTimeZone: () => getState().timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,

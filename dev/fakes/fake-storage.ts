@@ -9,9 +9,6 @@ export function createFakeEncryptedStorage(
 ): EncryptedStorage {
   return {
     async openStore(name) {
-      if (!controls.getState().canOpenStores) {
-        throw new Error(`Cannot open store "${name}": canOpenStores is false.`);
-      }
       const store = createNamespacedStore(createNamespacedStore(disk, 'stores'), name);
       return {
         ...store,
@@ -26,10 +23,15 @@ export function createFakeEncryptedStorage(
   };
 }
 
-export function createFakeKeychain(disk: KeyValueStore): Keychain {
+export function createFakeKeychain(disk: KeyValueStore, controls: FakeControls): Keychain {
   const secrets = createNamespacedStore(disk, 'keychain');
   return {
-    getSecret: async service => secrets.getItem(service),
+    async getSecret(service) {
+      if (controls.getState().isKeychainLocked) {
+        throw new Error(`Cannot read service "${service}": isKeychainLocked is true.`);
+      }
+      return secrets.getItem(service);
+    },
     async setSecret(service, secret) {
       secrets.setItem(service, secret);
     },

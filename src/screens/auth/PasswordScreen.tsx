@@ -3,7 +3,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { useToast } from '../../components/feedback/toast-context';
 import { createFormValidator } from '../../components/forms/form-validator';
@@ -19,7 +18,7 @@ import { getFieldErrors, showSubmitError } from '../../services/api/form-errors'
 import type { PasswordChangeRequest } from '../../services/api/generated/types.gen';
 import { zPasswordChangeRequest } from '../../services/api/generated/zod.gen';
 import type { ScreenProps } from '../../types/navigation';
-import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { FormFooter } from '../shared/FormFooter';
 import { FormIntroduction } from './FormIntroduction';
 import { PasswordField } from './PasswordField';
 
@@ -67,20 +66,16 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>): 
 
   function closeScreen(): void {
     allowRemoval();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
     <FormikProvider value={formik}>
       <ScrollScreen
         header={<ScreenHeader title={t(`password.${mode}.header`)} />}
-        footer={
-          <PillButton
-            label={t('password.submit')}
-            isBusy={formik.isSubmitting}
-            onPress={formik.submitForm}
-          />
-        }
+        footer={<FormFooter label={t('password.submit')} />}
       >
         <FormIntroduction
           title={
@@ -90,7 +85,6 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>): 
           }
           message={t(`password.${mode}.message`)}
         />
-        <FormErrorNotice />
         {needsCurrentPassword && (
           <PasswordField
             name="current_password"

@@ -2,7 +2,6 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { createFormValidator } from '../../components/forms/form-validator';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
@@ -15,7 +14,7 @@ import { showSubmitError } from '../../services/api/form-errors';
 import { zLoginRequest } from '../../services/api/generated/zod.gen';
 import { FormIntroduction } from '../auth/FormIntroduction';
 import { PasswordField } from '../auth/PasswordField';
-import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { FormFooter } from '../shared/FormFooter';
 
 const validateForm = createFormValidator(zLoginRequest.pick({ password: true }));
 
@@ -56,16 +55,9 @@ export function PasswordUnlockForm({
     <FormikProvider value={formik}>
       <ScrollScreen
         header={<ScreenHeader title={t('lock.passwordHeader')} onBack={onBack} />}
-        footer={
-          <PillButton
-            label={t('lock.unlock')}
-            isBusy={formik.isSubmitting}
-            onPress={formik.submitForm}
-          />
-        }
+        footer={<FormFooter label={t('lock.unlock')} />}
       >
         <FormIntroduction title={t('lock.passwordTitle')} message={t('lock.passwordMessage')} />
-        <FormErrorNotice />
         <PasswordField name="password" label={t('signIn.password')} autoFocus />
         <TextButton label={t('lock.useLink')} onPress={onSignOutRequest} />
       </ScrollScreen>

@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+
+import type { Worker } from '../../src/services/api/generated/types.gen';
+import { type Account, createEmailAddress } from './accounts';
+import { fillField } from './people';
+import type { Phone } from './phone';
+import { listMail, waitForMail } from './server';
+
+export const LOCK_TITLE = 'Doorstep is locked';
+
+/** Returns the new worker, who has no password, and the link in their invitation. */
+export async function inviteWorker(
+  coordinator: Account,
+  displayName: string,
+): Promise<Worker & { link: string }> {
+  const email = createEmailAddress(displayName);
+  const worker = await coordinator.api.post<Worker>('/workers', {
+    email,
+    display_name: displayName,
+  });
+  return { ...worker, link: (await waitForMail(email)).link };
+}
+
+export async function createSignInLink({ api, email }: Account): Promise<string> {
+  const mailCount = (await listMail(email)).length;
+  await api.post('/auth/magic-link', { email });
+  return (await waitForMail(email, mailCount)).link;
+}
+
+export async function savePassword(phone: Phone, password: string): Promise<void> {
+  await fillField(phone, 'New password', password);
+  await phone.pressButton('Save password');
+}
+
+/** Signs out from the home screen. */
+export async function signOut(phone: Phone): Promise<void> {
+  await phone.pressButton('Settings');
+  await phone.pressButton('Sign out');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+export function toggleSetting(phone: Phone, name: string): Promise<void> {
+  return phone.page.getByRole('switch', { name }).click();
+}
+
+export async function expectHeading(phone: Phone, name: string): Promise<void> {
+  await expect(phone.page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function expectSelectedTab(phone: Phone, name: string): Promise<void> {
+  await expect(phone.page.getByRole('tab', { name, exact: true, selected: true })).toBeVisible();
+}
