@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../redux/hooks';
 import { selectRole, selectUserId } from '../redux/session/session-selectors';
 import { AttachmentScreen } from '../screens/attachments/AttachmentScreen';
+import { PhotoReviewScreen } from '../screens/attachments/PhotoReviewScreen';
 import { SignatureScreen } from '../screens/attachments/SignatureScreen';
 import { MagicLinkRequestScreen } from '../screens/auth/MagicLinkRequestScreen';
 import { MagicLinkVerifyScreen } from '../screens/auth/MagicLinkVerifyScreen';
@@ -28,6 +29,7 @@ import { NoteEditorScreen } from '../screens/visit/NoteEditorScreen';
 import { VisitCompletionScreen } from '../screens/visit/VisitCompletionScreen';
 import type { StackParams } from '../types/navigation';
 import { CoordinatorTabs } from './CoordinatorTabs';
+import { usePhotoDraftRecovery } from './usePhotoDraftRecovery';
 import { WorkerTabs } from './WorkerTabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -36,6 +38,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootStack(): ReactElement {
   const role = useAppSelector(selectRole);
   const userId = useAppSelector(selectUserId);
+  usePhotoDraftRecovery();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -48,7 +51,13 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Route" component={RouteScreen} />
             <Stack.Screen name="LocationCheck" component={LocationCheckScreen} />
             <Stack.Screen name="VisitCompletion" component={VisitCompletionScreen} />
-            <Stack.Screen name="Signature" component={SignatureScreen} />
+            <Stack.Screen name="PhotoReview" component={PhotoReviewScreen} />
+            <Stack.Screen
+              name="Signature"
+              component={SignatureScreen}
+              // A stroke from left to right would otherwise start the back swipe.
+              options={{ gestureEnabled: false }}
+            />
           </>
         )}
         {role === 'coordinator' && (

@@ -40,6 +40,7 @@ export type StackParams = {
   };
   VisitCompletion: { jobId: string };
   NoteEditor: { jobId: string; isNoAnswerReport?: boolean };
+  PhotoReview: undefined;
   Signature: { jobId: string };
 
   CoordinatorTabs: NavigatorScreenParams<CoordinatorTabParams> | undefined;

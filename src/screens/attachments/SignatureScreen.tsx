@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
+import { useJob } from '../../hooks/useJob';
+import type { ScreenProps } from '../../types/navigation';
+import { JobUnavailable } from '../schedule/JobUnavailable';
+import { SignatureForm } from './SignatureForm';
 
-export function SignatureScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Signature" />}>{null}</Screen>;
+export function SignatureScreen({ route }: ScreenProps<'Signature'>): ReactElement {
+  const { t } = useTranslation('attachments');
+  const { job, ...loadStatus } = useJob(route.params.jobId);
+
+  return job ? (
+    <SignatureForm job={job} />
+  ) : (
+    <JobUnavailable title={t('signature.title')} loadStatus={loadStatus} />
+  );
 }

@@ -5,6 +5,7 @@ import { TextField } from '../../components/inputs/TextField';
 import type { ProjectedJob } from '../../domain/outbox-projection';
 import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import type { Concern } from '../../services/api/generated/types.gen';
+import { AttachmentSection } from '../attachments/AttachmentSection';
 import { ConcernField } from './ConcernField';
 import { TaskResultList } from './TaskResultList';
 import type { CompletionNote } from './useCompletionNote';
@@ -39,6 +40,7 @@ export function CompletionFields({ job, note }: CompletionFieldsProps): ReactEle
         onChangeText={text => updateDraft({ note: text })}
       />
       <ConcernField value={draft.concern} onChange={changeConcern} />
+      <AttachmentSection job={job} canAdd />
     </>
   );
 }

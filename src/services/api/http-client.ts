@@ -2,6 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
 import { type AppErrorCode, createAppError } from './app-error';
+import { readBinaryBody } from './binary-response';
 import { zApiError } from './generated/zod.gen';
 import type { Transport } from './transport';
 
@@ -27,6 +28,8 @@ export interface ApiRequest<Result> {
   body?: unknown;
   /** Validates the response body. Pass `z.unknown()` for a response that has none. */
   schema: z.ZodType<Result>;
+  /** The response is a file, which `schema` receives as a data URL. */
+  isBinary?: boolean;
   timeoutMs?: number;
 }
 
@@ -94,13 +97,15 @@ export function createHttpClient(options: {
           url: request.path,
           params: request.params,
           data: request.body,
+          responseType: request.isBinary ? 'blob' : undefined,
           timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
           headers: authorization && { Authorization: `Bearer ${authorization.accessToken}` },
           signal: authorization?.signal,
         })
         .catch(throwTransportError);
       options.onReachabilityChange(true);
-      return parseResponse(response, request);
+      const data = request.isBinary ? await readBinaryBody(response) : response.data;
+      return parseResponse({ ...response, data }, request);
     },
   };
 }
