@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocationReading } from '../domain/location-outcome';
 import type { SeriesConflict } from '../services/api/generated/types.gen';
+import type { Period } from '../services/timesheets/period';
 
 export type WorkerTabParams = {
   Schedule: undefined;
@@ -27,7 +28,7 @@ export type StackParams = {
   Password: { isOffer: boolean } | undefined;
   Sync: undefined;
   Conversation: { workerId: string };
-  WorkerHours: { workerId: string; fromDate?: string; toDate?: string };
+  WorkerHours: { workerId: string; initialPeriod?: Period };
   Attachment: { jobId: string; attachmentId: string };
 
   WorkerTabs: NavigatorScreenParams<WorkerTabParams> | undefined;

@@ -11,6 +11,7 @@ const DAY_FORMATS = {
   dayAndMonth: 'D MMM',
   weekday: 'ddd',
   dayOfMonth: 'D',
+  month: 'MMM',
 };
 
 const RELATIVE_DAYS = [
