@@ -48,6 +48,10 @@ test(
     expect(events).toMatchObject([
       { within_fence: false, exception_reason: 'client_elsewhere', review: 'pending' },
     ]);
+    const coordinatorPhone = await openPhone(coordinator);
+    await coordinatorPhone.page.getByRole('tab', { name: 'Review' }).click();
+    await expectText(coordinatorPhone, 'Pending 1');
+    await expectText(coordinatorPhone, 'Client is elsewhere.');
   },
 );
 
@@ -145,6 +149,7 @@ test('an overnight visit stays on the schedule after midnight and completes', as
   await completeCheckIn(phone);
 
   await suspendUntil(phone, getLocalTime('06:10'));
+  await phone.pressButton(/Irene Castellano/);
   await phone.pressButton('Check out');
   await phone.pressButton('Confirm check-out');
   await expectText(phone, 'Checked out at 6:10 am');

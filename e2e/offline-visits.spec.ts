@@ -5,6 +5,7 @@ import type { Job } from '../src/services/api/generated/types.gen';
 import { createClient, createJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { runManageCommand } from './support/server';
 import {
   completeCheckIn,
   createOpenVisit,
@@ -48,13 +49,40 @@ async function reconnectPhone(phone: Phone): Promise<void> {
   await phone.setAirplaneMode(false);
 }
 
+/** Opens the coordinator's record of `job`, which must show its check-out and each text once. */
+async function expectVisitRecord(phone: Phone, job: Job, expectedTexts: string[]): Promise<void> {
+  const getByText = (text: string) =>
+    phone.page.getByText(text, { exact: true }).filter({ visible: true });
+  await phone.pressButton(new RegExp(job.client.name));
+  await expect(getByText('Checked out').locator('..')).toContainText(
+    moment(getCheckOutTime(job)).format('h:mm a'),
+  );
+  for (const text of ['Checked in', ...expectedTexts]) {
+    await expect(getByText(text)).toHaveCount(1);
+  }
+  await phone.pressButton('Back');
+}
+
+/** The API exposes only the latest result of a task, which would hide a duplicate. */
+async function listTaskResultTimes(jobs: Job[]): Promise<string[]> {
+  const taskIds = jobs.flatMap(job => job.tasks.map(task => task.id));
+  const rows: { fields: { task: string; occurred_at: string } }[] = JSON.parse(
+    await runManageCommand('dumpdata', 'visits.TaskResult'),
+  );
+  return rows
+    .filter(row => taskIds.includes(row.fields.task))
+    .map(row => row.fields.occurred_at)
+    .sort();
+}
+
 for (const isRestarted of [false, true]) {
   const title = `an offline check-out and note sync with their original time${isRestarted ? ' after restarts' : ''}`;
 
   test(title, { tag: '@acceptance' }, async ({ coordinator, worker, openPhone }) => {
     const job = await createOpenVisit(coordinator, { worker, start: getTimeFromNow(-90) });
     const phone = await openPhone(worker, { time: getTimeFromNow(-45) });
-    const restartIfRequired = () => (isRestarted ? phone.restartApp() : undefined);
+    const restartIfRequired = () =>
+      isRestarted && phone.suspendApp().then(() => phone.restartApp());
     await disconnectAfterLoad(phone);
 
     await phone.pressButton('Check out');
@@ -64,7 +92,12 @@ for (const isRestarted of [false, true]) {
     await phone.pressButton('Check out');
     await confirmCheckOut(phone, getCheckOutTime(job));
     await restartIfRequired();
-    await expectText(phone, /2 updates/);
+    await phone.pressButton(/Margaret Hale/);
+    await expectText(phone, 'Ate well.');
+    const pendingLabels = phone.page
+      .getByText('Pending', { exact: true })
+      .filter({ visible: true });
+    await expect(pendingLabels).toHaveCount(2);
     await reconnectPhone(phone);
 
     const occurred_at = matchMinute(getCheckOutTime(job));
@@ -72,6 +105,8 @@ for (const isRestarted of [false, true]) {
       events: [{ kind: 'check_in' }, { kind: 'check_out', review: 'none', occurred_at }],
       notes: [{ body: 'Ate well.', occurred_at }],
     });
+    await expect(pendingLabels).toHaveCount(0);
+    await expectVisitRecord(await openPhone(coordinator), job, ['Ate well.']);
   });
 }
 
@@ -115,6 +150,7 @@ test('six visits in airplane mode arrive once each with their original times', a
   }
   await reconnectPhone(phone);
 
+  const coordinatorPhone = await openPhone(coordinator);
   for (const [index, job] of jobs.entries()) {
     const previousJob = index === CHAINED_JOB_INDEX ? jobs[index - 1] : undefined;
     const checkInTime = previousJob ? getCheckOutTime(previousJob) : job.scheduled_start;
@@ -128,5 +164,13 @@ test('six visits in airplane mode arrive once each with their original times', a
       tasks: [{ result: 'done' }, { result: 'not_done', not_done_reason: 'Client declined' }],
       notes: [{ body: `${job.client.name} was well.`, occurred_at }],
     });
+    await expectVisitRecord(coordinatorPhone, job, [
+      'Done',
+      'Not done: Client declined',
+      `${job.client.name} was well.`,
+    ]);
   }
+  expect(await listTaskResultTimes(jobs)).toEqual(
+    jobs.flatMap(job => job.tasks.map(() => matchMinute(getCheckOutTime(job)))),
+  );
 });

@@ -122,6 +122,10 @@ test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
     client: await createClient(coordinator, { name: 'Ron Hale' }),
     start: job.scheduled_end,
   });
+  await createJob(coordinator, {
+    worker,
+    client: await createClient(coordinator, { name: 'Tuan Pham' }),
+  });
   const phone = await openPhone(worker, { time: getLocalTime('06:10') });
 
   await suspendUntil(phone, new Date());
@@ -131,4 +135,8 @@ test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
   await captureText(phone, 'completion-late', 'This check-out is late');
   await phone.pressButton('Back');
   await captureText(phone, 'visit-forgotten-check-out', 'Did you forget to check out?');
+  await phone.pressButton("I'm still here");
+  await phone.pressButton(/Tuan Pham/);
+  await phone.pressButton('Check in');
+  await captureText(phone, 'check-in-other-visit-open', 'Finish that visit before');
 });

@@ -30,6 +30,10 @@ export function getCompletionDraftKey(jobId: string): string {
   return `completion:${jobId}`;
 }
 
+export function hasDraftInput(draft: CompletionDraft): boolean {
+  return draft.note !== '' || Object.keys(draft.resultsByTaskId).length > 0;
+}
+
 export function applyDraftResults<Row extends Task>(tasks: Row[], draft: CompletionDraft): Row[] {
   return tasks.map(task => ({ ...task, ...draft.resultsByTaskId[task.id] }));
 }

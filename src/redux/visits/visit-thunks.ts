@@ -1,7 +1,7 @@
 import { findCheckOutChainJob } from '../../domain/back-to-back';
 import { getCompletionDraftKey } from '../../domain/completion-draft';
 import type { LocationEvidence } from '../../domain/location-outcome';
-import { getVisitAction, isInOpenChain, listChainPredecessors } from '../../domain/visit-actions';
+import { getVisitAction, listChainPredecessors } from '../../domain/visit-actions';
 import {
   createDraftItems,
   createEventItem,
@@ -74,12 +74,12 @@ export function recordCheckOut(
   };
 }
 
-/** Records the draft of an earlier job of the open chain. Returns false for any other job. */
+/** Records the draft of a job that is already checked out. Returns false for any other job. */
 export function recordRemainingTasks(jobId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
     const state = getState();
     const job = selectJob(state, jobId);
-    if (job === undefined || !isInOpenChain(job, selectScheduleJobs(state))) {
+    if (job?.attendance_status !== 'checked_out') {
       return false;
     }
     const draft = selectCompletionDraft(state, jobId);

@@ -19,9 +19,9 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import type { EventKind, Job } from '../../services/api/generated/types.gen';
+import { buildLocationMap } from '../shared/location-map';
 import { ErrorNotice } from './ErrorNotice';
 import { ExceptionFields } from './ExceptionFields';
-import { buildLocationMap } from './location-map';
 import { LocationActions } from './LocationActions';
 import { LocationRationale } from './LocationRationale';
 import { LocationSummary } from './LocationSummary';

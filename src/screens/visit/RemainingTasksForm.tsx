@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Link2 from 'lucide-react-native/icons/link-2';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,8 +18,14 @@ import { getErrorMessage } from '../../services/api/error-message';
 import { CompletionFields } from './CompletionFields';
 import { useCompletionNote } from './useCompletionNote';
 
-/** Visit completion for `job`, an earlier job of the open chain. */
-export function RemainingTasksForm({ job }: { job: ProjectedJob }): ReactElement {
+interface RemainingTasksFormProps {
+  job: ProjectedJob;
+  /** Says why the job is still editable. */
+  notice: string;
+}
+
+/** Visit completion for a job that is already checked out. */
+export function RemainingTasksForm({ job, notice }: RemainingTasksFormProps): ReactElement {
   const { t } = useTranslation(['visit', 'common']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -54,7 +60,7 @@ export function RemainingTasksForm({ job }: { job: ProjectedJob }): ReactElement
           {formatDayAndTimeRange(job.scheduled_start, job.scheduled_end)}
         </Typography>
       </Column>
-      <NoticeCard icon={Link2} message={t('completion.remainingMessage')} />
+      <NoticeCard icon={Info} message={notice} />
       <CompletionFields job={job} note={note} />
     </ScrollScreen>
   );

@@ -26,6 +26,7 @@ async function launchApp(clockTime: string, jobs: Job[], state: Partial<FakeDevi
     device: createFakeDevice({ state: { hasMap: false, ...state } }),
   });
   return {
+    server,
     controls: device.controls,
     getEvents: () => server.getRequests('POST /events').map(({ body }) => body),
   };
@@ -149,6 +150,18 @@ describe('check-out', () => {
     await pressButton('Confirm check-out');
 
     expect(getEvents()).toMatchObject([{ kind: 'check_out', auto: false }]);
+  });
+
+  it('can save the note after a correction has closed the visit', async () => {
+    const { server } = await launchApp('09:50', [openVisit]);
+    await openCompletion();
+    fireEvent.changeText(screen.getByLabelText('Visit note'), 'Ate well.');
+    server.data.jobs = [{ ...openVisit, attendance_status: 'checked_out' }];
+    await flushUpdates(() => server.publishChange('job', [openVisit.id]));
+
+    await pressButton('Save');
+
+    expect(server.getRequests('POST /notes')).toMatchObject([{ body: { body: 'Ate well.' } }]);
   });
 
   it.each([
