@@ -134,7 +134,7 @@ test('a change made elsewhere merges with the edits on screen', async ({
   await phone.page.getByRole('textbox', { name: 'Service type' }).fill('Respite');
 
   await coordinator.api.patch(`/jobs/${job.id}`, { worker_id: otherWorker.id });
-  await expect(phone.page.getByText('Someone else changed this job')).toBeVisible();
+  await expect(phone.page.getByText('This job was just changed')).toBeVisible();
   await phone.pressButton('Save job');
 
   await expect

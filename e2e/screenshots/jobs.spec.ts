@@ -18,7 +18,7 @@ test('new job', async ({ coordinator, worker, openPhone }) => {
   await createClient(coordinator, { name: 'Tuan Pham', address: '8 Bastings Street, Northcote' });
   await chooseTime(phone, 'End', '06:00');
   await phone.pressButton('Save job');
-  await captureWithText(phone, 'Check the fields marked in red', 'job-editor-invalid');
+  await captureWithText(phone, 'Some details above need fixing.', 'job-editor-invalid');
 
   await phone.pressButton(/^Client, /);
   await captureWithText(phone, 'Tuan Pham', 'job-editor-client-picker');
@@ -60,7 +60,7 @@ test('existing job', async ({ coordinator, worker, openPhone }) => {
   await phone.pressButton('Keep job');
 
   await coordinator.api.patch(`/jobs/${job.id}`, { service_type: 'Personal care' });
-  await captureWithText(phone, 'Someone else changed this job', 'job-editor-changed');
+  await captureWithText(phone, 'This job was just changed', 'job-editor-changed');
   await createEvent(worker, job, 'check_in');
   await captureWithText(phone, 'This visit has started', 'job-editor-started');
 });

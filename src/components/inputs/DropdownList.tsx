@@ -15,6 +15,9 @@ import { Typography } from '../texts/Typography';
 import type { Option } from './option';
 import { SearchField } from './SearchField';
 
+// A longer list is searched rather than scrolled, so it opens with the keyboard.
+const MAX_BROWSABLE_OPTION_COUNT = 20;
+
 export interface DropdownListOptions<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | '' | null;
@@ -80,7 +83,12 @@ export function DropdownList<Value extends string>({
           <IconButton icon={X} label={t('actions.close')} onPress={closeList} />
         </Row>
         {isSearchable && (
-          <SearchField label={t('fields.search')} value={query} onChangeText={search} />
+          <SearchField
+            label={t('fields.search')}
+            value={query}
+            autoFocus={options.length > MAX_BROWSABLE_OPTION_COUNT}
+            onChangeText={search}
+          />
         )}
       </Column>
     );

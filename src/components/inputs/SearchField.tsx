@@ -10,10 +10,16 @@ interface SearchFieldProps {
   /** The placeholder and accessible name. */
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText(value: string): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  autoFocus,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -28,6 +34,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      autoFocus={autoFocus}
       returnKeyType="search"
       trailing={
         value !== '' && (

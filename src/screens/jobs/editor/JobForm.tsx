@@ -79,11 +79,7 @@ export function JobForm({
           isLocked ? (
             <LockedJobFooter status={isDeleted ? 'deleted' : job.status} />
           ) : (
-            <SaveJobFooter
-              hasOverlap={conflictingJob !== undefined}
-              isBusy={!isIdle}
-              onSave={formik.submitForm}
-            />
+            <SaveJobFooter hasOverlap={conflictingJob !== undefined} />
           )
         }
       >

@@ -59,7 +59,10 @@ export function useJobForm(source: JobFormSource, onSaved: (scope: Scope) => voi
   ): Promise<void> {
     const skippedDates = skippedConflicts.map(conflict => conflict.date);
     const tasks = removeBlankTasks(values.tasks);
-    formik.setFieldValue('tasks', tasks, false);
+    if (tasks.length < values.tasks.length) {
+      // The server's errors name tasks by their index in the request.
+      formik.setFieldValue('tasks', tasks, false);
+    }
     formik.setStatus(undefined);
     formik.setSubmitting(true);
     try {
