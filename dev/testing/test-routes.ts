@@ -1,14 +1,8 @@
 import { isOpenOrInRange } from '../../src/domain/date-range';
-import {
-  INITIAL_DELIVERY_FIELDS,
-  isVisitItem,
-  outboxItemSchema,
-  type VisitItem,
-} from '../../src/domain/outbox-item';
-import { projectJob } from '../../src/domain/outbox-projection';
+import type { VisitItem } from '../../src/domain/outbox-item';
 import type { Job, JobSummary, Message, Profile } from '../../src/services/api/generated/types.gen';
-import { zJob } from '../../src/services/api/generated/zod.gen';
 import { buildMessage } from './api-builders';
+import { advanceJobVersion, applyVisitRecord } from './job-updates';
 import {
   buildErrorResponse,
   buildPageResponse,
@@ -43,17 +37,7 @@ function storeVisitRecord(
   if (job === undefined) {
     return buildErrorResponse(400, 'validation_error');
   }
-  const item = outboxItemSchema.parse({
-    ...INITIAL_DELIVERY_FIELDS,
-    id: body.id,
-    table,
-    job_id: job.id,
-    payload: body,
-  });
-  const updatedJob = zJob.parse({
-    ...projectJob(job, [item].filter(isVisitItem), sender),
-    updated_at: new Date(Math.max(Date.now(), Date.parse(job.updated_at) + 1)).toISOString(),
-  });
+  const updatedJob = advanceJobVersion(applyVisitRecord(job, table, body, sender));
   data.jobs = data.jobs.map(storedJob => (storedJob === job ? updatedJob : storedJob));
   return { status: 201, body: updatedJob };
 }

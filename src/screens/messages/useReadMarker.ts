@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
+import { ModalSuspensionContext } from '../../components/sheets/modal-suspension-context';
 import { useDevice } from '../../device/device-context';
 import { findLastIncomingMessage, getMessageNotificationId } from '../../domain/messages';
 import { useProfile } from '../../hooks/useProfile';
@@ -13,11 +14,12 @@ export function useReadMarker(workerId: string, messages: Message[], isLoaded: b
   const { appLifecycle, crashReporter, notifier } = useDevice();
   const profile = useProfile();
   const isFocused = useIsFocused();
+  const isCoveredByLock = useContext(ModalSuspensionContext);
   const lifecycleState = useSyncExternalStore(appLifecycle.addStateListener, appLifecycle.getState);
   const isLive = useAppSelector(state => state.sync.isLive);
   const [markThreadRead] = useMarkThreadReadMutation();
   const [readMessageId, setReadMessageId] = useState<string>();
-  const isVisible = isLoaded && isFocused && lifecycleState === 'active';
+  const isVisible = isLoaded && isFocused && !isCoveredByLock && lifecycleState === 'active';
   const lastIncomingId = findLastIncomingMessage(messages, profile.id)?.id;
 
   useEffect(() => {
