@@ -59,6 +59,6 @@ test('route to a client without coordinates', async ({ coordinator, worker, open
   const job = await createJob(coordinator, { worker, client });
   const phone = await openPhone(worker);
   await openRoute(phone, job);
-  await expectText(phone, "This home isn't on the map yet");
+  await expectText(phone, 'Not on the map yet');
   await captureState(phone, 'route-no-coordinates');
 });

@@ -100,8 +100,9 @@ test('schedule of a workday', async ({ coordinator, worker, openPhone }) => {
   await openJobDetail(phone, job);
   await phone.page.getByRole('checkbox', { name: TASKS[0] }).click();
   await phone.page.getByRole('checkbox', { name: TASKS[1] }).click();
-  await phone.page.getByRole('checkbox', { name: TASKS[1], exact: true, checked: true }).waitFor();
-  await captureState(phone, 'job-detail');
+  await captureWithText(phone, '2 of 4 done', 'job-detail');
+  await phone.page.getByRole('button', { name: 'Message the office' }).scrollIntoViewIfNeeded();
+  await captureState(phone, 'job-detail-handover');
   await phone.pressButton('Back');
   await captureWithText(phone, '2 of 4 tasks done', 'schedule');
 

@@ -10,7 +10,10 @@ import type { Phone } from './phone';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 
-async function findLayoutProblems(page: Page, { isLarge, fontScale }: Variant): Promise<string[]> {
+export async function findLayoutProblems(
+  page: Page,
+  { isLarge, fontScale }: Pick<Variant, 'isLarge' | 'fontScale'>,
+): Promise<string[]> {
   const topLayer = page.locator('#root, [aria-modal=true]:visible').last();
   // A longer word can be wider than its row, and then has to break.
   const maxUnbrokenWordLength = fontScale > 1 ? 8 : 10;

@@ -16,6 +16,11 @@ export function getJobPhase(job: Job): JobPhase {
     : 'upcoming';
 }
 
+/** A job that was reassigned stays with a former assignee only if they attended it. */
+export function isJobOfWorker(job: Job, workerId: string | undefined): boolean {
+  return job.worker_id === workerId || job.attendance_status !== 'none';
+}
+
 /** Today's list also holds the open visits of other dates. */
 export function listDayJobs<Row extends Job>(
   jobs: Row[],

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
+import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
-import { createThemedStyles } from '../../themes/theme-context';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import type { FontWeight } from '../../themes/typography';
 import { BasePressable } from '../buttons/BasePressable';
 import { Icon, type IconComponent } from '../icons/Icon';
@@ -48,13 +48,15 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { scale } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const content = (
     <>
       {icon && <Icon icon={icon} color={iconColor} />}
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * scale * fontScale }]}>
           <Typography weight={titleWeight} color={titleColor}>
             {title}
           </Typography>
@@ -88,7 +90,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createThemedStyles(({ scale, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -105,5 +107,5 @@ const useStyles = createThemedStyles(({ scale, sizes, spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * scale },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import moment from 'moment';
 
 import { compareByStart, type DateRange, isOpenOrInRange } from '../../domain/date-range';
+import { isJobOfWorker } from '../../domain/day-schedule';
 import { isVisitItem, type VisitItem } from '../../domain/outbox-item';
 import { type ProjectedJob, projectJob } from '../../domain/outbox-projection';
 import type { Job } from '../../services/api/generated/types.gen';
@@ -49,15 +50,12 @@ export function selectJob(state: RootState, jobId: string): ProjectedJob | undef
   return selectProjectedJobs(state).find(job => job.id === jobId);
 }
 
-/**
- * The worker's jobs in the schedule range and their open visits of any date, by start time.
- * A job that was reassigned stays only if the worker attended it.
- */
+/** The worker's jobs in the schedule range and their open visits of any date, by start time. */
 export const selectScheduleJobs = createSelector(
   [selectProjectedJobs, selectScheduleRange, selectUserId],
   (jobs, range, userId) =>
     jobs
-      .filter(job => job.worker_id === userId || job.attendance_status !== 'none')
+      .filter(job => isJobOfWorker(job, userId))
       .filter(job => isOpenOrInRange(job, range))
       .sort(compareByStart),
 );

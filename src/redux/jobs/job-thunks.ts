@@ -57,7 +57,7 @@ function reconcileJobs(
 
 /** Refetches a worker's schedule, and for either role the jobs on screen. */
 export function refetchJobs(): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
+  return (dispatch, getState, { flushPersistedState }) =>
     dispatch(
       runFullFetch('jobs', async api => {
         const state = getState();
@@ -73,6 +73,8 @@ export function refetchJobs(): AppThunk<Promise<void>> {
         );
         if (isWorker) {
           dispatch(scheduleLoaded());
+          // Cache writes are throttled, and an offline restart must find what was on screen.
+          flushPersistedState();
         }
       }),
     );

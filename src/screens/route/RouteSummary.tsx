@@ -22,7 +22,6 @@ const APPEARANCES = {
   locating: { icon: Locate, tone: 'info' },
   no_permission: { icon: MapPin, tone: 'info' },
   no_fix: { icon: LocateOff, tone: 'warning' },
-  arrived: { icon: MapPinCheck, tone: 'success' },
 } as const;
 
 export function RouteSummary({ job, state }: { job: Job; state: RouteState }): ReactElement {
@@ -32,6 +31,13 @@ export function RouteSummary({ job, state }: { job: Job; state: RouteState }): R
   switch (state.type) {
     case 'route':
       return <TravelEstimate job={job} route={state.route} />;
+    case 'arrived':
+      return (
+        <Row isWrapping justify="space-between">
+          <Measurement value={formatDistance(state.distanceM)} detail={t('fromHome')} />
+          <Chip icon={MapPinCheck} tone="success" label={t('arrived')} />
+        </Row>
+      );
     case 'straight_line':
       return (
         <Column>

@@ -11,7 +11,8 @@ import { isConnectionError } from '../../services/api/app-error';
 import type { Job, Route } from '../../services/api/generated/types.gen';
 
 export type RouteState =
-  | { type: 'locating' | 'no_permission' | 'no_fix' | 'arrived' }
+  | { type: 'locating' | 'no_permission' | 'no_fix' }
+  | { type: 'arrived'; distanceM: number }
   | { type: 'route'; route: Route }
   | { type: 'straight_line'; distanceM: number; reason: 'loading' | 'offline' | 'failed' };
 
@@ -31,7 +32,7 @@ export function useJobRoute(job: Job, reading: LocationReading | null): RouteSta
     return { type: isPermissionDenied(reading.permission) ? 'no_permission' : 'no_fix' };
   }
   if (hasArrived) {
-    return { type: 'arrived' };
+    return { type: 'arrived', distanceM };
   }
   const route = isFetching ? data : currentData;
   if (route !== undefined) {

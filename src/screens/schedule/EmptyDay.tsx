@@ -16,7 +16,7 @@ interface EmptyDayProps {
 /** The content of a list without jobs: loading, failed to load, or a free day. */
 export function EmptyDay({ nextDayWithJobs, onSelectDay }: EmptyDayProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatRelativeDay } = useFormatters();
+  const { formatDay } = useFormatters();
   const { isLoading, error, refetch } = useSchedule();
 
   if (isLoading) {
@@ -35,7 +35,7 @@ export function EmptyDay({ nextDayWithJobs, onSelectDay }: EmptyDayProps): React
       icon={CalendarCheck}
       title={t('empty.title')}
       action={{
-        label: t('empty.nextDay', { day: formatRelativeDay(nextDayWithJobs) }),
+        label: t('empty.nextDay', { day: formatDay(nextDayWithJobs) }),
         variant: 'secondary',
         onPress: () => onSelectDay(nextDayWithJobs),
       }}

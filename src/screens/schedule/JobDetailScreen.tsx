@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { JobStatusChip } from '../../components/badges/JobStatusChip';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { isJobOfWorker } from '../../domain/day-schedule';
 import { getDisplayStatus } from '../../domain/display-status';
-import { getVisitAction } from '../../domain/visit-actions';
+import { getVisitAction, type VisitAction } from '../../domain/visit-actions';
 import { useJob } from '../../hooks/useJob';
 import { useNow } from '../../hooks/useNow';
+import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { ScreenProps } from '../../types/navigation';
@@ -29,6 +31,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
   const { jobId } = route.params;
   const { t } = useTranslation('schedule');
   const nowMs = useNow();
+  const workerId = useProfile().id;
   const schedule = useSchedule();
   const refreshProps = usePullToRefresh(schedule.refetch);
   const { job, ...loadStatus } = useJob(jobId);
@@ -36,7 +39,9 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
   if (job === undefined) {
     return <JobUnavailable title={t('detail.title')} loadStatus={loadStatus} />;
   }
-  const action = getVisitAction(job, schedule.jobs, nowMs);
+  const action: VisitAction = isJobOfWorker(job, workerId)
+    ? getVisitAction(job, schedule.jobs, nowMs)
+    : { type: 'none' };
 
   return (
     <ScrollScreen

@@ -66,13 +66,11 @@ export function JobList({ day, dayJobs, emptyState, onJobPress }: JobListProps):
       keyExtractor={job => job.id}
       renderItem={renderJob}
       ListEmptyComponent={emptyState}
-      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginTop: spacing.md },
   row: { paddingBottom: spacing.sm },
   distance: { paddingHorizontal: spacing.lg },
 });

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { SkeletonList } from '../../components/feedback/SkeletonList';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import type { LoadStatus } from '../../hooks/useSubscription';
-import { LoadErrorState } from '../shared/LoadErrorState';
+import { LoadingScreen } from '../shared/LoadingScreen';
 import { VisitUnavailable } from '../visit/VisitUnavailable';
 
 interface JobUnavailableProps {
   title: string;
-  loadStatus: LoadStatus;
+  loadStatus: LoadStatus & { isNotFound: boolean };
 }
 
 /** Replaces a screen whose job is loading, failed to load, or is no longer the worker's. */
 export function JobUnavailable({ title, loadStatus }: JobUnavailableProps): ReactElement {
-  const { isLoading, error, refetch } = loadStatus;
-
-  if (!isLoading && error === undefined) {
-    return <VisitUnavailable title={title} job={undefined} />;
-  }
-  return (
-    <ScrollScreen header={<ScreenHeader title={title} />}>
-      {isLoading ? <SkeletonList /> : <LoadErrorState error={error} onRetry={refetch} />}
-    </ScrollScreen>
+  return loadStatus.isNotFound ? (
+    <VisitUnavailable title={title} job={undefined} />
+  ) : (
+    <LoadingScreen title={title} error={loadStatus.error} onRetry={loadStatus.refetch} />
   );
 }

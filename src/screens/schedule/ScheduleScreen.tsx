@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
+import { Column } from '../../components/layout/Column';
 import { DaySelector } from '../../components/selectors/DaySelector';
 import { excludeCancelledJobs, listDayJobs } from '../../domain/day-schedule';
 import type { ProjectedJob } from '../../domain/outbox-projection';
@@ -37,25 +38,27 @@ export function ScheduleScreen({ navigation }: TabScreenProps<'Schedule'>): Reac
       map={buildScheduleMap(dayJobs, jobs)}
       onMarkerPress={openJob}
     >
-      <DaySelector
-        days={days}
-        value={day}
-        today={today}
-        markedDays={daysWithJobs}
-        onChange={setSelectedDay}
-      />
-      <JobList
-        key={day}
-        day={day}
-        dayJobs={dayJobs}
-        emptyState={
-          <EmptyDay
-            nextDayWithJobs={daysWithJobs.find(date => date > day)}
-            onSelectDay={setSelectedDay}
-          />
-        }
-        onJobPress={openJob}
-      />
+      <Column isFlexible gap="md">
+        <DaySelector
+          days={days}
+          value={day}
+          today={today}
+          markedDays={daysWithJobs}
+          onChange={setSelectedDay}
+        />
+        <JobList
+          key={day}
+          day={day}
+          dayJobs={dayJobs}
+          emptyState={
+            <EmptyDay
+              nextDayWithJobs={daysWithJobs.find(date => date > day)}
+              onSelectDay={setSelectedDay}
+            />
+          }
+          onJobPress={openJob}
+        />
+      </Column>
     </ScheduleLayout>
   );
 }

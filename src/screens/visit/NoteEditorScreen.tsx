@@ -90,7 +90,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
         placeholder={t('note.placeholder')}
         hint={t('note.hint')}
         multiline
-        minLineCount={5}
+        minLineCount={4}
         characterLimit={NOTE_LIMIT}
         value={draft.body}
         error={isErrorVisible ? bodyError : undefined}

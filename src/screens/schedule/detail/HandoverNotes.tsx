@@ -31,7 +31,7 @@ export function HandoverNotes({ notes }: { notes: HandoverNote[] }): ReactNode {
                 })}
               </Typography>
               {note.is_concern && (
-                <Chip icon={TriangleAlert} tone="warning" label={t('timeline.notes.general')} />
+                <Chip icon={TriangleAlert} tone="warning" label={t('handover.concern')} />
               )}
             </Row>
             <Typography>{note.body}</Typography>

@@ -10,6 +10,9 @@ import { getJobPhase } from '../../../domain/day-schedule';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Job } from '../../../services/api/generated/types.gen';
 
+// Above this scale, a long surname in the display size is wider than the screen.
+const MAX_NAME_FONT_SCALE = 1.5;
+
 interface JobHeadingProps {
   job: Job;
   /** The worker's whole schedule. */
@@ -24,7 +27,7 @@ export function JobHeading({ job, jobs }: JobHeadingProps): ReactElement {
   return (
     <Column gap="xs">
       <Column>
-        <Typography role="heading" variant="display">
+        <Typography role="heading" variant="display" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {job.client.name}
         </Typography>
         <Typography color="textSecondary">

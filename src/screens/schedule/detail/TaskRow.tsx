@@ -10,6 +10,9 @@ import { Icon } from '../../../components/icons/Icon';
 import { CheckboxRow } from '../../../components/list-items/CheckboxRow';
 import { ListRow, type ListRowProps } from '../../../components/list-items/ListRow';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectHasFailedAttempt } from '../../../redux/outbox/outbox-selectors';
 import { spacing } from '../../../themes/sizes';
 import { RecordDeliveryStatus } from './RecordDeliveryStatus';
 
@@ -27,6 +30,10 @@ interface TaskRowProps {
 
 export function TaskRow({ task, isEditable, onChange }: TaskRowProps): ReactElement {
   const { t } = useTranslation(['schedule', 'visit']);
+  const isOffline = useIsOffline();
+  const hasFailedAttempt = useAppSelector(selectHasFailedAttempt);
+  // A marker during the first attempt would rewrap the label after every tap.
+  const isDelayed = task.delivery_status === 'pending' && (isOffline || hasFailedAttempt);
   const rowProps: ListRowProps = {
     title: task.label,
     titleWeight: 'regular',
@@ -35,7 +42,7 @@ export function TaskRow({ task, isEditable, onChange }: TaskRowProps): ReactElem
         ? t('visit:tasks.notDoneWithReason', { reason: task.not_done_reason })
         : undefined,
     subtitleColor: 'danger',
-    trailing: task.delivery_status === 'pending' && <DeliveryStatus status="pending" isCompact />,
+    trailing: isDelayed && <DeliveryStatus status="pending" isCompact />,
   };
 
   return (

@@ -32,18 +32,15 @@ export function TimelineEvent({ event, time, isLast }: TimelineEventProps): Reac
       time={time}
       isLast={isLast}
     >
-      <Row isWrapping>
+      <Row>
         <EventChip event={event} />
-        {event.review !== 'none' && (
-          <Typography variant="label" color="textSecondary">
-            {t(`timeline.reviews.${event.review}`)}
-          </Typography>
-        )}
       </Row>
       <EventExplanation event={event} />
-      {event.review === 'accepted' && event.review_comment !== null && (
+      {event.review !== 'none' && (
         <Typography variant="label" color="textSecondary">
-          {t('timeline.reviewComment', { comment: event.review_comment })}
+          {event.review === 'accepted' && event.review_comment !== null
+            ? t('timeline.acceptedWithComment', { comment: event.review_comment })
+            : t(`timeline.reviews.${event.review}`)}
         </Typography>
       )}
       <RecordDeliveryStatus record={event} />

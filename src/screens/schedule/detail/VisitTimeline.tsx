@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../../components/cards/Card';
 import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { listTimelineEntries, type TimelineEntry } from '../../../domain/job-detail';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { NoteEntry } from '../../jobs/record/NoteEntry';
 import { describeTime } from '../schedule-wording';
 import { TimelineEvent } from './TimelineEvent';
-import { TimelineNote } from './TimelineNote';
 
 export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {
   const { t } = useTranslation('schedule');
@@ -22,18 +21,14 @@ export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string
     return type === 'event' ? (
       <TimelineEvent key={record.id} event={record} time={time} isLast={isLast} />
     ) : (
-      <TimelineNote key={record.id} note={record} time={time} isLast={isLast} />
+      <NoteEntry key={record.id} note={record} job={job} time={time} isLast={isLast} />
     );
   }
 
   return (
     <>
       <SectionHeader title={t('timeline.title')} />
-      {entries.length > 0 && (
-        <Card>
-          <View>{entries.map(renderEntry)}</View>
-        </Card>
-      )}
+      {entries.length > 0 && <View>{entries.map(renderEntry)}</View>}
     </>
   );
 }
