@@ -4,7 +4,8 @@ import type { TimesheetList } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
 import { createEvent, createJob, fetchJob, getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, fillField } from './support/people';
+import { chooseOption, chooseTime } from './support/job-editor';
+import { fillField } from './support/people';
 
 /** The job is 06:00-07:00 today, with a check-in at 06:02. */
 async function createCompletedJob(coordinator: Account, worker: Account, checkOutTime = '06:58') {
@@ -25,7 +26,8 @@ test(
   async ({ coordinator, worker, openPhone }) => {
     const job = await createCompletedJob(coordinator, worker);
 
-    const { page } = await openPhone(coordinator, { link: `doorstep://jobs/${job.id}` });
+    const { page } = await openPhone(coordinator);
+    await phone.openLink(`doorstep://jobs/${job.id}`);
 
     await expect(page.getByText('Checked out', { exact: true })).toBeVisible();
     await expect(page.getByRole('button', { name: /Delete|Cancel job|Save|Edit/ })).toHaveCount(0);
@@ -41,12 +43,12 @@ test(
 
 test('a correction changes the hours and no event', async ({ coordinator, worker, openPhone }) => {
   const job = await createCompletedJob(coordinator, worker);
-  const phone = await openPhone(coordinator, { link: `doorstep://jobs/${job.id}` });
+  const phone = await openPhone(coordinator);
+  await phone.openLink(`doorstep://jobs/${job.id}`);
 
   await phone.pressButton('Correct times for Maya Okafor');
   await chooseOption(phone, 'Reason', 'Wrong time recorded');
-  await phone.pressButton(/^End,/);
-  await phone.confirmPicker('time', getLocalTime('07:32'));
+  await chooseTime(phone, 'End', '07:32');
   await fillField(phone, 'What happened', 'Stayed until the nurse arrived.');
   await phone.pressButton('Save correction');
 
@@ -57,7 +59,8 @@ test('a correction changes the hours and no event', async ({ coordinator, worker
 
 test('a voided visit counts no hours', async ({ coordinator, worker, openPhone }) => {
   const job = await createCompletedJob(coordinator, worker);
-  const phone = await openPhone(coordinator, { link: `doorstep://jobs/${job.id}` });
+  const phone = await openPhone(coordinator);
+  await phone.openLink(`doorstep://jobs/${job.id}`);
 
   await phone.pressButton('Correct times for Maya Okafor');
   await chooseOption(phone, 'Reason', "The visit didn't happen");

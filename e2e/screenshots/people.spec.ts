@@ -3,13 +3,8 @@ import { expect } from '@playwright/test';
 import { createClient, createJob, getLocalTime } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import {
-  createWeeklySeries,
-  fillField,
-  openClient,
-  openPeople,
-  openWorker,
-} from '../support/people';
+import { createSeries } from '../support/job-editor';
+import { fillField, openClient, openPeople, openWorker } from '../support/people';
 
 test('clients', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);
@@ -95,7 +90,7 @@ test('workers', async ({ demo, openPhone }) => {
 test('archiving and disabling', async ({ coordinator, worker, openPhone }) => {
   const client = await createClient(coordinator, { name: 'Konstantina Papadopoulos-Whitfield' });
   await createJob(coordinator, { worker, client, start: getLocalTime('09:00', -1) });
-  await createWeeklySeries(coordinator, { worker, client });
+  await createSeries(coordinator, { worker, client, start: getLocalTime('14:00', 1) });
   const phone = await openPhone(coordinator);
   const { page } = phone;
 

@@ -10,7 +10,8 @@ import {
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseOption, fillField } from '../support/people';
+import { chooseOption } from '../support/job-editor';
+import { fillField } from '../support/people';
 import type { Phone } from '../support/phone';
 
 async function scrollToHeading(phone: Phone, name: string) {
@@ -21,7 +22,8 @@ test('a completed visit', async ({ demo, openPhone }) => {
   const range = `from=${getLocalTime('00:00').toISOString()}&to=${new Date().toISOString()}`;
   const { results } = await demo.worker.api.get<JobList>(`/jobs?${range}`);
   const job = results.find(({ attachments }) => attachments.length > 0);
-  const phone = await openPhone(demo.coordinator, { link: `doorstep://jobs/${job?.id}` });
+  const phone = await openPhone(demo.coordinator);
+  await phone.openLink(`doorstep://jobs/${job?.id}`);
   await expect(phone.page.getByText('Checked out', { exact: true })).toBeVisible();
   await captureState(phone, 'visit-record');
 
@@ -53,7 +55,8 @@ test('a flagged visit and its correction', async ({
     review: 'queried',
     review_comment: 'Which pharmacy was it?',
   });
-  const phone = await openPhone(coordinator, { link: `doorstep://jobs/${job.id}` });
+  const phone = await openPhone(coordinator);
+  await phone.openLink(`doorstep://jobs/${job.id}`);
   const { page } = phone;
   await expect(page.getByText('Worker: Maya Okafor (was Dan Lowe)')).toBeVisible();
   await captureState(phone, 'visit-record-open');

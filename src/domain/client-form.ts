@@ -11,7 +11,9 @@ import type { Coordinates } from './coordinates';
 
 export const GEOFENCE_RANGE_M = { minimum: 50, maximum: 1000, step: 50 };
 const DEFAULT_GEOFENCE_M = 150;
-const COORDINATES_PATTERN = /^\(?(-?\d+(?:\.\d+)?)[,\s]+(-?\d+(?:\.\d+)?)\)?$/;
+// Google Maps copies "-37.77, 144.99"; Apple Maps copies "37.77° S, 144.99° E".
+const SIGNED_PATTERN = /^\(?(-?[\d.]+)[,\s]+(-?[\d.]+)\)?$/;
+const HEMISPHERE_PATTERN = /^([\d.]+)°\s*([NS])[,\s]+([\d.]+)°\s*([EW])$/;
 
 export interface ClientFormValues extends Pick<
   Client,
@@ -77,6 +79,13 @@ export function getClientChanges(
 
 /** Parses "latitude, longitude" in decimal degrees. Returns null for any other text. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const [, lat, lng] = COORDINATES_PATTERN.exec(text.trim()) ?? [];
+  const signedText = text
+    .trim()
+    .replace(
+      HEMISPHERE_PATTERN,
+      (_match, latDegrees, latHemisphere, lngDegrees, lngHemisphere) =>
+        `${latHemisphere === 'S' ? '-' : ''}${latDegrees}, ${lngHemisphere === 'W' ? '-' : ''}${lngDegrees}`,
+    );
+  const [, lat, lng] = SIGNED_PATTERN.exec(signedText) ?? [];
   return coordinatesSchema.safeParse({ lat: Number(lat), lng: Number(lng) }).data ?? null;
 }

@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PillButton } from '../../../components/buttons/PillButton';
-import { Card } from '../../../components/cards/Card';
 import { Row } from '../../../components/layout/Row';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { Typography } from '../../../components/texts/Typography';
@@ -11,7 +11,7 @@ import { getEventCoordinates } from '../../../domain/event-review';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { VisitEvent } from '../../../services/api/generated/types.gen';
 import { formatCoordinates } from '../../../services/format/coordinates-format';
-import { EventMap } from '../../shared/EventMap';
+import { EventLocationCard } from '../../exceptions/EventLocationCard';
 
 interface EventDetailsSheetProps {
   event: VisitEvent;
@@ -25,29 +25,36 @@ export function EventDetailsSheet({
   onClose,
 }: EventDetailsSheetProps): ReactElement {
   const { t } = useTranslation(['record', 'common']);
-  const { formatDayAndTime, formatDistance } = useFormatters();
+  const navigation = useNavigation();
+  const { formatDayAndTime } = useFormatters();
   const coordinates = getEventCoordinates(event);
   const fields = [
     ['occurredAt', formatDayAndTime(event.occurred_at)],
     ['recordedAt', formatDayAndTime(event.recorded_at)],
-    ['distance', event.distance_m !== null && formatDistance(event.distance_m)],
-    ['accuracy', event.accuracy_m !== null && formatDistance(event.accuracy_m)],
     ['coordinates', coordinates !== null && formatCoordinates(coordinates)],
-    ['geofence', formatDistance(event.client_geofence_m)],
-    ['address', event.client_address],
   ] as const;
+
+  function openReview(): void {
+    onClose();
+    navigation.navigate('CoordinatorTabs', { screen: 'Exceptions' }, { pop: true });
+  }
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t(`event.details.${event.kind}`)}
       message={event.worker_name}
-      footer={<PillButton variant="secondary" label={t('common:actions.done')} onPress={onClose} />}
+      footer={
+        <>
+          {event.review === 'pending' && (
+            <PillButton label={t('event.openReview')} onPress={openReview} />
+          )}
+          <PillButton variant="secondary" label={t('common:actions.done')} onPress={onClose} />
+        </>
+      }
       onClose={onClose}
     >
-      <Card isFlush>
-        <EventMap event={event} />
-      </Card>
+      <EventLocationCard event={event} />
       {fields
         .filter(([, value]) => value)
         .map(([field, value]) => (

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/badges/Chip';
 import { Card } from '../../../components/cards/Card';
-import { DeliveryStatus } from '../../../components/feedback/DeliveryStatus';
 import type { IconComponent } from '../../../components/icons/Icon';
 import { Row } from '../../../components/layout/Row';
 import { TimelineRow } from '../../../components/list-items/TimelineRow';
@@ -16,11 +15,10 @@ import { Typography } from '../../../components/texts/Typography';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { listRecordedVisits } from '../../../domain/recorded-visit';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useAppDispatch } from '../../../redux/hooks';
-import { retryOutboxItems } from '../../../redux/outbox/outbox-thunks';
 import type { Correction, Job } from '../../../services/api/generated/types.gen';
 import { isVoidingCorrection } from '../../../services/corrections/correction-form';
 import type { Tone } from '../../../themes/tones';
+import { RecordDeliveryStatus } from '../../schedule/detail/RecordDeliveryStatus';
 
 interface NoteEntryProps {
   note: ProjectedJob['notes'][number];
@@ -31,8 +29,7 @@ interface NoteEntryProps {
 
 export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'note' });
-  const dispatch = useAppDispatch();
-  const { correction, concern, outbox_item_id: outboxItemId } = note;
+  const { correction, concern } = note;
   const isOpenConcern =
     concern !== null && job.notes.every(other => other.resolves_note_id !== note.id);
 
@@ -59,12 +56,7 @@ export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElem
           <Chip icon={TriangleAlert} tone="danger" label={t('open')} />
         </Row>
       )}
-      {outboxItemId !== null && (
-        <DeliveryStatus
-          status={note.delivery_status}
-          onRetry={() => dispatch(retryOutboxItems([outboxItemId]))}
-        />
-      )}
+      <RecordDeliveryStatus record={note} />
     </TimelineRow>
   );
 }

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../../components/headers/SectionHeader';
 import { Icon, type IconComponent } from '../../../components/icons/Icon';
 import { ListGroup } from '../../../components/list-items/ListGroup';
 import { ListRow } from '../../../components/list-items/ListRow';
+import { countDoneTasks } from '../../../domain/job-detail';
 import type { Task, TaskOutcome } from '../../../services/api/generated/types.gen';
 import type { ColorName } from '../../../themes/colors';
 
@@ -19,7 +20,7 @@ const RESULT_ICONS: Record<TaskOutcome, { icon: IconComponent; color: ColorName 
 
 export function TaskResults({ tasks }: { tasks: Task[] }): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'tasks' });
-  const doneCount = tasks.filter(task => task.result === 'done').length;
+  const doneCount = countDoneTasks(tasks);
 
   return (
     <>

@@ -6,13 +6,20 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { LayoutChangeEvent, TextInput } from 'react-native';
 
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { Column } from '../../../components/layout/Column';
 import type { Client } from '../../../services/api/generated/types.gen';
 import { PinCard } from './PinCard';
 
-export function ClientFields({ client }: { client?: Client }): ReactElement {
+interface ClientFieldsProps {
+  client?: Client;
+  /** Reports the layout of the address with its map. */
+  onLocationLayout(event: LayoutChangeEvent): void;
+}
+
+export function ClientFields({ client, onLocationLayout }: ClientFieldsProps): ReactElement {
   const { t } = useTranslation('people', { keyPrefix: 'client' });
   const addressRef = useRef<TextInput>(null);
 
@@ -30,17 +37,22 @@ export function ClientFields({ client }: { client?: Client }): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => addressRef.current?.focus()}
       />
-      <FormTextField
-        ref={addressRef}
-        name="address"
-        label={t('address')}
-        icon={MapPin}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
-      <PinCard client={client} />
+      <Column gap="md" onLayout={onLocationLayout}>
+        <FormTextField
+          ref={addressRef}
+          name="address"
+          label={t('address')}
+          icon={MapPin}
+          multiline
+          minLineCount={1}
+          submitBehavior="blurAndSubmit"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        <PinCard client={client} />
+      </Column>
       <FormTextField
         name="suburb"
         label={t('suburb')}

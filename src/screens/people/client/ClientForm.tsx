@@ -44,6 +44,7 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
   const [createClient] = useCreateClientMutation();
   const [updateClient] = useUpdateClientMutation();
   const scrollRef = useRef<ScrollView>(null);
+  const locationOffset = useRef(0);
   const savedValues = useMemo(() => getClientFormValues(client), [client]);
   const { formik, isDirty } = useLiveForm({ savedValues, validate, onSubmit: submitForm });
   const { discardSheetProps, allowRemoval } = useDiscardGuard(isDirty);
@@ -66,7 +67,7 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
       form.resetForm({ values: getClientFormValues(savedClient) });
       onSaved(savedClient);
       Keyboard.dismiss();
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      scrollRef.current?.scrollTo({ y: locationOffset.current, animated: false });
     } else {
       allowRemoval();
       navigation.goBack();
@@ -100,7 +101,12 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
             message={t('client.archivedMessage')}
           />
         )}
-        <ClientFields client={client} />
+        <ClientFields
+          client={client}
+          onLocationLayout={event => {
+            locationOffset.current = event.nativeEvent.layout.y;
+          }}
+        />
         {client && <ClientLinks client={client} />}
       </ScrollScreen>
       <DiscardChangesSheet {...discardSheetProps} />

@@ -1,10 +1,13 @@
 import { useFormikContext } from 'formik';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/cards/Card';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { Stepper } from '../../../components/inputs/Stepper';
+import { ListGroup } from '../../../components/list-items/ListGroup';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { SettingsRow } from '../../../components/list-items/SettingsRow';
 import { MapSurface } from '../../../components/maps/MapSurface';
@@ -23,7 +26,7 @@ import { formatCoordinates } from '../../../services/format/coordinates-format';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { PinStatusNotice } from './PinStatusNotice';
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 180;
 
 export function PinCard({ client }: { client?: Client }): ReactElement {
   const { t } = useTranslation('people', { keyPrefix: 'pin' });
@@ -34,6 +37,9 @@ export function PinCard({ client }: { client?: Client }): ReactElement {
   const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false);
   const fallbackCenter = useServiceAreaCenter(hasMap && !coordinates);
   const mapHint = t(coordinates ? 'moveHint' : 'setHint');
+  const isConfirmed = status === 'matched' || status === 'manual';
+  const statusTitle = t(`status.${status}.title`);
+  useAnnouncement(statusTitle);
 
   function setPin(pin: Coordinates | null): void {
     setFieldValue('pin', pin);
@@ -72,27 +78,30 @@ export function PinCard({ client }: { client?: Client }): ReactElement {
             onPress={setPin}
           />
         )}
-        <ListRow
-          title={t('geofence', { radius: formatDistance(values.geofence_m) })}
-          subtitle={hasMap ? mapHint : t('noMapHint')}
-          trailing={
-            <Stepper
-              {...GEOFENCE_RANGE_M}
-              value={values.geofence_m}
-              decreaseLabel={t('decrease')}
-              increaseLabel={t('increase')}
-              onChange={radiusM => setFieldValue('geofence_m', radiusM)}
-            />
-          }
-        />
-        <SettingsRow
-          icon={Crosshair}
-          title={t(coordinates ? 'coordinates' : 'enterCoordinates')}
-          subtitle={coordinates ? formatCoordinates(coordinates) : undefined}
-          onPress={() => setIsEnteringCoordinates(true)}
-        />
+        {!isConfirmed && <PinStatusNotice status={status} client={client} onPinChange={setPin} />}
+        <ListGroup>
+          <ListRow
+            title={t('geofence', { radius: formatDistance(values.geofence_m) })}
+            subtitle={hasMap ? mapHint : t('noMapHint')}
+            trailing={
+              <Stepper
+                {...GEOFENCE_RANGE_M}
+                value={values.geofence_m}
+                decreaseLabel={t('decrease')}
+                increaseLabel={t('increase')}
+                onChange={radiusM => setFieldValue('geofence_m', radiusM)}
+              />
+            }
+          />
+          <SettingsRow
+            icon={isConfirmed ? ShieldCheck : Crosshair}
+            iconColor={isConfirmed ? 'success' : undefined}
+            title={isConfirmed ? statusTitle : t('enterCoordinates')}
+            subtitle={coordinates ? formatCoordinates(coordinates) : undefined}
+            onPress={() => setIsEnteringCoordinates(true)}
+          />
+        </ListGroup>
       </Card>
-      <PinStatusNotice status={status} client={client} onPinChange={setPin} />
       <CoordinatesSheet
         isVisible={isEnteringCoordinates}
         onConfirm={setPin}

@@ -2,14 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '../../../components/buttons/PillButton';
 import { NoticeCard } from '../../../components/cards/NoticeCard';
-import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import type { IconComponent } from '../../../components/icons/Icon';
 import { Typography } from '../../../components/texts/Typography';
 import { getSavedPin, type PinStatus } from '../../../domain/client-form';
@@ -20,12 +18,12 @@ import { spacing } from '../../../themes/sizes';
 import type { Tone } from '../../../themes/tones';
 import { useOutcomeToast } from '../editor/useOutcomeToast';
 
-const APPEARANCES: Record<PinStatus, { icon: IconComponent; tone: Tone }> = {
+type UnconfirmedStatus = Exclude<PinStatus, 'matched' | 'manual'>;
+
+const APPEARANCES: Record<UnconfirmedStatus, { icon: IconComponent; tone: Tone }> = {
   unsaved_address: { icon: Search, tone: 'info' },
   unsaved_pin: { icon: MapPin, tone: 'info' },
   pending: { icon: Clock, tone: 'info' },
-  matched: { icon: ShieldCheck, tone: 'success' },
-  manual: { icon: ShieldCheck, tone: 'success' },
   needs_confirmation: { icon: MapPin, tone: 'warning' },
   not_found: { icon: MapPinOff, tone: 'warning' },
   failed: { icon: MapPinOff, tone: 'warning' },
@@ -33,7 +31,7 @@ const APPEARANCES: Record<PinStatus, { icon: IconComponent; tone: Tone }> = {
 };
 
 interface PinStatusNoticeProps {
-  status: PinStatus;
+  status: UnconfirmedStatus;
   client?: Client;
   onPinChange(pin: Coordinates | null): void;
 }
@@ -47,8 +45,6 @@ export function PinStatusNotice({
   const showOutcome = useOutcomeToast();
   const [updateClient, { isLoading }] = useUpdateClientMutation();
   const savedPin = getSavedPin(client);
-  const title = t(`status.${status}.title`);
-  useAnnouncement(title);
 
   function getAction(): { label: string; onPress(): void } | undefined {
     if (status === 'unsaved_pin') {
@@ -69,21 +65,24 @@ export function PinStatusNotice({
 
   const action = getAction();
   return (
-    <NoticeCard {...APPEARANCES[status]} title={title}>
-      <Typography variant="label">{t(`status.${status}.message`)}</Typography>
-      {action && (
-        <PillButton
-          {...action}
-          isCompact
-          variant="inverse"
-          isBusy={isLoading}
-          style={styles.action}
-        />
-      )}
-    </NoticeCard>
+    <View style={styles.notice}>
+      <NoticeCard {...APPEARANCES[status]} title={t(`status.${status}.title`)}>
+        <Typography variant="label">{t(`status.${status}.message`)}</Typography>
+        {action && (
+          <PillButton
+            {...action}
+            isCompact
+            variant="inverse"
+            isBusy={isLoading}
+            style={styles.action}
+          />
+        )}
+      </NoticeCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { padding: spacing.sm, paddingBottom: 0 },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
+
+import {
+  buildCoordinatorProfile,
+  buildEvent,
+  buildJob,
+  buildNote,
+  getTimeFromNow,
+} from '../../../../dev/testing/api-builders';
+import { renderScreen } from '../../../../dev/testing/render-with-store';
+import { buildPageResponse } from '../../../../dev/testing/test-http';
+import { createTestServer } from '../../../../dev/testing/test-server';
+import type { AuditEntry, Job } from '../../../services/api/generated/types.gen';
+import { JobEditorScreen } from '../JobEditorScreen';
+
+function buildAuditEntry(action: AuditEntry['action'], offsetMinutes: number, newValues = {}) {
+  const changes = Object.entries(newValues).map(([field, new_value]) => ({
+    field,
+    old_value: null,
+    new_value,
+  }));
+  return {
+    id: createUuid(),
+    author_name: 'Priya Nair',
+    created_at: getTimeFromNow(offsetMinutes),
+    action,
+    changes,
+  };
+}
+
+function renderRecord(overrides: Partial<Job>, auditEntries: unknown[] = []) {
+  const job = buildJob({ status: 'completed', attendance_status: 'checked_out', ...overrides });
+  const profile = buildCoordinatorProfile();
+  const server = createTestServer({ profile, jobs: [job] });
+  server.setHandler('GET /jobs/:id/history', () => buildPageResponse(auditEntries));
+  return renderScreen('JobEditor', JobEditorScreen, { jobId: job.id }, { profile, server });
+}
+
+it('orders events and audit entries by time, without the status changes of events', async () => {
+  await renderRecord(
+    { events: [buildEvent({ kind: 'check_in', occurred_at: getTimeFromNow(-20) })] },
+    [
+      buildAuditEntry('created', -30),
+      buildAuditEntry('updated', -20, { status: 'in_progress' }),
+      buildAuditEntry('reviewed', -10, { event_kind: 'check_in', review: 'accepted' }),
+    ],
+  );
+  await screen.findByText('Job booked');
+
+  const titles = screen.getAllByText(/^(Job \w+|Checked in|Check-in \w+)$/);
+
+  expect(titles.map(title => title.props.children)).toEqual([
+    'Job booked',
+    'Checked in',
+    'Check-in accepted',
+  ]);
+});
+
+it('marks only the unresolved concerns', async () => {
+  const resolvedConcern = buildNote({ concern: 'general' });
+
+  await renderRecord({
+    notes: [
+      resolvedConcern,
+      buildNote({ concern: 'no_answer' }),
+      buildNote({ resolves_note_id: resolvedConcern.id }),
+    ],
+  });
+
+  expect(screen.getAllByText('Not resolved yet')).toHaveLength(1);
+});
+
+it.each([
+  ['in_progress', 1],
+  ['completed', 0],
+  ['missed', 0],
+  ['cancelled', 0],
+] as const)('gives a %s job %i Cancel buttons', async (status, expectedCount) => {
+  await renderRecord({ status });
+
+  expect(screen.queryAllByRole('button', { name: 'Cancel job' })).toHaveLength(expectedCount);
+});
