@@ -4,7 +4,6 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, openSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers';
 import type { FullConfig } from '@playwright/test';
 import type { PreviewServer } from 'vite';
 
@@ -74,7 +73,7 @@ export default async function startStack(config: FullConfig): Promise<() => Prom
   const supervisorExit = once(supervisor, 'exit');
   const startup = new AbortController();
   supervisor.on('exit', () => startup.abort());
-  setTimeout(() => startup.abort(), START_TIMEOUT_MS).unref();
+  const startupTimer = setTimeout(() => startup.abort(), START_TIMEOUT_MS);
 
   async function stopStack(): Promise<void> {
     supervisor.stdin!.end();
@@ -88,6 +87,8 @@ export default async function startStack(config: FullConfig): Promise<() => Prom
   } catch (cause) {
     await stopStack();
     throw new Error(`The test stack did not start.\n${readFileSync(logPath, 'utf8')}`, { cause });
+  } finally {
+    clearTimeout(startupTimer);
   }
   return stopStack;
 }

@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { createFormValidator } from '../../components/forms/form-validator';
@@ -16,6 +16,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { sendMessage } from '../../redux/messages/message-thunks';
 import { getErrorMessage } from '../../services/api/error-message';
 import { zMessageWriteRequest } from '../../services/api/generated/zod.gen';
+import { spacing } from '../../themes/sizes';
 
 const BODY_LIMIT = zMessageWriteRequest.shape.body.maxLength ?? Number.POSITIVE_INFINITY;
 const COUNTER_THRESHOLD = BODY_LIMIT * 0.8;
@@ -37,6 +38,7 @@ export function MessageComposer({ workerId, onSend }: MessageComposerProps): Rea
   const [storageError, setStorageError] = useState<string>();
   const body = text.trim();
   const lengthError = body === '' ? undefined : validateMessage({ body }).body;
+  const canSend = body !== '' && lengthError === undefined;
 
   function submitMessage(): void {
     try {
@@ -61,7 +63,7 @@ export function MessageComposer({ workerId, onSend }: MessageComposerProps): Rea
           <CharacterCounter text={body} characterLimit={BODY_LIMIT} />
         </Row>
       )}
-      <Row align="flex-end">
+      <Row align="flex-end" style={styles.inputRow}>
         <Column isFlexible>
           <TextField
             isPill
@@ -76,13 +78,18 @@ export function MessageComposer({ workerId, onSend }: MessageComposerProps): Rea
           />
         </Column>
         <IconButton
-          tone="primary"
+          tone={canSend ? 'primary' : 'neutral'}
           icon={SendHorizontal}
           label={t('actions.send')}
-          isDisabled={body === '' || lengthError !== undefined}
+          isDisabled={!canSend}
           onPress={submitMessage}
         />
       </Row>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Separates the input from the tab bar's action button.
+  inputRow: { marginBottom: spacing.sm },
+});

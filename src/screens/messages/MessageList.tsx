@@ -44,6 +44,7 @@ export function MessageList({
       keyExtractor={row => row.message.client_msg_id}
       renderItem={renderRow}
       contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       onEndReached={hasLoadError ? undefined : onLoadOlder}
