@@ -62,3 +62,11 @@ test('route to a client without coordinates', async ({ coordinator, worker, open
   await expectText(phone, 'Not on the map yet');
   await captureState(phone, 'route-no-coordinates');
 });
+
+test('route while locating', async ({ coordinator, worker, openPhone }) => {
+  const job = await createJob(coordinator, { worker });
+  const phone = await openPhone(worker, { state: { fixDelayMs: 60_000 } });
+  await openRoute(phone, job);
+  await expectText(phone, 'Finding your location');
+  await captureState(phone, 'route-locating');
+});

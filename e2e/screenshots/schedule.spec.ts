@@ -12,6 +12,7 @@ import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { getNoteField, openJobDetail, saveNote, selectDay } from '../support/schedule-steps';
+import { runTask } from '../support/server';
 import { createOpenVisit, expectText } from '../support/visit-steps';
 
 const TASKS = [
@@ -194,4 +195,21 @@ test('reassigned visit', async ({ coordinator, worker, otherWorker, openPhone })
 
   await phone.pressButton('Nobody answered the door');
   await captureWithText(phone, 'Tell the office', 'note-editor-no-answer');
+});
+
+test('missed, cancelled and late jobs', async ({ coordinator, worker, openPhone }) => {
+  const client = await createClient(coordinator, LONG_NAME_CLIENT);
+  const missedJob = await createJob(coordinator, { worker, client, start: getTimeFromNow(-300) });
+  const attendedJob = await createJob(coordinator, { worker, start: getTimeFromNow(-200) });
+  const cancelledJob = await createJob(coordinator, { worker, start: getTimeFromNow(-100) });
+  await createJob(coordinator, { worker, start: getTimeFromNow(-20) });
+  await runTask('doorstep.jobs.tasks.mark_missed_jobs');
+  await createEvent(worker, attendedJob, 'check_in', { time: attendedJob.scheduled_start });
+  await createEvent(worker, attendedJob, 'check_out', { time: attendedJob.scheduled_end });
+  await coordinator.api.post(`/jobs/${cancelledJob.id}/cancel`, { cancellation_reason: 'Away.' });
+  const phone = await openPhone(worker);
+  await captureWithText(phone, 'Attended, sent late', 'schedule-statuses');
+
+  await openJobDetail(phone, missedJob);
+  await captureWithText(phone, 'This job was marked as missed', 'job-detail-missed');
 });

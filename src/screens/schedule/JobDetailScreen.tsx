@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { JobStatusChip } from '../../components/badges/JobStatusChip';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { canAddAttachments } from '../../domain/attachments';
 import { isJobOfWorker } from '../../domain/day-schedule';
 import { getDisplayStatus } from '../../domain/display-status';
 import { getVisitAction, type VisitAction } from '../../domain/visit-actions';
@@ -13,6 +14,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { ScreenProps } from '../../types/navigation';
+import { AttachmentSection } from '../attachments/AttachmentSection';
 import { SyncBanner } from '../shared/SyncBanner';
 import { QueryNotice } from '../visit/QueryNotice';
 import { AccessNotes } from './detail/AccessNotes';
@@ -70,6 +72,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
       <HandoverNotes notes={job.handover_notes} />
       <VisitTimeline job={job} today={schedule.today} />
       <JobActions job={job} action={action} />
+      <AttachmentSection job={job} canAdd={canAddAttachments(job, schedule.jobs)} />
     </ScrollScreen>
   );
 }
