@@ -47,6 +47,8 @@ test('existing job', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(coordinator);
   await phone.openLink(`doorstep://jobs/${job.id}`);
   await captureWithText(phone, 'Edit job', 'job-editor-existing');
+  await phone.page.getByText(coordinator.displayName).last().scrollIntoViewIfNeeded();
+  await captureState(phone, 'job-editor-timeline');
 
   await phone.pressButton('Move task 3');
   await captureWithText(phone, 'Move to the top', 'job-editor-move-task');

@@ -1,4 +1,3 @@
-import House from 'lucide-react-native/icons/house';
 import { type ReactElement, useState } from 'react';
 
 import type { Option } from '../../components/inputs/option';
@@ -21,7 +20,6 @@ export function ClientPicker({ valueLabel, ...pickerProps }: PersonPickerOptions
 
   return (
     <PersonPicker
-      icon={House}
       {...pickerProps}
       kind="client"
       valueLabel={valueLabel ?? client?.name}

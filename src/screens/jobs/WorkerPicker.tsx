@@ -1,4 +1,3 @@
-import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useState } from 'react';
 
 import type { Option } from '../../components/inputs/option';
@@ -20,7 +19,6 @@ export function WorkerPicker({ valueLabel, ...pickerProps }: PersonPickerOptions
 
   return (
     <PersonPicker
-      icon={User}
       {...pickerProps}
       kind="worker"
       valueLabel={valueLabel ?? workerName}

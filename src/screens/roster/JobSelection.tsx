@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/buttons/TextButton';
 import { SectionHeader } from '../../components/headers/SectionHeader';
@@ -7,6 +8,7 @@ import { CheckboxRow } from '../../components/list-items/CheckboxRow';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary } from '../../services/api/generated/types.gen';
+import { spacing } from '../../themes/sizes';
 
 interface JobSelectionProps {
   jobs: JobSummary[];
@@ -29,6 +31,7 @@ export function JobSelection({ jobs, selectedJobIds, onChange }: JobSelectionPro
             isCompact
             label={t(areAllSelected ? 'reassignment.selectNone' : 'reassignment.selectAll')}
             onPress={() => onChange(jobIds, !areAllSelected)}
+            style={styles.button}
           />
         }
       />
@@ -47,3 +50,7 @@ export function JobSelection({ jobs, selectedJobIds, onChange }: JobSelectionPro
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginVertical: -spacing.sm },
+});

@@ -80,7 +80,7 @@ export function ReassignmentScreen({ route }: ScreenProps<'Reassignment'>): Reac
         keyExtractor={candidate => candidate.worker_id}
         ListEmptyComponent={renderEmptyList()}
         ListHeaderComponent={
-          <Column gap="sm" style={styles.header}>
+          <Column gap="md" style={styles.header}>
             <SegmentedControl<RosterPeriod>
               label={t('period.label')}
               options={[

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DatePicker } from '../../components/inputs/DatePicker';
 import { Column } from '../../components/layout/Column';
@@ -17,12 +16,11 @@ import {
   type RosterFilter,
   sumBookedJobs,
 } from '../../services/jobs/roster-sections';
-import { spacing } from '../../themes/sizes';
 import { ClientPicker } from '../jobs/ClientPicker';
 import { WorkerPicker } from '../jobs/WorkerPicker';
 
 // A chosen name and its clear button need more room than the placeholder.
-const MIN_PICKER_WIDTHS = { empty: 175, chosen: 260 };
+const MIN_PICKER_WIDTHS = { empty: 152, chosen: 260 };
 
 interface RosterControlsProps {
   filter: RosterFilter;
@@ -41,7 +39,7 @@ export function RosterControls({ filter, jobs, onChange }: RosterControlsProps):
   const total = jobs && sumBookedJobs(jobs);
 
   return (
-    <Column gap="sm" style={styles.controls}>
+    <Column gap="sm">
       <Grid minCellWidth={isFiltered ? MIN_PICKER_WIDTHS.chosen : MIN_PICKER_WIDTHS.empty}>
         <WorkerPicker
           labelVariant="hidden"
@@ -94,7 +92,3 @@ export function RosterControls({ filter, jobs, onChange }: RosterControlsProps):
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingBottom: spacing.sm },
-});

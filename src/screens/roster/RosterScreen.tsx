@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -22,6 +22,7 @@ import {
   getRosterRange,
   type RosterFilter,
 } from '../../services/jobs/roster-sections';
+import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
 import { LoadErrorState } from '../shared/LoadErrorState';
 import { SyncBanner } from '../shared/SyncBanner';
@@ -66,7 +67,9 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
       return error && !isFetching ? (
         <LoadErrorState error={error} onRetry={refetch} />
       ) : (
-        <SkeletonList variant="cards" />
+        <View style={styles.skeleton}>
+          <SkeletonList variant="cards" />
+        </View>
       );
     }
     return (
@@ -112,3 +115,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingTop: spacing.lg },
+});

@@ -42,5 +42,5 @@ export function RosterSectionHeader({ section }: { section: RosterSection }): Re
 
 const styles = StyleSheet.create({
   // The tap target reaches into the header's padding instead of adding to it.
-  button: { marginVertical: -spacing.sm },
+  button: { marginVertical: -spacing.md },
 });

@@ -12,6 +12,7 @@ import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSh
 import { isEditableJob } from '../../../domain/job-booking';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { SyncBanner } from '../../shared/SyncBanner';
+import { Timeline } from '../record/Timeline';
 import { useCloseWithToast } from '../useCloseWithToast';
 import { DateFields } from './DateFields';
 import { JobActions } from './JobActions';
@@ -96,6 +97,7 @@ export function JobForm({
           returnKeyType="done"
         />
         {job && !isLocked && <JobActions job={job} onRemoved={closeForm} />}
+        {job && !isDeleted && <Timeline job={job} />}
       </ScrollScreen>
       <SavePrompts form={form} />
       <DiscardChangesSheet {...discardSheetProps} />

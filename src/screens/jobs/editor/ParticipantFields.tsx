@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import House from 'lucide-react-native/icons/house';
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 
 import { useFormField } from '../../../components/forms/useFormField';
@@ -14,6 +16,7 @@ export function ParticipantFields({ job }: { job?: Job }): ReactElement {
   return (
     <>
       <ClientPicker
+        icon={House}
         value={client.value}
         valueLabel={job?.client.name}
         hint={job?.client.address}
@@ -23,6 +26,7 @@ export function ParticipantFields({ job }: { job?: Job }): ReactElement {
         onCreate={job ? undefined : () => navigation.navigate('ClientEditor', {})}
       />
       <WorkerPicker
+        icon={User}
         value={worker.value}
         valueLabel={worker.value === job?.worker_id ? job.worker_name : undefined}
         error={worker.error}

@@ -1,10 +1,11 @@
 import { useDevice } from '../../../device/device-context';
+import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useCreateJobMutation, useUpdateJobMutation } from '../../../redux/api/jobs-api';
 import {
   useCreateSeriesMutation,
   useUpdateFollowingJobsMutation,
 } from '../../../redux/api/roster-api';
-import type { Job, Series } from '../../../services/api/generated/types.gen';
+import type { Series } from '../../../services/api/generated/types.gen';
 import type { JobFormValues } from '../../../services/jobs/job-form-values';
 import {
   buildFollowingValues,
@@ -16,7 +17,7 @@ import type { Scope } from '../ScopeSheet';
 
 export interface JobFormSource {
   /** Undefined for a new job. */
-  job?: Job;
+  job?: ProjectedJob;
   series?: Series;
   /** The values on the server, or the defaults of a new job. */
   savedValues: JobFormValues;
