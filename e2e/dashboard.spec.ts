@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { createEvent, createJob, createNote, fetchJob, getTimeFromNow } from './support/builders';
+import { createEvent, createJob, fetchJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
 import { runTask } from './support/server';
 
@@ -67,8 +67,12 @@ test('a concern stays on the Dashboard until it is resolved with a note', async 
 }) => {
   const job = await createJob(coordinator, { worker });
   const phone = await openPhone(coordinator);
+  const workerPhone = await openPhone(worker);
+  await workerPhone.openLink(`doorstep://jobs/${job.id}`);
 
-  await createNote(worker, job, 'Knocked twice, curtains drawn.', { concern: 'no_answer' });
+  await workerPhone.pressButton('Nobody answered the door');
+  await workerPhone.page.getByLabel('Note', { exact: true }).fill('Knocked twice, curtains drawn.');
+  await workerPhone.pressButton('Tell the office');
   const concernCard = phone.page.getByRole('button', {
     name: /Nobody answered the door.*Knocked twice/,
   });

@@ -20,7 +20,11 @@ test('dashboard with demo data', async ({ demo, openPhone }) => {
   await phone.pressButton(/repeating job not booked/);
   await expect(page.getByText('Dates not booked')).toBeVisible();
   await captureState(phone, 'dashboard-series-conflicts');
-  await phone.pressButton('Close');
+
+  await phone.pressButton('Dismiss');
+  await expect(page.getByText('Leave this date unbooked?')).toBeVisible();
+  await captureState(phone, 'dashboard-dismiss-conflict');
+  await phone.restartApp();
 
   await page
     .getByRole('heading', { name: 'Overdue' })
@@ -47,9 +51,12 @@ test('dashboard from empty to offline', async ({ organisation, coordinator, open
 
   const worker = await createAccount(organisation, 'worker', 'Alexandrina Featherstonehaugh');
   const client = await createClient(coordinator, { name: 'Konstantina Papadopoulos-Whitfield' });
+  const restoreConcerns = await phone.failRequests('/concerns');
   await phone.restartApp();
   await expect(page.getByText(/open the roster/)).toBeVisible();
-  await captureState(phone, 'dashboard-no-jobs');
+  await captureState(phone, 'dashboard-no-jobs-concerns-error');
+  await restoreConcerns();
+  await phone.restartApp();
 
   const earlierJob = await createJob(coordinator, { worker, start: getTimeFromNow(-100) });
   await createEvent(worker, earlierJob, 'check_in', { time: getTimeFromNow(-98) });

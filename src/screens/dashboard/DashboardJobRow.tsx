@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Flag from 'lucide-react-native/icons/flag';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '../../components/badges/Avatar';
-import { Chip } from '../../components/badges/Chip';
-import { JobStatusChip } from '../../components/badges/JobStatusChip';
 import { Icon } from '../../components/icons/Icon';
-import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/list-items/ListRow';
-import { Typography } from '../../components/texts/Typography';
+import { IconText } from '../../components/texts/IconText';
 import type { DisplayStatus } from '../../domain/display-status';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary } from '../../services/api/generated/types.gen';
+import { LARGE_CONTROLS_SCALE } from '../../themes/sizes';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { formatJobTime, getJobSubtitle } from './job-subtitle';
+import { JobBadges } from './JobBadges';
 import { RowAction } from './RowAction';
 import { WorkerActions } from './WorkerActions';
 
@@ -41,7 +40,15 @@ function JobRowContent({
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const isLate = status === 'late';
+  const styles = useStyles();
+  const { scale } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isTextEnlarged = scale * fontScale >= LARGE_CONTROLS_SCALE;
+  const isVerified = job.checked_in_at !== null && !job.is_flagged && status !== 'overdue';
+  const badges = (
+    <JobBadges status={status} isFlagged={job.is_flagged} delayMinutes={delayMinutes} />
+  );
+  const warningText = getWarningText();
 
   function getWarningText(): string | undefined {
     if (earlierClientName !== undefined) {
@@ -53,57 +60,36 @@ function JobRowContent({
     return job.is_voided ? t('job.voided') : undefined;
   }
 
-  function renderBadges(): ReactNode {
-    const flagChip = job.is_flagged && <Chip icon={Flag} tone="warning" label={t('job.flagged')} />;
-    if (delayMinutes !== undefined) {
-      return (
-        <Row isWrapping gap="xs">
-          <Chip
-            icon={isLate ? AlarmClock : Hourglass}
-            tone={isLate ? 'danger' : 'warning'}
-            label={formatters.formatDuration(delayMinutes)}
-          />
-          {flagChip}
-        </Row>
-      );
-    }
-    if (flagChip) {
-      return flagChip;
-    }
-    if (status === 'missed' || status === 'cancelled') {
-      return <JobStatusChip status={status} />;
-    }
-    return (
-      status !== 'scheduled' && (
-        <Icon icon={ShieldCheck} color="success" label={t('job.verified')} />
-      )
-    );
-  }
-
-  const warningText = getWarningText();
-
   return (
     <>
       <ListRow
         title={job.client_name}
         subtitle={getJobSubtitle(job, status, today, formatters)}
         leading={<Avatar name={job.worker_name} />}
-        trailing={renderBadges()}
+        trailing={!isTextEnlarged && badges}
+        accessory={
+          isVerified && <Icon icon={ShieldCheck} color="success" label={t('job.verified')} />
+        }
         onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
       >
-        {warningText !== undefined && (
-          <Typography variant="label" weight="medium" color="warning">
-            {warningText}
-          </Typography>
-        )}
+        {isTextEnlarged && badges}
       </ListRow>
+      {warningText !== undefined && (
+        <IconText
+          icon={Info}
+          color="warning"
+          weight="medium"
+          text={warningText}
+          style={styles.warning}
+        />
+      )}
       {delayMinutes !== undefined && (
         <WorkerActions
           workerId={job.worker_id}
           workerName={job.worker_name}
           phoneNumber={job.worker_phone}
         >
-          {isLate && (
+          {status === 'late' && (
             <RowAction
               icon={ArrowLeftRight}
               label={t('contact.cover')}
@@ -121,3 +107,13 @@ function JobRowContent({
 
 /** No prop holds the current time or the row's index, so only a changed row renders again. */
 export const DashboardJobRow = memo(JobRowContent);
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  warning: {
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.warningTint,
+  },
+}));

@@ -16,8 +16,10 @@ import {
 import { useNow } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useTodayJobSummaries } from '../../hooks/useTodayJobSummaries';
+import { useAppSelector } from '../../redux/hooks';
 import type { TabScreenProps } from '../../types/navigation';
 import { LoadErrorState } from '../shared/LoadErrorState';
+import { RetryNotice } from '../shared/RetryNotice';
 import { SyncBanner } from '../shared/SyncBanner';
 import { ConcernList } from './ConcernList';
 import { DashboardShortcuts } from './DashboardShortcuts';
@@ -33,6 +35,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const profile = useProfile();
   const nowMs = useNow();
   const { summaries, today, isLoading, error, refetch } = useTodayJobSummaries();
+  const hasFetchError = useAppSelector(state => state.sync.fetchErrors.jobSummaries !== undefined);
   const [selectedFilter, setSelectedFilter] = useState<JobFilter | null>(null);
   const isLoaded = !isLoading && error === undefined;
   // Before the day's first load, the cache holds only what remains of an earlier day.
@@ -80,21 +83,24 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
         emptyState={renderEmptyState()}
         header={
           <Column gap="sm">
-            <ConcernList nowMs={nowMs} isErrorHidden={!isLoaded} />
-            <JobCountTiles
-              counts={isLoaded ? counts : undefined}
-              filter={filter}
-              onToggle={hasJobs ? toggleFilter : undefined}
-            />
-            {counts.booked > 0 && (
+            <ConcernList nowMs={nowMs} isErrorHidden={hasFetchError} />
+            {isLoaded && hasFetchError && <RetryNotice title={t('refreshFailed')} />}
+            {error === undefined && (
+              <JobCountTiles
+                counts={isLoaded ? counts : undefined}
+                filter={filter}
+                onToggle={hasJobs ? toggleFilter : undefined}
+              />
+            )}
+            {counts.booked > 0 && (filter === null || filter === 'completed') && (
               <ProgressCard
                 counts={counts}
                 isSelected={filter === 'completed'}
                 onPress={() => toggleFilter('completed')}
               />
             )}
-            <DashboardShortcuts />
-            <SeriesConflictNotice isErrorHidden={!isLoaded} />
+            {filter === null && <DashboardShortcuts />}
+            {filter === null && <SeriesConflictNotice isErrorHidden={hasFetchError} />}
             {filter && <FilterStatus filter={filter} onClear={() => setSelectedFilter(null)} />}
           </Column>
         }

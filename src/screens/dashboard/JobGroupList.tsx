@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { useListProps } from '../../components/layout/useListProps';
@@ -36,9 +37,12 @@ export function JobGroupList({
 }: JobGroupListProps): ReactElement {
   const { t } = useTranslation();
   const listProps = useListProps(usePullToRefresh(refetch));
+  const listRef = useRef<SectionList<JobSummary, Pick<JobGroup, 'status'>>>(null);
+  useScrollToTop(listRef);
 
   return (
     <SectionList
+      ref={listRef}
       {...listProps}
       sections={groups.map(({ status, jobs }) => ({ key: status, status, data: jobs }))}
       keyExtractor={job => job.id}

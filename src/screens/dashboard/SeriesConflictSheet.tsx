@@ -45,7 +45,7 @@ export function SeriesConflictSheet({
                 {t('conflicts.worker', { worker: conflict.worker_name })}
               </Typography>
             </Column>
-            <Grid minCellWidth={110}>
+            <Grid minCellWidth={94}>
               <PillButton
                 isCompact
                 variant="secondary"

@@ -1,4 +1,6 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BasePressable } from '../../components/buttons/BasePressable';
@@ -6,6 +8,7 @@ import { Card } from '../../components/cards/Card';
 import { CheckMark } from '../../components/icons/CheckMark';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { IconText } from '../../components/texts/IconText';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../themes/sizes';
@@ -35,6 +38,7 @@ export function ExceptionCard({
   selection,
   onOpenSheet,
 }: ExceptionCardProps): ReactElement {
+  const { t } = useTranslation('exceptions');
   const formatters = useFormatters();
   const { isLarge } = useTheme();
   const isSelecting = selection.isActive;
@@ -65,6 +69,12 @@ export function ExceptionCard({
               </Typography>
             </Column>
             <EventExplanation event={event} />
+            {event.within_fence && event.distance_m !== null && (
+              <IconText
+                icon={MapPin}
+                text={t('withinFence', { distance: formatters.formatDistance(event.distance_m) })}
+              />
+            )}
             <ReviewComments event={event} />
           </Column>
         </Row>
