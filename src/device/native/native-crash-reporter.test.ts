@@ -63,6 +63,14 @@ it('disables breadcrumbs and personal data in the native SDKs', () => {
   });
 });
 
+it('disables the native reports, which cannot be redacted', () => {
+  expect(getSentryOptions()).toMatchObject({
+    enableAppHangTracking: false,
+    enableNativeCrashHandling: false,
+    enableWatchdogTerminationTracking: false,
+  });
+});
+
 it('sets no sample rate, because even 0 installs tracing and replay', () => {
   expect(Object.keys(getSentryOptions()).join()).not.toContain('SampleRate');
 });

@@ -51,7 +51,11 @@ export function createNativeCrashReporter(dsn: string | null): CrashReporter {
   Sentry.init({
     dsn,
     beforeSend: redactEvent,
-    // Native crash reports bypass beforeSend, so collection is also disabled at its source.
+    // Reports that the native SDKs create bypass beforeSend, so all three kinds are off.
+    enableAppHangTracking: false,
+    enableNativeCrashHandling: false,
+    enableWatchdogTerminationTracking: false,
+
     enableAutoBreadcrumbTracking: false,
     enableAutoSessionTracking: false,
     enableMemoryIntrospection: false,
