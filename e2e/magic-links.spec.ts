@@ -19,7 +19,7 @@ test('a requested link signs in while the app is open', async ({ worker, openPho
   await fillField(phone, 'E-mail', worker.email);
   await phone.pressButton('E-mail me a sign-in link');
   await phone.pressButton('Send link');
-  await expectHeading(phone, 'Check your e-mail');
+  await expectHeading(phone, 'Check your inbox');
 
   await phone.openLink((await waitForMail(worker.email)).link);
 
@@ -51,7 +51,7 @@ test('a forgotten password is replaced through a link that launches the app', as
   await fillField(phone, 'E-mail', `${worker.email.toUpperCase()} `);
   await phone.pressButton('Forgot your password?');
   await phone.pressButton('Send link');
-  await expectHeading(phone, 'Check your e-mail');
+  await expectHeading(phone, 'Check your inbox');
 
   await phone.restartApp((await waitForMail(worker.email)).link);
   await savePassword(phone, password);

@@ -74,7 +74,7 @@ test('sign-in links', async ({ worker, openPhone }) => {
 
   await phone.setAirplaneMode(false);
   await phone.pressButton('Send link');
-  await expectHeading(phone, 'Check your e-mail');
+  await expectHeading(phone, 'Check your inbox');
   await captureState(phone, 'link-request-sent');
 
   const link = await createSignInLink(worker);

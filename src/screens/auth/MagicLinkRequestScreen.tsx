@@ -55,6 +55,8 @@ export function MagicLinkRequestScreen({ route }: ScreenProps<'MagicLinkRequest'
       }
     },
   });
+  // A zero-width space lets a long address wrap before its domain.
+  const wrappableEmail = formik.values.email.replace('@', '\u200B@');
 
   return (
     <FormikProvider value={formik}>
@@ -72,7 +74,7 @@ export function MagicLinkRequestScreen({ route }: ScreenProps<'MagicLinkRequest'
         {isSent ? (
           <EmptyState icon={MailCheck} title={t('sentTitle')} message={t(`${purpose}.nextStep`)}>
             <Column gap="md">
-              <NoticeCard icon={Mail} title={formik.values.email} message={t('sentMessage')} />
+              <NoticeCard icon={Mail} title={wrappableEmail} message={t('sentMessage')} />
               <Typography variant="label" color="textSecondary" align="center">
                 {t('junkHint')}
               </Typography>

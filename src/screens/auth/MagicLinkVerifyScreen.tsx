@@ -8,7 +8,6 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Column } from '../../components/layout/Column';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectProfile } from '../../redux/session/session-selectors';
@@ -49,7 +48,17 @@ export function MagicLinkVerifyScreen({
   }, [isConsumed, navigation]);
 
   return (
-    <ScrollScreen header={<ScreenHeader title={t('header')} />}>
+    <ScrollScreen
+      header={<ScreenHeader title={t('header')} />}
+      footer={
+        step === 'confirming' && (
+          <>
+            <PillButton label={t('confirm.action')} onPress={() => setStep('verifying')} />
+            <TextButton color="text" label={t('confirm.cancel')} onPress={navigation.goBack} />
+          </>
+        )
+      }
+    >
       {step === 'confirming' && profile !== null && (
         <EmptyState
           icon={UserRound}
@@ -57,11 +66,7 @@ export function MagicLinkVerifyScreen({
           title={t('confirm.title', { name: profile.display_name })}
           message={t('confirm.message', { name: profile.display_name })}
         >
-          <Column gap="md">
-            <UnsentUpdatesNotice />
-            <PillButton label={t('confirm.action')} onPress={() => setStep('verifying')} />
-            <TextButton color="text" label={t('confirm.cancel')} onPress={navigation.goBack} />
-          </Column>
+          <UnsentUpdatesNotice />
         </EmptyState>
       )}
       {step === 'verifying' && (

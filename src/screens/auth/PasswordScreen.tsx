@@ -36,7 +36,7 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>): 
   const { t } = useTranslation(['auth', 'common']);
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { display_name, email, has_password } = useProfile();
+  const { display_name, email, has_password, organisation_name } = useProfile();
   const magicLinkSignIn = useAppSelector(state => state.session.magicLinkSignIn);
   const newPasswordRef = useRef<TextInput>(null);
   const mode = has_password ? 'change' : 'set';
@@ -77,14 +77,17 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>): 
         header={<ScreenHeader title={t(`password.${mode}.header`)} />}
         footer={<FormFooter label={t('password.submit')} />}
       >
-        <FormIntroduction
-          title={
-            isOffer && !has_password
-              ? t('password.welcome', { name: display_name })
-              : t(`password.${mode}.title`)
-          }
-          message={t(`password.${mode}.message`)}
-        />
+        {isOffer && !has_password ? (
+          <FormIntroduction
+            title={t('password.welcome', { name: display_name })}
+            message={t('password.welcomeMessage', { organisation: organisation_name })}
+          />
+        ) : (
+          <FormIntroduction
+            title={t(`password.${mode}.title`)}
+            message={t(`password.${mode}.message`)}
+          />
+        )}
         {needsCurrentPassword && (
           <PasswordField
             name="current_password"

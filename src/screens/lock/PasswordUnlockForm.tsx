@@ -2,6 +2,7 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { createFormValidator } from '../../components/forms/form-validator';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
@@ -14,7 +15,7 @@ import { showSubmitError } from '../../services/api/form-errors';
 import { zLoginRequest } from '../../services/api/generated/zod.gen';
 import { FormIntroduction } from '../auth/FormIntroduction';
 import { PasswordField } from '../auth/PasswordField';
-import { FormFooter } from '../shared/FormFooter';
+import { FormErrorNotice } from '../shared/FormErrorNotice';
 
 const validateForm = createFormValidator(zLoginRequest.pick({ password: true }));
 
@@ -55,9 +56,16 @@ export function PasswordUnlockForm({
     <FormikProvider value={formik}>
       <ScrollScreen
         header={<ScreenHeader title={t('lock.passwordHeader')} onBack={onBack} />}
-        footer={<FormFooter label={t('lock.unlock')} />}
+        footer={
+          <PillButton
+            label={t('lock.unlock')}
+            isBusy={formik.isSubmitting}
+            onPress={formik.submitForm}
+          />
+        }
       >
         <FormIntroduction title={t('lock.passwordTitle')} message={t('lock.passwordMessage')} />
+        <FormErrorNotice />
         <PasswordField name="password" label={t('signIn.password')} autoFocus />
         <TextButton label={t('lock.useLink')} onPress={onSignOutRequest} />
       </ScrollScreen>

@@ -5,12 +5,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/badges/Avatar';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { SettingsRow } from '../../components/list-items/SettingsRow';
@@ -25,6 +23,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { AppLockRow } from './AppLockRow';
 import { MyHoursRow } from './MyHoursRow';
+import { ProfileSummary } from './ProfileSummary';
 import { SignOutSheet } from './SignOutSheet';
 import { ThemeRow } from './ThemeRow';
 import { useSyncStatus } from './useSyncStatus';
@@ -47,15 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('title')} />}>
-      <Row gap="md">
-        <Avatar name={profile.display_name} size={isLarge ? 'md' : 'lg'} />
-        <Column isFlexible>
-          <Typography variant="title">{profile.display_name}</Typography>
-          <Typography variant="label" color="textSecondary">
-            {t(`roles.${profile.role}`, { organisation: profile.organisation_name })}
-          </Typography>
-        </Column>
-      </Row>
+      <ProfileSummary />
       <ListGroup>
         {profile.role === 'worker' && <MyHoursRow />}
         <SettingsRow
