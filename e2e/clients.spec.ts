@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import type { ClientList } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
@@ -7,6 +8,7 @@ import { test } from './support/fixtures';
 import { createSeries } from './support/job-editor';
 import { fillField, openClient, openPeople } from './support/people';
 import type { Phone } from './support/phone';
+import { runManageCommand } from './support/server';
 
 async function addClient(phone: Phone, address: string) {
   await openPeople(phone);
@@ -129,4 +131,29 @@ test('the visit history is filtered by date', async ({ coordinator, worker, open
   await phone.confirmPicker('date', getLocalTime('09:00', -70));
 
   await expect(phone.page.getByRole('button', { name: /Maya Okafor/ })).toBeVisible();
+});
+
+test('a list of 3,000 clients loads by page and is searched on the server', async ({
+  organisation,
+  coordinator,
+  openPhone,
+}, testInfo) => {
+  const csvPath = testInfo.outputPath('clients.csv');
+  const rows = Array.from(
+    { length: 3000 },
+    (_, index) => `Client ${1000 + index},${index} High St,-37.77,144.99`,
+  );
+  await writeFile(csvPath, ['name,address,lat,lng', ...rows].join('\n'));
+  await runManageCommand('import_clients', '--organisation', organisation.id, csvPath);
+  const phone = await openPhone(coordinator);
+  const clientRows = phone.page.getByText(/^Client \d{4}$/);
+  await openPeople(phone);
+
+  await expect(async () => {
+    await clientRows.last().scrollIntoViewIfNeeded();
+    expect(await clientRows.last().textContent()).toMatch(/Client 1[1-9]/);
+  }).toPass();
+  await phone.page.getByRole('searchbox').fill('client 3999');
+
+  await expect(clientRows).toHaveText(['Client 3999']);
 });

@@ -90,3 +90,19 @@ test('correcting a late check-out from Review also accepts it', async ({
   expect((await fetchJob(coordinator, job)).events[1]).toMatchObject({ review: 'accepted' });
   expect(await fetchVerifiedMinutes(coordinator)).toBe(58);
 });
+
+test('a coordinator’s note joins the record', async ({ coordinator, worker, openPhone }) => {
+  const job = await createCompletedJob(coordinator, worker);
+  const phone = await openPhone(coordinator);
+  await phone.openLink(`doorstep://jobs/${job.id}`);
+
+  await phone.pressButton('Add note');
+  await phone.page.getByRole('textbox').fill('Her daughter rang to say thanks.');
+  await phone.pressButton('Save note');
+
+  await expect(phone.page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+  await expect(phone.page.getByText('Her daughter rang to say thanks.')).toBeVisible();
+  await expect
+    .poll(() => fetchJob(coordinator, job))
+    .toMatchObject({ notes: [{ author_id: coordinator.id }] });
+});

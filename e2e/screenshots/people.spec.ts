@@ -13,6 +13,10 @@ test('clients', async ({ demo, openPhone }) => {
   await expect(page.getByText('Check pin')).toBeVisible();
   await captureState(phone, 'clients');
 
+  await page.getByRole('searchbox').fill('Zebedee');
+  await expect(page.getByText('Nobody matches that search')).toBeVisible();
+  await captureState(phone, 'clients-no-matches');
+
   await openClient(phone, 'Beryl Ashworth');
   await expect(page.getByText('Check this pin')).toBeVisible();
   await captureState(phone, 'client-editor-coarse-pin');
@@ -21,6 +25,9 @@ test('clients', async ({ demo, openPhone }) => {
   await openClient(phone, 'Tuan Pham');
   await expect(page.getByText('Address found')).toBeVisible();
   await captureState(phone, 'client-editor');
+
+  await page.getByRole('button', { name: 'Book a job' }).scrollIntoViewIfNeeded();
+  await captureState(phone, 'client-editor-notes');
 
   await phone.pressButton('Visit history');
   await expect(page.getByText(/^Visited/).first()).toBeVisible();

@@ -86,3 +86,21 @@ test('a flagged visit and its correction', async ({
   await page.getByRole('button', { name: /Try again/ }).scrollIntoViewIfNeeded();
   await captureState(phone, 'visit-record-corrected');
 });
+
+test('accepting a late check-out', async ({ coordinator, worker, openPhone }) => {
+  const job = await createJob(coordinator, { worker, start: getLocalTime('15:00', -1) });
+  await createEvent(worker, job, 'check_in', { time: getLocalTime('15:02', -1) });
+  await createEvent(worker, job, 'check_out', { time: getLocalTime('07:40') });
+  const phone = await openPhone(coordinator);
+  await phone.page.getByRole('tab', { name: 'Review' }).click();
+  const restoreRequests = await phone.failRequests('GET /jobs', 500, 'server_error');
+
+  await phone.pressButton('Accept');
+  await expect(phone.page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureState(phone, 'correction-error');
+
+  await restoreRequests();
+  await phone.pressButton('Try again');
+  await expect(phone.page.getByText('Confirm the real times')).toBeVisible();
+  await captureState(phone, 'correction-accept');
+});

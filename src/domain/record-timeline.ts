@@ -5,7 +5,7 @@ import { addMinutes } from './time';
 const LATE_UPLOAD_MINUTES = 5;
 
 export type RecordEntry = { id: string; time: string } & (
-  | { type: 'event'; event: VisitEvent }
+  | { type: 'event'; event: ProjectedJob['events'][number] }
   | { type: 'note'; note: ProjectedJob['notes'][number] }
   | { type: 'change'; auditEntry: AuditEntry }
 );
@@ -18,17 +18,18 @@ function isEventStatusChange({ action, changes }: AuditEntry): boolean {
 /** Merges a job's events, notes and audit entries, oldest first. */
 export function buildRecordTimeline(job: ProjectedJob, auditEntries: AuditEntry[]): RecordEntry[] {
   const entries = [
-    ...job.events.map((event): RecordEntry => ({
-      type: 'event',
-      id: event.id,
-      time: event.occurred_at,
-      event,
-    })),
+    // Notes come first, because a check-out's note shares its time and reads before it.
     ...job.notes.map((note): RecordEntry => ({
       type: 'note',
       id: note.id,
       time: note.occurred_at,
       note,
+    })),
+    ...job.events.map((event): RecordEntry => ({
+      type: 'event',
+      id: event.id,
+      time: event.occurred_at,
+      event,
     })),
     ...auditEntries
       .filter(auditEntry => !isEventStatusChange(auditEntry))

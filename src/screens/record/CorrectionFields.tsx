@@ -74,6 +74,7 @@ function CorrectedTimeFields({ job }: { job: Job }): ReactElement {
       {hasTimes ? (
         <IconText
           icon={Timer}
+          color={isOvernight(values) ? 'warning' : 'textSecondary'}
           text={t(isOvernight(values) ? 'overnightDuration' : 'duration', {
             duration: formatDuration(getScheduledMinutes(toJobInterval(values))),
           })}

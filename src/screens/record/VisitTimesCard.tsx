@@ -17,6 +17,7 @@ import { spacing } from '../../themes/sizes';
 interface VisitTimesCardProps {
   job: Job;
   visit: RecordedVisit;
+  onWorkerPress?(): void;
   children?: ReactNode;
 }
 
@@ -26,7 +27,12 @@ interface TimesText {
 }
 
 /** One worker's actual times, beside the scheduled ones. */
-export function VisitTimesCard({ job, visit, children }: VisitTimesCardProps): ReactElement {
+export function VisitTimesCard({
+  job,
+  visit,
+  onWorkerPress,
+  children,
+}: VisitTimesCardProps): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'times' });
   const { formatDate, formatDuration, formatTime, formatTimeRange } = useFormatters();
 
@@ -62,6 +68,8 @@ export function VisitTimesCard({ job, visit, children }: VisitTimesCardProps): R
         title={visit.workerName}
         subtitle={visit.workerId === job.worker_id ? job.service_type : t('formerWorker')}
         leading={<Avatar name={visit.workerName} size="sm" />}
+        hasChevron={onWorkerPress !== undefined}
+        onPress={onWorkerPress}
       />
       <View style={styles.times}>
         <Grid minCellWidth={120}>

@@ -3,8 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextButton } from '../../../components/buttons/TextButton';
 import { Card } from '../../../components/cards/Card';
-import { SettingsRow } from '../../../components/list-items/SettingsRow';
+import { ListRow } from '../../../components/list-items/ListRow';
 import { useDevice } from '../../../device/device-context';
 import { getEventCoordinates } from '../../../domain/event-review';
 import type { Job } from '../../../services/api/generated/types.gen';
@@ -21,11 +22,18 @@ export function LocationCard({ job }: { job: Job }): ReactElement {
   return (
     <Card isFlush>
       {event && <EventMap event={event} />}
-      <SettingsRow
+      <ListRow
         icon={MapPin}
         title={job.events[0]?.client_address ?? job.client.address}
         subtitle={event && hasMap ? t(`event.mapCaptions.${event.kind}`) : undefined}
-        onPress={() => navigation.navigate('ClientEditor', { clientId: job.client_id })}
+        titleWeight="medium"
+        trailing={
+          <TextButton
+            isCompact
+            label={t('openClient')}
+            onPress={() => navigation.navigate('ClientEditor', { clientId: job.client_id })}
+          />
+        }
       />
     </Card>
   );

@@ -21,6 +21,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSynchronize } from '../../../hooks/useSynchronize';
+import { AttachmentSection } from '../../attachments/AttachmentSection';
 import { VisitTimesCard } from '../../record/VisitTimesCard';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { LocationCard } from './LocationCard';
@@ -69,7 +70,12 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
         </Typography>
       </View>
       {listRecordedVisits(job).map(visit => (
-        <VisitTimesCard key={visit.workerId} job={job} visit={visit}>
+        <VisitTimesCard
+          key={visit.workerId}
+          job={job}
+          visit={visit}
+          onWorkerPress={() => navigation.navigate('WorkerEditor', { workerId: visit.workerId })}
+        >
           <ListRow
             icon={Timer}
             title={t('correctTimes')}
@@ -82,6 +88,7 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
       <LocationCard job={job} />
       <Timeline job={job} />
       {job.tasks.length > 0 && <TaskResults tasks={job.tasks} />}
+      <AttachmentSection job={job} />
       <IconText icon={Lock} text={t('readOnly')} />
       {onCancelJob && <TextButton label={t('cancelJob')} color="danger" onPress={onCancelJob} />}
     </ScrollScreen>

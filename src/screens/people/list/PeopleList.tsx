@@ -85,7 +85,7 @@ export function PeopleList<Person extends { id: string }>({
       )}
       onEndReached={loadNextPage}
       ListHeaderComponent={
-        <Column gap="xs" style={styles.header}>
+        <Column gap="sm" style={styles.header}>
           <SearchField
             label={t(`${section}.search`)}
             value={filter.searchText}
@@ -106,6 +106,6 @@ export function PeopleList<Person extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.xs },
+  header: { paddingBottom: spacing.sm },
   spinner: { padding: spacing.lg },
 });
