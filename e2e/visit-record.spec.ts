@@ -26,7 +26,9 @@ test(
   async ({ coordinator, worker, openPhone }) => {
     const job = await createCompletedJob(coordinator, worker);
 
-    const { page } = await openPhone(coordinator);
+    const phone = await openPhone(coordinator);
+    const { page } = phone;
+
     await phone.openLink(`doorstep://jobs/${job.id}`);
 
     await expect(page.getByText('Checked out', { exact: true })).toBeVisible();
