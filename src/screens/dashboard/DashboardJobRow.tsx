@@ -48,6 +48,7 @@ function JobRowContent({
   const badges = (
     <JobBadges status={status} isFlagged={job.is_flagged} delayMinutes={delayMinutes} />
   );
+  const hasActions = status === 'late' || status === 'overdue';
   const warningText = getWarningText();
 
   function getWarningText(): string | undefined {
@@ -80,10 +81,10 @@ function JobRowContent({
           color="warning"
           weight="medium"
           text={warningText}
-          style={styles.warning}
+          style={[styles.warning, !hasActions && styles.lastChild]}
         />
       )}
-      {delayMinutes !== undefined && (
+      {hasActions && (
         <WorkerActions
           workerId={job.worker_id}
           workerName={job.worker_name}
@@ -116,4 +117,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.warningTint,
   },
+  lastChild: { marginBottom: spacing.md },
 }));
