@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { uses24HourClock } from 'react-native-localize';
 
+import { ModalSuspensionContext } from '../../components/sheets/modal-suspension-context';
 import type { DateTimePickerProps } from '../date-time-picker';
 
 /**
@@ -16,6 +17,7 @@ export function AndroidDateTimePicker({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps): null {
+  const isSuspended = useContext(ModalSuspensionContext);
   const handleConfirm = useEffectEvent(onConfirm);
   const handleDismiss = useEffectEvent(onDismiss);
   const openDialog = useEffectEvent(() =>
@@ -32,11 +34,14 @@ export function AndroidDateTimePicker({
   );
 
   useEffect(() => {
+    if (isSuspended) {
+      return undefined;
+    }
     openDialog();
     return () => {
       DateTimePickerAndroid.dismiss(mode);
     };
-  }, [mode]);
+  }, [isSuspended, mode]);
 
   return null;
 }
