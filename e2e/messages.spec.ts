@@ -134,6 +134,7 @@ test('the text stays in the input when storage is full', async ({ worker, openPh
 
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await expect(getMessageInput(phone)).toHaveValue('Out of gloves.');
+  // A cache write that fails on full storage is reported as a crash.
   await phone.setDeviceState({ isStorageFull: false });
   phone.takePageErrors();
 });

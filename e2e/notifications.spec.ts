@@ -180,3 +180,27 @@ test('after a denial, messages still arrive and the rationale does not return', 
   await expectText(phone, 'Good morning.');
   await expect(phone.page.getByText('Turn on notifications?')).toBeHidden();
 });
+
+test('Settings leads from a blocked permission to exact reminders', async ({
+  coordinator,
+  worker,
+  openPhone,
+}) => {
+  await createJob(coordinator, { worker, start: getLocalTime('13:00') });
+  const phone = await openPhone(worker, {
+    state: { notificationPermission: 'blocked', hasExactAlarmPermission: false },
+  });
+  await phone.pressButton('Settings');
+
+  await phone.pressButton(/^Notifications Off/);
+  expect((await phone.getDeviceState()).openedUrls).toEqual(['app-settings:']);
+  await phone.suspendApp();
+  await phone.setDeviceState({ notificationPermission: 'granted' });
+  await phone.resumeApp();
+  await expectReminderTimes(phone, [getLocalTime('12:45')]);
+
+  await phone.pressButton(/Reminders may be late/);
+  await phone.suspendApp();
+  await phone.resumeApp();
+  await expectText(phone, 'On: job reminders and messages');
+});

@@ -7,6 +7,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProfile } from '../../hooks/useProfile';
 import { useThread } from '../../hooks/useThread';
@@ -26,6 +27,7 @@ export function Conversation({ workerId, header }: ConversationProps): ReactElem
   const { t } = useTranslation('messages');
   const { role } = useProfile();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollProps = useListProps();
   const listRef = useRef<FlatList<ConversationRow>>(null);
   const thread = useThread(workerId);
@@ -61,7 +63,8 @@ export function Conversation({ workerId, header }: ConversationProps): ReactElem
   return (
     <Screen
       header={header}
-      banner={isOffline && <Banner message={t('offline')} />}
+      // Above the keyboard of a small phone, the banner would leave no room for a message.
+      banner={isOffline && !isKeyboardVisible && <Banner message={t('offline')} />}
       footer={
         <MessageComposer
           workerId={workerId}

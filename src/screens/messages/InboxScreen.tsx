@@ -35,12 +35,14 @@ export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactEleme
     ...query,
     data: hasFailed ? query.currentData : query.data,
   });
+  const isLoading = !hasFailed && query.currentData === undefined;
+  const isSearchable = rows.length > 0 || isLoading || searchText !== '' || search !== '';
 
   function renderEmptyState(): ReactElement {
     if (hasFailed) {
       return <LoadErrorState error={query.error} onRetry={query.refetch} />;
     }
-    if (query.currentData === undefined) {
+    if (isLoading) {
       return <SkeletonList variant="rows" count={6} />;
     }
     return search === '' ? (
@@ -77,14 +79,16 @@ export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactEleme
         )}
         onEndReached={loadNextPage}
         ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            <SearchField
-              label={t('inbox.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-            {hasFailed && rows.length > 0 && <RetryNotice title={t('inbox.refreshFailed')} />}
-          </Column>
+          isSearchable ? (
+            <Column gap="md" style={styles.header}>
+              <SearchField
+                label={t('inbox.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+              {hasFailed && rows.length > 0 && <RetryNotice title={t('inbox.refreshFailed')} />}
+            </Column>
+          ) : null
         }
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={
