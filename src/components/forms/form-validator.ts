@@ -25,6 +25,10 @@ export function createFormValidator(
   };
 }
 
+export function getCharacterLimit(schema: z.ZodString): number {
+  return schema.maxLength ?? Number.POSITIVE_INFINITY;
+}
+
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   const isIdentifier = issue.code === 'invalid_format' && issue.format === 'uuid';
   if (isIdentifier || issue.code === 'invalid_value') {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
-import { createFormValidator } from '../../components/forms/form-validator';
+import { createFormValidator, getCharacterLimit } from '../../components/forms/form-validator';
 import { CharacterCounter } from '../../components/inputs/CharacterCounter';
 import { TextField } from '../../components/inputs/TextField';
 import { Column } from '../../components/layout/Column';
@@ -18,7 +18,7 @@ import { getErrorMessage } from '../../services/api/error-message';
 import { zMessageWriteRequest } from '../../services/api/generated/zod.gen';
 import { spacing } from '../../themes/sizes';
 
-const BODY_LIMIT = zMessageWriteRequest.shape.body.maxLength ?? Number.POSITIVE_INFINITY;
+const BODY_LIMIT = getCharacterLimit(zMessageWriteRequest.shape.body);
 const COUNTER_THRESHOLD = BODY_LIMIT * 0.8;
 // With the keyboard open, a taller input would push the Send button off a small screen.
 const MAX_INPUT_HEIGHT_RATIO = 0.17;

@@ -1,7 +1,7 @@
 import type { FormikErrors } from 'formik';
 import { z } from 'zod';
 
-import { createFormValidator } from '../../components/forms/form-validator';
+import { createFormValidator, getCharacterLimit } from '../../components/forms/form-validator';
 import type { CompletionDraft } from '../../domain/completion-draft';
 import {
   type ExceptionInput,
@@ -14,10 +14,6 @@ import {
   zNoteWriteRequest,
   zTaskResultWriteRequest,
 } from '../../services/api/generated/zod.gen';
-
-function getCharacterLimit(schema: z.ZodString): number {
-  return schema.maxLength ?? Number.POSITIVE_INFINITY;
-}
 
 export const NOTE_LIMIT = getCharacterLimit(zNoteWriteRequest.shape.body);
 export const EXCEPTION_TEXT_LIMIT = getCharacterLimit(
