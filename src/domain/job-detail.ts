@@ -5,11 +5,6 @@ import type {
   Task,
   VisitEvent,
 } from '../services/api/generated/types.gen';
-import type { ProjectedJob } from './outbox-projection';
-
-export type TimelineEntry =
-  | { type: 'event'; record: ProjectedJob['events'][number] }
-  | { type: 'note'; record: ProjectedJob['notes'][number] };
 
 export type JobNotice =
   'voided' | 'reassigned' | 'cancelled' | 'cancelled_attended' | 'missed' | 'missed_attended';
@@ -20,16 +15,6 @@ export type QueryStatus = 'none' | 'unanswered' | 'answered';
 
 export function countDoneTasks(tasks: Task[]): number {
   return tasks.filter(task => task.result === 'done').length;
-}
-
-/** Oldest first. The sort is stable, so a note precedes the check-out that shares its time. */
-export function listTimelineEntries(job: ProjectedJob): TimelineEntry[] {
-  return [
-    ...job.notes.map((record): TimelineEntry => ({ type: 'note', record })),
-    ...job.events.map((record): TimelineEntry => ({ type: 'event', record })),
-  ].sort(
-    (first, second) => Date.parse(first.record.occurred_at) - Date.parse(second.record.occurred_at),
-  );
 }
 
 /** Splits the address before its suburb, or pairs it with the suburb if it does not name one. */

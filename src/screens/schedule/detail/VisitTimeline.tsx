@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SectionHeader } from '../../../components/headers/SectionHeader';
-import { listTimelineEntries, type TimelineEntry } from '../../../domain/job-detail';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
+import { buildRecordTimeline, type RecordEntry } from '../../../domain/record-timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { NoteEntry } from '../../jobs/record/NoteEntry';
 import { describeTime } from '../schedule-wording';
@@ -13,15 +13,18 @@ import { TimelineEvent } from './TimelineEvent';
 export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {
   const { t } = useTranslation('schedule');
   const formatters = useFormatters();
-  const entries = listTimelineEntries(job);
+  const entries = buildRecordTimeline(job, []);
 
-  function renderEntry({ type, record }: TimelineEntry, index: number): ReactElement {
-    const time = describeTime(record.occurred_at, today, formatters);
-    const isLast = index === entries.length - 1;
-    return type === 'event' ? (
-      <TimelineEvent key={record.id} event={record} time={time} isLast={isLast} />
-    ) : (
-      <NoteEntry key={record.id} note={record} job={job} time={time} isLast={isLast} />
+  function renderEntry(entry: RecordEntry, index: number): ReactNode {
+    const time = describeTime(entry.time, today, formatters);
+    const rowProps = { time, isLast: index === entries.length - 1 };
+    if (entry.type === 'event') {
+      return <TimelineEvent key={entry.id} {...rowProps} event={entry.event} />;
+    }
+    return (
+      entry.type === 'note' && (
+        <NoteEntry key={entry.id} {...rowProps} note={entry.note} job={job} />
+      )
     );
   }
 
