@@ -81,7 +81,6 @@ export function SignatureForm({ job }: { job: Job }): ReactElement {
             })}
           </Typography>
         </Column>
-        <SignatureField name="strokes" />
         <FormTextField
           name="signer_name"
           icon={User}
@@ -92,6 +91,7 @@ export function SignatureForm({ job }: { job: Job }): ReactElement {
           autoCorrect={false}
           returnKeyType="done"
         />
+        <SignatureField name="strokes" />
         <IconText icon={Lock} text={t('signature.immutable')} />
       </ScrollScreen>
       <ConfirmSheet

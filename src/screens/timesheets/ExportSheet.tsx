@@ -59,6 +59,7 @@ export function ExportSheet({
         </>
       }
     >
+      <IconText icon={Lock} text={t('export.privacy')} />
       {unresolvedCount > 0 && (
         <NoticeCard
           icon={Hourglass}
@@ -70,7 +71,6 @@ export function ExportSheet({
           </Typography>
         </NoticeCard>
       )}
-      <IconText icon={Lock} text={t('export.privacy')} />
     </BottomSheet>
   );
 }

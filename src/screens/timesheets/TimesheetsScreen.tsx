@@ -28,7 +28,7 @@ import { TimesheetPlaceholder } from './TimesheetPlaceholder';
 import { TimesheetRow } from './TimesheetRow';
 import { TotalsSummary } from './TotalsSummary';
 
-const MIN_SEARCHABLE_ROW_COUNT = 8;
+const MIN_SEARCHABLE_ROW_COUNT = 6;
 
 export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): ReactElement {
   const { t } = useTranslation('timesheets');

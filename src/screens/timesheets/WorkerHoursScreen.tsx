@@ -62,7 +62,7 @@ export function WorkerHoursScreen({ navigation, route }: ScreenProps<'WorkerHour
           <Column gap="md" style={styles.header}>
             <PeriodSelector period={period} today={today} onChange={setPeriod} />
             {visits && query.isError && <RetryNotice title={t('refreshFailed')} />}
-            <UnsentVisitsNotice />
+            {visits && <UnsentVisitsNotice />}
             {days.length > 0 && (
               <>
                 <TotalsSummary totals={sumTotals(days.map(day => day.totals))}>

@@ -1,0 +1,98 @@
+import { createAccount } from '../support/accounts';
+import { getLocalTime } from '../support/builders';
+import { captureState } from '../support/capture-state';
+import { test } from '../support/fixtures';
+import { createCorrection, createVisit, openMyHours, selectDate } from '../support/timesheet-steps';
+import { createOpenVisit, expectText } from '../support/visit-steps';
+
+test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
+  const workerPhone = await openPhone(demo.worker);
+  await openMyHours(workerPhone);
+  await expectText(workerPhone, 'By day');
+  await captureState(workerPhone, 'my-hours');
+
+  const phone = await openPhone(demo.coordinator);
+  await phone.pressButton('Timesheets');
+  await expectText(phone, 'By worker');
+  await captureState(phone, 'timesheets');
+
+  await phone.pressButton('Export');
+  await expectText(phone, 'Share link');
+  await captureState(phone, 'export');
+  await phone.failRequests('POST /exports');
+  await phone.pressButton('Download');
+  await expectText(phone, 'Something went wrong at our end');
+  await captureState(phone, 'export-error');
+  await phone.pressButton('Close');
+
+  await phone.pressButton('Previous week');
+  await phone.page.getByLabel('Search workers').fill('Zebedee');
+  await captureState(phone, 'timesheets-no-matches');
+  await phone.pressButton('Clear search');
+
+  await phone.pressButton(/Last week/);
+  await expectText(phone, 'Choose dates');
+  await captureState(phone, 'timesheets-dates');
+  await selectDate(phone, 'First day', getLocalTime('00:00', -120));
+  await captureState(phone, 'timesheets-dates-invalid');
+});
+
+test('timesheets from loading to every visit state', async ({
+  organisation,
+  coordinator,
+  openPhone,
+}) => {
+  const phone = await openPhone(coordinator);
+  const restoreRequests = await phone.failRequests('/timesheets');
+  const releaseRequests = await phone.stallRequests('/timesheets');
+  await phone.pressButton('Timesheets');
+  await captureState(phone, 'timesheets-loading');
+  await releaseRequests();
+  await expectText(phone, "We couldn't load this");
+  await captureState(phone, 'timesheets-error');
+  await restoreRequests();
+  await phone.pressButton('Try again');
+  await expectText(phone, 'No visits on these dates');
+  await captureState(phone, 'timesheets-empty');
+
+  const worker = await createAccount(organisation, 'worker', 'Alexandrina Featherstonehaugh');
+  const createHourVisit = (clientName: string, hour: string, isFlagged = false) =>
+    createVisit(coordinator, {
+      worker,
+      clientName,
+      checkInTime: `${hour}:00`,
+      checkOutTime: `${hour}:55`,
+      isFlagged,
+    });
+  const queriedJob = await createHourVisit('Konstantina Papadopoulos-Whitfield', '04', true);
+  await coordinator.api.post(`/events/${queriedJob.events[0]!.id}/review`, {
+    review: 'queried',
+    review_comment: 'Where did you meet?',
+  });
+  await createCorrection(coordinator, await createHourVisit('Ida Berg', '05'), ['04:55', '06:00']);
+  await createCorrection(coordinator, await createHourVisit('Ron Hale', '06'), null);
+  await createHourVisit('Edith Moreau', '07', true);
+  await createVisit(coordinator, { worker, clientName: 'Tuan Pham', checkInTime: '08:30' });
+  await expectText(phone, '3 visits are still open');
+  await captureState(phone, 'timesheets-long-name');
+  await phone.pressButton(/Alexandrina.*1 visit/);
+  await phone.page.getByText('By day').evaluate(heading => heading.scrollIntoView());
+  await captureState(phone, 'worker-hours');
+});
+
+test('hours with an unsent check-out', async ({ coordinator, worker, openPhone }) => {
+  await createOpenVisit(coordinator, { worker });
+  const phone = await openPhone(worker);
+  await phone.stallRequests('POST /events');
+  await phone.pressButton('Check out');
+  await phone.pressButton('Confirm check-out');
+  await openMyHours(phone);
+  await expectText(phone, 'By day');
+  await phone.page.getByText(/^Checked out at/).waitFor({ state: 'hidden' });
+  await captureState(phone, 'my-hours-unsent');
+
+  await phone.setAirplaneMode(true);
+  await phone.pressButton('Previous week');
+  await expectText(phone, "Can't reach Doorstep");
+  await captureState(phone, 'my-hours-offline');
+});
