@@ -1,8 +1,10 @@
-import type { Store, StoreEnhancer } from '@reduxjs/toolkit';
+import type { StoreEnhancer } from '@reduxjs/toolkit';
+
+import type { AppStore } from '../../src/redux/store';
 
 declare global {
   interface Window {
-    appStore: Pick<Store, 'dispatch'>;
+    appStore: AppStore;
   }
 }
 

@@ -18,6 +18,8 @@ interface PhoneOptions {
   state?: Partial<FakeDeviceState>;
   /** The phone's clock at launch. It runs at normal speed from there. */
   time?: Date;
+  /** Leaves the browser's clock and timers in place, so the test cannot move them. */
+  hasRealClock?: boolean;
   /** A mailed or `doorstep://` URL that launches the app. */
   link?: string;
 }
@@ -36,13 +38,18 @@ interface Fixtures {
   ): Promise<Phone>;
 }
 
-async function createPhone(browser: Browser, { state = {}, time }: PhoneOptions): Promise<Phone> {
+async function createPhone(
+  browser: Browser,
+  { state = {}, time, hasRealClock = false }: PhoneOptions,
+): Promise<Phone> {
   const localStorage = [{ name: `phone-1/${DEVICE_STATE_KEY}`, value: JSON.stringify(state) }];
   const context = await browser.newContext({
     storageState: { cookies: [], origins: [{ origin: getStack().previewUrl, localStorage }] },
   });
   await context.addInitScript(exposeStore);
-  await context.clock.install({ time });
+  if (!hasRealClock) {
+    await context.clock.install({ time });
+  }
   return new Phone(await context.newPage());
 }
 

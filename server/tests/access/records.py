@@ -20,9 +20,20 @@ from doorstep.visits.tests import factories as visit_factories
 PRIVATE_TEXT = "private-text"
 
 
-def create_records():
+def create_conflict(series, start):
+    return SeriesConflict.objects.create(
+        org=series.org,
+        series=series,
+        worker=series.worker,
+        occurrence_date=start.date(),
+        scheduled_start=start,
+        scheduled_end=start + timedelta(hours=1),
+    )
+
+
+def create_records(**worker_fields):
     now = timezone.now().replace(second=0, microsecond=0)
-    worker = WorkerFactory(display_name=PRIVATE_TEXT)
+    worker = WorkerFactory(display_name=PRIVATE_TEXT, **worker_fields)
     coordinator = CoordinatorFactory(org=worker.org)
     text_fields = dict.fromkeys(["name", "address", "access_notes", "care_notes"], PRIVATE_TEXT)
     client = ClientFactory(org=worker.org, **text_fields)
@@ -52,14 +63,7 @@ def create_records():
         ),
         attachment=visit_factories.AttachmentFactory(job=started_job),
         message=create_message(worker, sender=coordinator, body=PRIVATE_TEXT),
-        conflict=SeriesConflict.objects.create(
-            org=worker.org,
-            series=series,
-            worker=worker,
-            occurrence_date=start.date() + timedelta(weeks=1),
-            scheduled_start=job.scheduled_start + timedelta(weeks=1),
-            scheduled_end=job.scheduled_end + timedelta(weeks=1),
-        ),
+        conflict=create_conflict(series, start + timedelta(weeks=1)),
         period=period,
         range=urlencode(period),
     )
@@ -106,6 +110,6 @@ def build_bodies(records):
         "series": booking | recurrence,
         "signature": build_signature_payload(started_job),
         "task_result": visit_factories.build_task_result_payload(records.task),
-        "worker": {"email": "mei@example.com", "display_name": "Mei Tan"},
+        "worker": {"email": f"{uuid4()}@example.com", "display_name": "Mei Tan"},
         "worker_cancellation": {"worker_id": worker.id, **cancellation},
     }

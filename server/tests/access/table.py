@@ -21,6 +21,12 @@ class AccessRule(NamedTuple):
     def build_url(self, records):
         return self.url_template.format(**vars(records))
 
+    def list_authorised_callers(self):
+        if self.statuses.signed_out != 401:
+            return ["signed_out"]
+        callers = ["assigned_worker", "coordinator"]
+        return [caller for caller in callers if getattr(self.statuses, caller) not in (400, 403)]
+
 
 def expect_for_all(status):
     return Statuses(*[status] * len(Statuses._fields))
