@@ -68,6 +68,20 @@ test('an end before the start books an overnight job', async ({
   expect(new Date(job!.scheduled_end)).toEqual(getLocalTime('06:00', 1));
 });
 
+test('a client beyond the first page is found by searching', async ({ coordinator, openPhone }) => {
+  const names = Array.from({ length: 120 }, (_, index) => `Client ${100 + index}`);
+  for (const name of names) {
+    await createClient(coordinator, { name });
+  }
+  const phone = await openPhone(coordinator);
+  await phone.page.getByRole('button', { name: 'New job', exact: true }).last().click();
+  await phone.pressButton(/^Client, /);
+
+  await phone.page.getByRole('searchbox').fill('219');
+
+  await expect(phone.page.getByRole('option')).toHaveText([/Client 219/]);
+});
+
 test('tasks can be added, removed and reordered', async ({ coordinator, worker, openPhone }) => {
   const job = await createJob(coordinator, { worker, tasks: ['Shower', 'Laundry', 'Lunch'] });
   const phone = await openPhone(coordinator);

@@ -52,6 +52,7 @@ test('cover', async ({ organisation, coordinator, worker, otherWorker, openPhone
   await captureWithText(phone, 'No jobs were moved', 'cover-refused');
 
   await createJob(coordinator, { worker: otherWorker, start: getLocalTime('11:00') });
+  await phone.page.getByRole('checkbox', { name: 'Ida Berg' }).click();
   await captureWithText(phone, 'Nobody is free', 'cover-nobody-free');
 
   await coordinator.api.post('/unfinished-jobs/cancel', {

@@ -4,34 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { NoticeCard } from '../../components/cards/NoticeCard';
-import { useReassignJobsMutation } from '../../redux/api/roster-api';
 import { isConnectionError } from '../../services/api/app-error';
 import { getErrorMessage } from '../../services/api/error-message';
 import type { ReassignmentCandidate } from '../../services/api/generated/types.gen';
 import { getFirstName } from '../../services/format/names';
 import { useCloseWithToast } from '../jobs/useCloseWithToast';
+import type { Reassignment } from './useReassignment';
 
-interface ReassignmentFooterProps {
-  jobIds: string[];
-  candidate: ReassignmentCandidate | undefined;
-}
-
-export function ReassignmentFooter({ jobIds, candidate }: ReassignmentFooterProps): ReactElement {
+export function ReassignmentFooter({ reassignment }: { reassignment: Reassignment }): ReactElement {
   const { t } = useTranslation('roster');
   const closeWithToast = useCloseWithToast();
-  const [reassignJobs, { error, isLoading }] = useReassignJobsMutation();
-  const count = jobIds.length;
+  const { selectedCandidate: candidate, saveError: error, isSaving } = reassignment;
+  const count = reassignment.selectedJobIds.length;
 
   async function moveJobs({ worker_id, worker_name }: ReassignmentCandidate): Promise<void> {
-    const result = await reassignJobs({ job_ids: jobIds, worker_id });
-    if (!result.error) {
+    if (await reassignment.moveJobs(worker_id)) {
       closeWithToast(t('reassignment.done', { count, worker: worker_name }));
     }
   }
 
   return (
     <>
-      {error && (
+      {error !== undefined && (
         <NoticeCard
           isAlert
           tone="danger"
@@ -48,7 +42,7 @@ export function ReassignmentFooter({ jobIds, candidate }: ReassignmentFooterProp
             : t('reassignment.chooseWorker')
         }
         isDisabled={candidate === undefined}
-        isBusy={isLoading}
+        isBusy={isSaving}
         onPress={() => candidate && moveJobs(candidate)}
       />
     </>

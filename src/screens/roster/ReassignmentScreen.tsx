@@ -70,9 +70,7 @@ export function ReassignmentScreen({ route }: ScreenProps<'Reassignment'>): Reac
     <Screen
       header={<ScreenHeader title={t('reassignment.title')} subtitle={workerName} />}
       banner={<SyncBanner />}
-      footer={
-        hasJobs && <ReassignmentFooter jobIds={selectedJobIds} candidate={selectedCandidate} />
-      }
+      footer={hasJobs && <ReassignmentFooter reassignment={reassignment} />}
     >
       <FlatList
         {...listProps}

@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { compareByStart } from '../../domain/date-range';
 import { isUnstartedJob } from '../../domain/job-booking';
 import { useListJobSummariesQuery } from '../../redux/api/jobs-api';
-import { useListReassignmentCandidatesQuery } from '../../redux/api/roster-api';
+import {
+  useListReassignmentCandidatesQuery,
+  useReassignJobsMutation,
+} from '../../redux/api/roster-api';
 import type { JobSummary, ReassignmentCandidate } from '../../services/api/generated/types.gen';
 import { getDayRange } from '../../services/format/calendar';
 
-interface Reassignment {
+export interface Reassignment {
   /** The jobs that can move. Undefined until they have loaded. */
   jobs: JobSummary[] | undefined;
   selectedJobIds: string[];
@@ -16,8 +19,13 @@ interface Reassignment {
   /** Undefined while the chosen worker is not free for the selected jobs. */
   selectedCandidate: ReassignmentCandidate | undefined;
   loadError: unknown;
+  /** Cleared when the user changes the selection. */
+  saveError: unknown;
+  isSaving: boolean;
   setJobsSelected(jobIds: string[], isSelected: boolean): void;
   selectCandidate(workerId: string): void;
+  /** Resolves to whether the selected jobs moved. */
+  moveJobs(newWorkerId: string): Promise<boolean>;
   refetch(): Promise<unknown>;
 }
 
@@ -25,6 +33,8 @@ interface Reassignment {
 export function useReassignment(workerId: string, date: string, dayCount: number): Reassignment {
   const [excludedJobIds, setExcludedJobIds] = useState<string[]>([]);
   const [candidateId, setCandidateId] = useState<string>();
+  const [saveError, setSaveError] = useState<unknown>();
+  const [reassignJobs, { isLoading: isSaving }] = useReassignJobsMutation();
   const jobsQuery = useListJobSummariesQuery({
     ...getDayRange(date, dayCount),
     worker_id: workerId,
@@ -44,6 +54,18 @@ export function useReassignment(workerId: string, date: string, dayCount: number
   function setJobsSelected(jobIds: string[], isSelected: boolean): void {
     const otherIds = excludedJobIds.filter(id => !jobIds.includes(id));
     setExcludedJobIds(isSelected ? otherIds : [...otherIds, ...jobIds]);
+    setSaveError(undefined);
+  }
+
+  function selectCandidate(newWorkerId: string): void {
+    setCandidateId(newWorkerId);
+    setSaveError(undefined);
+  }
+
+  async function moveJobs(newWorkerId: string): Promise<boolean> {
+    const { error } = await reassignJobs({ job_ids: selectedJobIds, worker_id: newWorkerId });
+    setSaveError(error);
+    return error === undefined;
   }
 
   return {
@@ -54,8 +76,11 @@ export function useReassignment(workerId: string, date: string, dayCount: number
       candidate => candidate.worker_id === candidateId && candidate.is_available,
     ),
     loadError: [jobsQuery, candidatesQuery].find(query => query.isError)?.error,
+    saveError,
+    isSaving,
     setJobsSelected,
-    selectCandidate: setCandidateId,
+    selectCandidate,
+    moveJobs,
     refetch: () => Promise.all([jobsQuery.refetch(), hasSelection && candidatesQuery.refetch()]),
   };
 }

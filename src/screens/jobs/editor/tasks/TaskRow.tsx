@@ -97,7 +97,7 @@ export function TaskRow({
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xxs },
   dragged: { zIndex: 1, backgroundColor: colors.surfaceElevated },
-  input: { paddingStart: spacing.sm, paddingEnd: spacing.sm },
+  input: { maxHeight: null, paddingStart: spacing.sm, paddingEnd: spacing.sm },
   // Aligns the text with the title of a ListRow.
   field: { marginStart: -spacing.sm - spacing.xxs },
   divider: { height: sizes.divider, marginHorizontal: spacing.lg, backgroundColor: colors.divider },
