@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import timedelta
 from random import Random
 
+from django.forms import model_to_dict
 from django.utils import timezone
 
 from dev.server.demo.accounts import DEMO_ORG_ID
@@ -40,7 +41,7 @@ def complete_ended_jobs() -> None:
         for kind in EventKind:
             if all(event.kind != kind for event in job_events):
                 event = _build_event(job, kind, is_automatic=(job.id, kind) in automatic_events)
-                verify_event(event, job=job, stored_events=job_events)
+                verify_event(event, job=job, stored_events=list(map(model_to_dict, job_events)))
                 job_events.append(event)
                 events.append(event)
 

@@ -1,6 +1,6 @@
 """The job reply, in the shape of `JobSerializer`.
 
-Every schedule request and visit write returns it, so it is built from `values()` rows in five
+Every schedule request and visit write returns it, so it is built from `values()` rows in six
 queries, without model instances or serializers.
 """
 
@@ -10,7 +10,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef, Q, QuerySet
+from django.db.models import F, OuterRef, QuerySet
 
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import CONFIRMED_GEOCODE_STATUSES
@@ -86,12 +86,13 @@ def build_job_details(profile: Profile, job_rows: Sequence[Row]) -> Sequence[Row
     """Complete `job_rows` in place, as `profile` may see them. The caller authorises the rows."""
     job_ids = [job["id"] for job in job_rows]
     handover_note_ids = {note_id for job in job_rows for note_id in job["handover_note_ids"]}
-    note_rows = records.NOTE_ROWS.filter(Q(job_id__in=job_ids) | Q(id__in=handover_note_ids))
-    notes_by_id = {note["id"]: note for note in note_rows}
-    notes = _group_by_job(note_rows)
-    events = _group_by_job(records.EVENT_ROWS.filter(job_id__in=job_ids))
-    attachments = _group_by_job(records.ATTACHMENT_ROWS.filter(job_id__in=job_ids))
-    tasks = _group_by_job(records.TASK_ROWS.filter(job_id__in=job_ids))
+    handover_notes_by_id = {
+        note["id"]: note for note in records.HANDOVER_NOTES_BY_ID.fetch_rows(handover_note_ids)
+    }
+    notes = _group_by_job(records.NOTES_BY_JOB.fetch_rows(job_ids))
+    events = _group_by_job(records.EVENTS_BY_JOB.fetch_rows(job_ids))
+    attachments = _group_by_job(records.ATTACHMENTS_BY_JOB.fetch_rows(job_ids))
+    tasks = _group_by_job(records.TASKS_BY_JOB.fetch_rows(job_ids))
 
     for job in job_rows:
         job_id = job["id"]
@@ -101,8 +102,7 @@ def build_job_details(profile: Profile, job_rows: Sequence[Row]) -> Sequence[Row
         job["attachments"] = attachments[job_id]
         job["notes"] = [records.build_visit_note(note) for note in notes[job_id]]
         job["handover_notes"] = [
-            records.build_handover_note(notes_by_id[note_id])
-            for note_id in job.pop("handover_note_ids")
+            handover_notes_by_id[note_id] for note_id in job.pop("handover_note_ids")
         ]
         attendance = derive_attendance(
             worker_id=job["worker_id"] if profile.is_coordinator else profile.id,

@@ -3,7 +3,9 @@
 from typing import Any
 
 from django.db.models import F, QuerySet
+from django.db.models.lookups import IsNull
 
+from doorstep.core.compiled_query import CompiledQuery
 from doorstep.jobs.models import Task
 from doorstep.visits.models import Attachment, VisitEvent, VisitNote
 
@@ -48,21 +50,37 @@ CORRECTION_COLUMNS = (
     "correction_reason",
 )
 
-# Resolving the columns takes longer than PostgreSQL takes to answer, so it is done once, here.
-# These querysets are only ever evaluated through the copy that `filter` makes.
-EVENT_ROWS: QuerySet[VisitEvent, Any] = VisitEvent.objects.order_by(
-    "occurred_at", "recorded_at"
-).values(*EVENT_REPLY_COLUMNS, worker_name=F("worker__display_name"))
-NOTE_ROWS: QuerySet[VisitNote, Any] = VisitNote.objects.order_by(
-    "occurred_at", "created_at"
-).values(*NOTE_REPLY_COLUMNS, *CORRECTION_COLUMNS, author_name=F("author__display_name"))
-ATTACHMENT_ROWS: QuerySet[Attachment, Any] = Attachment.objects.order_by(
-    "occurred_at", "recorded_at"
-).values("id", "job_id", "author_id", "kind", "signer_name", "occurred_at")
-TASK_ROWS: QuerySet[Task, Any] = (
+EVENT_ROWS: QuerySet[VisitEvent, Any] = VisitEvent.objects.values(
+    *EVENT_REPLY_COLUMNS, worker_name=F("worker__display_name")
+)
+EVENTS_BY_JOB = CompiledQuery(EVENT_ROWS.order_by("occurred_at", "recorded_at"), "job_id")
+NOTES_BY_JOB = CompiledQuery(
+    VisitNote.objects.order_by("occurred_at", "created_at").values(
+        *NOTE_REPLY_COLUMNS, *CORRECTION_COLUMNS, author_name=F("author__display_name")
+    ),
+    "job_id",
+)
+HANDOVER_NOTES_BY_ID = CompiledQuery(
+    VisitNote.objects.values(
+        "id",
+        "body",
+        "occurred_at",
+        author_name=F("author__display_name"),
+        is_concern=IsNull(F("concern"), False),
+    ),
+    "id",
+)
+ATTACHMENTS_BY_JOB = CompiledQuery(
+    Attachment.objects.order_by("occurred_at", "recorded_at").values(
+        "id", "job_id", "author_id", "kind", "signer_name", "occurred_at"
+    ),
+    "job_id",
+)
+TASKS_BY_JOB = CompiledQuery(
     Task.objects.filter(deleted_at=None)
     .order_by("position")
-    .values("id", "job_id", "label", "position", "result", "not_done_reason")
+    .values("id", "job_id", "label", "position", "result", "not_done_reason"),
+    "job_id",
 )
 
 
@@ -75,8 +93,3 @@ def build_visit_note(row: dict[str, Any]) -> dict[str, Any]:
         "reason": row["correction_reason"],
     }
     return {**note, "correction": correction if correction["reason"] else None}
-
-
-def build_handover_note(row: dict[str, Any]) -> dict[str, Any]:
-    note = {column: row[column] for column in ("id", "author_name", "body", "occurred_at")}
-    return {**note, "is_concern": row["concern"] is not None}

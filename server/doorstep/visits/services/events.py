@@ -7,10 +7,10 @@ from django.db import transaction
 from doorstep.accounts.models import Profile
 from doorstep.jobs.models import Job
 from doorstep.live.publishing import publish_change
-from doorstep.visits.attendance import derive_job_status
+from doorstep.visits.attendance import Row, derive_job_status
 from doorstep.visits.choices import EventKind, Review
 from doorstep.visits.models import VisitEvent
-from doorstep.visits.services.projection import refresh_visits
+from doorstep.visits.services.projection import ATTENDANCE_EVENTS_BY_JOB, refresh_visits
 from doorstep.visits.services.writes import (
     WriteResult,
     find_replay,
@@ -35,9 +35,11 @@ def record_visit_event(
     if replay:
         return replay
 
-    stored_events = list(
-        VisitEvent.objects.filter(job_id=job.id, worker_id=sender.id).only("kind", "occurred_at")
-    )
+    stored_events = [
+        row
+        for row in ATTENDANCE_EVENTS_BY_JOB.fetch_rows([job.id])
+        if row["worker_id"] == sender.id
+    ]
     event = VisitEvent(id=id, org_id=job.org_id, job=job, worker=sender, **event_fields)
     verify_event(event, job=job, stored_events=stored_events)
     event.save(force_insert=True)
@@ -51,12 +53,12 @@ def record_visit_event(
 
 
 def _derive_job_changes(
-    job: Job, event: VisitEvent, stored_events: Sequence[VisitEvent], chained_from: UUID | None
+    job: Job, event: VisitEvent, stored_events: Sequence[Row], chained_from: UUID | None
 ) -> dict[str, Any]:
     if event.worker_id != job.worker_id:
         return {}
     changes: dict[str, Any] = {}
-    stored_kinds = {stored.kind for stored in stored_events}
+    stored_kinds = {stored["kind"] for stored in stored_events}
     status = derive_job_status(job.status, {*stored_kinds, event.kind})
     if status != job.status:
         changes["status"] = status

@@ -5,6 +5,7 @@ from collections.abc import Collection
 from dataclasses import fields
 from uuid import UUID
 
+from doorstep.core.compiled_query import CompiledQuery
 from doorstep.visits.attendance import (
     EVENT_COLUMNS,
     NOTE_COLUMNS,
@@ -16,17 +17,23 @@ from doorstep.visits.models import Visit, VisitEvent, VisitNote
 
 VisitKey = tuple[UUID, UUID, UUID]  # org_id, job_id, worker_id
 
+ATTENDANCE_EVENTS_BY_JOB = CompiledQuery(
+    VisitEvent.objects.values("org_id", "job_id", *EVENT_COLUMNS), "job_id"
+)
+CORRECTIONS_BY_JOB = CompiledQuery(
+    VisitNote.objects.exclude(correction_reason=None).values("org_id", "job_id", *NOTE_COLUMNS),
+    "job_id",
+)
+
 
 def refresh_visits(job_ids: Collection[UUID]) -> None:
     """Recompute the visits of `job_ids`. The caller holds the row locks of those jobs."""
     events: defaultdict[VisitKey, list[Row]] = defaultdict(list)
-    stored_events = VisitEvent.objects.filter(job_id__in=job_ids)
-    for event in stored_events.values("org_id", "job_id", *EVENT_COLUMNS):
+    for event in ATTENDANCE_EVENTS_BY_JOB.fetch_rows(job_ids):
         events[event["org_id"], event["job_id"], event["worker_id"]].append(event)
 
     corrections: defaultdict[VisitKey, list[Row]] = defaultdict(list)
-    stored_notes = VisitNote.objects.filter(job_id__in=job_ids, correction_reason__isnull=False)
-    for note in stored_notes.values("org_id", "job_id", *NOTE_COLUMNS):
+    for note in CORRECTIONS_BY_JOB.fetch_rows(job_ids):
         corrections[note["org_id"], note["job_id"], note["corrected_worker_id"]].append(note)
 
     Visit.objects.bulk_create(

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doorstep.accounts.models import Profile
+from doorstep.core.compiled_query import CompiledQuery
 from doorstep.core.permissions import IsCoordinator
 from doorstep.core.validation import parse_body
 from doorstep.core.views import ApiView
@@ -22,7 +23,7 @@ from doorstep.visits.services.notes import record_correction, record_note
 from doorstep.visits.services.task_results import record_task_result
 from doorstep.visits.services.writes import WriteResult
 
-JOB_ROWS = get_job_rows(Job.objects.all())
+JOBS_BY_ID = CompiledQuery(get_job_rows(Job.objects.all()), "id")
 WRITE_RESPONSES = {
     200: OpenApiResponse(JobSerializer, "The sender has already stored a record with this id."),
     201: JobSerializer,
@@ -31,7 +32,7 @@ WRITE_RESPONSES = {
 
 def build_write_response(profile: Profile, result: WriteResult) -> Response:
     # The write authorised the job, which a former assignee may no longer be able to list.
-    job_rows = list(JOB_ROWS.filter(id=result.job_id))
+    job_rows = JOBS_BY_ID.fetch_rows([result.job_id])
     status = HTTPStatus.OK if result.is_replay else HTTPStatus.CREATED
     return Response(build_job_details(profile, job_rows)[0], status=status)
 
