@@ -20,6 +20,7 @@ import { requestMagicLink } from '../../redux/session/session-thunks';
 import { getErrorMessage } from '../../services/api/error-message';
 import { showSubmitError } from '../../services/api/form-errors';
 import { zMagicLinkRequest } from '../../services/api/generated/zod.gen';
+import { formatEmail } from '../../services/format/email-format';
 import type { ScreenProps } from '../../types/navigation';
 import { FormErrorNotice } from '../shared/FormErrorNotice';
 import { EmailField, emailSchema } from './EmailField';
@@ -55,8 +56,6 @@ export function MagicLinkRequestScreen({ route }: ScreenProps<'MagicLinkRequest'
       }
     },
   });
-  // A zero-width space lets a long address wrap before its domain.
-  const wrappableEmail = formik.values.email.replace('@', '\u200B@');
 
   return (
     <FormikProvider value={formik}>
@@ -74,7 +73,11 @@ export function MagicLinkRequestScreen({ route }: ScreenProps<'MagicLinkRequest'
         {isSent ? (
           <EmptyState icon={MailCheck} title={t('sentTitle')} message={t(`${purpose}.nextStep`)}>
             <Column gap="md">
-              <NoticeCard icon={Mail} title={wrappableEmail} message={t('sentMessage')} />
+              <NoticeCard
+                icon={Mail}
+                title={formatEmail(formik.values.email)}
+                message={t('sentMessage')}
+              />
               <Typography variant="label" color="textSecondary" align="center">
                 {t('junkHint')}
               </Typography>

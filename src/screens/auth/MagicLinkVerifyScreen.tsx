@@ -60,14 +60,15 @@ export function MagicLinkVerifyScreen({
       }
     >
       {step === 'confirming' && profile !== null && (
-        <EmptyState
-          icon={UserRound}
-          tone="info"
-          title={t('confirm.title', { name: profile.display_name })}
-          message={t('confirm.message', { name: profile.display_name })}
-        >
+        <>
           <UnsentUpdatesNotice />
-        </EmptyState>
+          <EmptyState
+            icon={UserRound}
+            tone="info"
+            title={t('confirm.title', { name: profile.display_name })}
+            message={t('confirm.message', { name: profile.display_name })}
+          />
+        </>
       )}
       {step === 'verifying' && (
         <EmptyState icon={WandSparkles} title={t('verifying')}>

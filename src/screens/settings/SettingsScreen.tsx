@@ -18,6 +18,7 @@ import { useDevice } from '../../device/device-context';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppDispatch } from '../../redux/hooks';
 import { changeProfileSettings } from '../../redux/session/profile-thunks';
+import { formatEmail } from '../../services/format/email-format';
 import { useTheme } from '../../themes/theme-context';
 import type { ScreenProps } from '../../types/navigation';
 import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
@@ -89,7 +90,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <Column>
         <Typography variant="caption" color="textSecondary" align="center">
-          {profile.email}
+          {formatEmail(profile.email)}
         </Typography>
         <Typography variant="caption" color="textSecondary" align="center">
           {t('version', { version: buildConfig.appVersion })}

@@ -1,0 +1,4 @@
+/** For display only: adds a zero-width space, so that a long address wraps before its domain. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200B@');
+}
