@@ -37,6 +37,19 @@ test('a new client’s pin and suburb appear without a refresh', async ({
   await expect(phone.page.getByRole('button', { name: /Beryl Ashworth/ })).toBeVisible();
 });
 
+test('a new address replaces the pin and suburb', async ({ coordinator, openPhone }) => {
+  const client = await createClient(coordinator);
+  const phone = await openPhone(coordinator);
+  await openClient(phone, client.name);
+
+  await fillField(phone, 'Address', '8 Union Street, Brunswick ');
+  await phone.pressButton('Save client');
+
+  await expect(phone.page.getByText('Address found')).toBeVisible();
+  await expect(phone.page.getByRole('textbox', { name: 'Suburb' })).toHaveValue('Brunswick');
+  await expect(phone.page.getByRole('button', { name: 'Done' })).toBeVisible();
+});
+
 test('a coarse pin counts only after it is confirmed', async ({ coordinator, openPhone }) => {
   const phone = await openPhone(coordinator);
   await addClient(phone, '4/12 Example St');

@@ -80,7 +80,9 @@ test('correcting a late check-out from Review also accepts it', async ({
 }) => {
   const job = await createCompletedJob(coordinator, worker, '08:45');
   const phone = await openPhone(coordinator);
-  await phone.page.getByRole('tab', { name: 'Review' }).click();
+  await phone.openLink(`doorstep://jobs/${job.id}`);
+  await phone.pressButton(/Needs review/);
+  await phone.pressButton('Go to Review');
 
   await phone.pressButton(/^Accept/);
   await chooseOption(phone, 'Reason', 'Forgot to check out');

@@ -8,7 +8,7 @@ import {
 import { fillField } from '../../../dev/testing/fill-field';
 import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
-import { buildErrorResponse, createDeferredHandler } from '../../../dev/testing/test-http';
+import { buildErrorResponse } from '../../../dev/testing/test-http';
 import { createTestServer } from '../../../dev/testing/test-server';
 import type { Client } from '../../services/api/generated/types.gen';
 import { ClientEditorScreen } from './ClientEditorScreen';
@@ -55,7 +55,8 @@ it('keeps typed text when the lookup result arrives', async () => {
 
 it('keeps the old pin through an address edit on request', async () => {
   const { client, server } = await renderEditor();
-  server.setHandler('PATCH /clients/:id', createDeferredHandler().handler);
+  // A successful save would go back, and this screen is the only route.
+  server.setHandler('PATCH /clients/:id', () => 'timeout');
   await fillField('Address', '14A Wattle Grove');
 
   await pressControl('Keep the old pin');

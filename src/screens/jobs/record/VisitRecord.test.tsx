@@ -72,12 +72,16 @@ it('marks only the unresolved concerns', async () => {
 });
 
 it.each([
-  ['in_progress', 1],
-  ['completed', 0],
-  ['missed', 0],
-  ['cancelled', 0],
-] as const)('gives a %s job %i Cancel buttons', async (status, expectedCount) => {
-  await renderRecord({ status });
+  ['in_progress', 'checked_in', 1],
+  ['in_progress', 'checked_out', 0],
+  ['completed', 'checked_out', 0],
+  ['missed', 'none', 0],
+  ['cancelled', 'checked_in', 0],
+] as const)(
+  'status %s with attendance %s shows %i Cancel buttons',
+  async (status, attendanceStatus, expectedCount) => {
+    await renderRecord({ status, attendance_status: attendanceStatus });
 
-  expect(screen.queryAllByRole('button', { name: 'Cancel job' })).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByRole('button', { name: 'Cancel job' })).toHaveLength(expectedCount);
+  },
+);

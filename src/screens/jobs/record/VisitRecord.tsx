@@ -28,6 +28,9 @@ import { LocationCard } from './LocationCard';
 import { TaskResults } from './TaskResults';
 import { Timeline } from './Timeline';
 
+/** Above this scale, a long surname in the display size breaks in the middle. */
+const MAX_NAME_FONT_SCALE = 1.5;
+
 interface VisitRecordProps {
   job: ProjectedJob;
   /** Omitted once the job's status is final. */
@@ -41,15 +44,15 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
   const nowMs = useNow();
   const refreshProps = usePullToRefresh(useSynchronize());
   const jobId = job.id;
+  const displayStatus = getDisplayStatus(job, nowMs);
+  // A correction closes a visit without making its job's status final.
+  const canCancel = onCancelJob !== undefined && displayStatus !== 'completed';
 
   return (
     <ScrollScreen
       {...refreshProps}
       header={
-        <ScreenHeader
-          title={t('title')}
-          trailing={<JobStatusChip status={getDisplayStatus(job, nowMs)} />}
-        />
+        <ScreenHeader title={t('title')} trailing={<JobStatusChip status={displayStatus} />} />
       }
       banner={<SyncBanner />}
       footer={
@@ -62,7 +65,7 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
       }
     >
       <View>
-        <Typography role="heading" variant="display">
+        <Typography role="heading" variant="display" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {job.client.name}
         </Typography>
         <Typography color="textSecondary">
@@ -90,7 +93,7 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
       {job.tasks.length > 0 && <TaskResults tasks={job.tasks} />}
       <AttachmentSection job={job} />
       <IconText icon={Lock} text={t('readOnly')} />
-      {onCancelJob && <TextButton label={t('cancelJob')} color="danger" onPress={onCancelJob} />}
+      {canCancel && <TextButton label={t('cancelJob')} color="danger" onPress={onCancelJob} />}
     </ScrollScreen>
   );
 }

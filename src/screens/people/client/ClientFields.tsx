@@ -3,7 +3,6 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
-import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, TextInput } from 'react-native';
@@ -11,6 +10,7 @@ import type { LayoutChangeEvent, TextInput } from 'react-native';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Column';
 import type { Client } from '../../../services/api/generated/types.gen';
+import { NameField } from '../editor/NameField';
 import { PinCard } from './PinCard';
 
 interface ClientFieldsProps {
@@ -26,15 +26,10 @@ export function ClientFields({ client, onLocationLayout }: ClientFieldsProps): R
   // Autofill is off because it would offer the coordinator's own name and address.
   return (
     <>
-      <FormTextField
+      <NameField
         name="name"
         label={t('name')}
-        icon={User}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => addressRef.current?.focus()}
       />
       <Column gap="md" onLayout={onLocationLayout}>

@@ -12,16 +12,17 @@ import { createFormValidator } from '../../../components/forms/form-validator';
 import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
+import { getChangedValues } from '../../../domain/changed-values';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCreateClientMutation, useUpdateClientMutation } from '../../../redux/api/clients-api';
+import type { Client } from '../../../services/api/generated/types.gen';
 import {
   clientFormSchema,
   type ClientFormValues,
   getClientChanges,
   getClientFormValues,
   getPinState,
-} from '../../../domain/client-form';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useCreateClientMutation, useUpdateClientMutation } from '../../../redux/api/clients-api';
-import type { Client } from '../../../services/api/generated/types.gen';
+} from '../../../services/people/client-form';
 import { FormFooter } from '../../shared/FormFooter';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { useLiveForm } from '../editor/useLiveForm';
@@ -64,7 +65,11 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
     const savedClient = await saveClient(values);
     showToast(t('client.saved'), 'success');
     if (needsLookup) {
-      form.resetForm({ values: getClientFormValues(savedClient) });
+      // Text typed while the request was in flight is kept.
+      form.setValues(currentValues => ({
+        ...getClientFormValues(savedClient),
+        ...getChangedValues(values, currentValues),
+      }));
       onSaved(savedClient);
       Keyboard.dismiss();
       scrollRef.current?.scrollTo({ y: locationOffset.current, animated: false });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components/inputs/TextField';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { parseCoordinates } from '../../../domain/client-form';
 import type { Coordinates } from '../../../domain/coordinates';
+import { parseCoordinates } from '../../../services/people/client-form';
 
 interface CoordinatesSheetProps {
   isVisible: boolean;

@@ -12,17 +12,17 @@ import { ListRow } from '../../../components/list-items/ListRow';
 import { SettingsRow } from '../../../components/list-items/SettingsRow';
 import { MapSurface } from '../../../components/maps/MapSurface';
 import { useDevice } from '../../../device/device-context';
-import {
-  type ClientFormValues,
-  GEOFENCE_RANGE_M,
-  getPinState,
-  getSavedPin,
-} from '../../../domain/client-form';
 import type { Coordinates } from '../../../domain/coordinates';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useListClientsInfiniteQuery } from '../../../redux/api/clients-api';
 import type { Client } from '../../../services/api/generated/types.gen';
 import { formatCoordinates } from '../../../services/format/coordinates-format';
+import {
+  type ClientFormValues,
+  GEOFENCE_RANGE_M,
+  getPinState,
+  getSavedPin,
+} from '../../../services/people/client-form';
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { PinStatusNotice } from './PinStatusNotice';
 

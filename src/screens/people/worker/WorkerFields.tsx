@@ -3,17 +3,17 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { FormDropdownField } from '../../../components/forms/FormDropdownField';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import type { WorkerFormValues } from '../../../domain/worker-form';
 import { useProfile } from '../../../hooks/useProfile';
 import type { Worker } from '../../../services/api/generated/types.gen';
 import { zRole } from '../../../services/api/generated/zod.gen';
+import type { WorkerFormValues } from '../../../services/people/worker-form';
+import { NameField } from '../editor/NameField';
 
 export function WorkerFields({ worker }: { worker?: Worker }): ReactElement {
   const { t } = useTranslation('people');
@@ -35,15 +35,10 @@ export function WorkerFields({ worker }: { worker?: Worker }): ReactElement {
   // Autofill is off because it would offer the coordinator's own details.
   return (
     <>
-      <FormTextField
+      <NameField
         name="display_name"
         label={t('worker.name')}
-        icon={User}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => (isEmailLocked ? phoneRef : emailRef).current?.focus()}
       />
       <FormTextField

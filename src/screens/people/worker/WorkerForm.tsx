@@ -9,16 +9,16 @@ import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
 import { getChangedValues } from '../../../domain/changed-values';
-import {
-  getWorkerFormValues,
-  workerFormSchema,
-  type WorkerFormValues,
-} from '../../../domain/worker-form';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useCreateWorkerMutation, useUpdateWorkerMutation } from '../../../redux/api/workers-api';
 import { toAppError } from '../../../services/api/app-error';
 import { getErrorMessage } from '../../../services/api/error-message';
 import type { Worker } from '../../../services/api/generated/types.gen';
+import {
+  getWorkerFormValues,
+  workerFormSchema,
+  type WorkerFormValues,
+} from '../../../services/people/worker-form';
 import { FormFooter } from '../../shared/FormFooter';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { useLiveForm } from '../editor/useLiveForm';

@@ -1,4 +1,4 @@
-import { buildClient } from '../../dev/testing/api-builders';
+import { buildClient } from '../../../dev/testing/api-builders';
 import {
   getClientChanges,
   getClientFormValues,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Worker } from '../services/api/generated/types.gen';
-import { zWorkerRequest } from '../services/api/generated/zod.gen';
+import type { Worker } from '../api/generated/types.gen';
+import { zWorkerRequest } from '../api/generated/zod.gen';
 
 export interface WorkerFormValues extends Pick<Worker, 'display_name' | 'email' | 'role'> {
   phone: string;

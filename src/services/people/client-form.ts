@@ -1,13 +1,9 @@
 import { z } from 'zod';
 
-import type {
-  Client,
-  GeocodeStatus,
-  PatchedClientWriteRequest,
-} from '../services/api/generated/types.gen';
-import { zClientWriteRequest } from '../services/api/generated/zod.gen';
-import { getChangedValues } from './changed-values';
-import type { Coordinates } from './coordinates';
+import { getChangedValues } from '../../domain/changed-values';
+import type { Coordinates } from '../../domain/coordinates';
+import type { Client, GeocodeStatus, PatchedClientWriteRequest } from '../api/generated/types.gen';
+import { zClientWriteRequest } from '../api/generated/zod.gen';
 
 export const GEOFENCE_RANGE_M = { minimum: 50, maximum: 1000, step: 50 };
 const DEFAULT_GEOFENCE_M = 150;
