@@ -1,14 +1,14 @@
+from collections.abc import Iterable
 from typing import Any
 
-from django.db.models import Exists, F, Func, OuterRef, QuerySet, Subquery, TextField, Value
-from django.db.models.functions import Coalesce
-from django.db.models.lookups import Exact
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import Exists, F, Func, OuterRef, QuerySet, Subquery, TextField
 
 from doorstep.jobs.models import Job
 from doorstep.visits.choices import UNRESOLVED_REVIEWS, AttendanceStatus, VisitState
 from doorstep.visits.models import Visit, VisitEvent
 
-# With a join in place of subqueries on this, PostgreSQL scans the whole history of visits.
+# With a join in place of a subquery on this, PostgreSQL scans the whole history of visits.
 ASSIGNEE_VISIT = Visit.objects.filter(job_id=OuterRef("id"), worker_id=OuterRef("worker_id"))
 UNRESOLVED_EVENTS = VisitEvent.objects.filter(job_id=OuterRef("id"), review__in=UNRESOLVED_REVIEWS)
 
@@ -26,8 +26,20 @@ class IsoDateTime(Func):
     output_field = TextField()
 
 
+# A subquery returns one column. With an array, a job needs one index lookup and not four.
+VISIT_COLUMNS = Func(
+    "attendance_status",
+    "state",
+    IsoDateTime("started_at"),
+    IsoDateTime("ended_at"),
+    template="ARRAY[%(expressions)s]",
+    output_field=ArrayField(TextField()),
+)
+ABSENT_VISIT = (AttendanceStatus.NONE.value, None, None, None)
+
+
 def get_summary_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
-    """Return `jobs` in start order, in the shape of `JobSummarySerializer`. Times are strings."""
+    """Return `jobs` in start order, as the rows that `build_summaries` takes."""
     rows: QuerySet[Job, Any] = jobs.values("id", "client_id", "worker_id", "series_id", "status")
     # The alias keeps the sort on the timestamp after the annotation has taken the column's name.
     return (
@@ -41,16 +53,19 @@ def get_summary_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
             suburb=F("client__suburb"),
             worker_name=F("worker__display_name"),
             worker_phone=F("worker__phone"),
-            attendance_status=Coalesce(
-                _select_visit_column("attendance_status"), Value(AttendanceStatus.NONE)
-            ),
-            checked_in_at=IsoDateTime(_select_visit_column("started_at")),
-            checked_out_at=IsoDateTime(_select_visit_column("ended_at")),
-            is_voided=Coalesce(Exact(_select_visit_column("state"), VisitState.VOIDED), False),
+            visit=Subquery(ASSIGNEE_VISIT.values_list(VISIT_COLUMNS)),
             is_flagged=Exists(UNRESOLVED_EVENTS),
         )
     )
 
 
-def _select_visit_column(column: str) -> Subquery:
-    return Subquery(ASSIGNEE_VISIT.values(column))
+def build_summaries(rows: Iterable[dict[str, Any]]) -> list[dict[str, Any]]:
+    """Complete `rows` in place, in the shape of `JobSummarySerializer`. Times are strings."""
+    summaries = list(rows)
+    for summary in summaries:
+        attendance_status, state, started_at, ended_at = summary.pop("visit") or ABSENT_VISIT
+        summary["attendance_status"] = attendance_status
+        summary["is_voided"] = state == VisitState.VOIDED
+        summary["checked_in_at"] = started_at
+        summary["checked_out_at"] = ended_at
+    return summaries

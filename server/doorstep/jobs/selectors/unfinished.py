@@ -11,7 +11,7 @@ from doorstep.accounts.models import Profile
 from doorstep.clients.models import Client
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import Job, JobQuerySet, JobSeries, JobStatus
-from doorstep.jobs.selectors.summaries import get_summary_rows
+from doorstep.jobs.selectors.summaries import build_summaries, get_summary_rows
 from doorstep.visits.choices import AttendanceStatus
 from doorstep.visits.models import Visit
 
@@ -30,9 +30,11 @@ def get_unfinished_jobs(
     )
     return {
         "future_count": future_jobs.count(),
-        "future_jobs": list(get_summary_rows(future_jobs)[:MAX_LISTED_JOB_COUNT]),
+        "future_jobs": build_summaries(get_summary_rows(future_jobs)[:MAX_LISTED_JOB_COUNT]),
         "unrecorded_count": unrecorded_jobs.count(),
-        "unrecorded_jobs": list(get_summary_rows(unrecorded_jobs)[:MAX_LISTED_JOB_COUNT]),
+        "unrecorded_jobs": build_summaries(
+            get_summary_rows(unrecorded_jobs)[:MAX_LISTED_JOB_COUNT]
+        ),
         "series_count": active_series.count(),
     }
 

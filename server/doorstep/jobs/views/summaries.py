@@ -8,7 +8,7 @@ from doorstep.core.serializers import PageQuerySerializer
 from doorstep.core.validation import parse_query
 from doorstep.core.views import ApiView
 from doorstep.jobs.selectors.scope import find_jobs
-from doorstep.jobs.selectors.summaries import get_summary_rows
+from doorstep.jobs.selectors.summaries import build_summaries, get_summary_rows
 from doorstep.jobs.serializers.requests import JobSummaryQuerySerializer
 from doorstep.jobs.serializers.responses import JobSummarySerializer
 
@@ -28,4 +28,4 @@ class JobSummaryListView(ApiView):
         filters = {name: query[name] for name in ("worker_id", "client_id") if name in query}
         jobs = find_jobs(self.profile, query, include_open=query["include_open"]).filter(**filters)
         rows, next_url = paginate_queryset(request, get_summary_rows(jobs), SUMMARY_PAGE_SIZE)
-        return build_list_response(rows, next_url)
+        return build_list_response(build_summaries(rows), next_url)

@@ -8,7 +8,7 @@ from doorstep.core.serializers import ApiErrorSerializer
 from doorstep.core.validation import parse_body, parse_query
 from doorstep.core.views import ApiView
 from doorstep.jobs.selectors.scope import get_visible_jobs
-from doorstep.jobs.selectors.summaries import get_summary_rows
+from doorstep.jobs.selectors.summaries import build_summaries, get_summary_rows
 from doorstep.jobs.serializers.responses import JobSummarySerializer
 from doorstep.roster.selectors.candidates import find_reassignment_candidates
 from doorstep.roster.serializers import (
@@ -48,4 +48,4 @@ class ReassignmentListView(ApiView):
         data = parse_body(request, ReassignmentSerializer)
         reassign_selected_jobs(coordinator=self.profile, **data)
         jobs = get_visible_jobs(self.profile).filter(id__in=data["job_ids"])
-        return build_list_response(get_summary_rows(jobs))
+        return build_list_response(build_summaries(get_summary_rows(jobs)))
