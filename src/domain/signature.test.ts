@@ -31,7 +31,7 @@ describe('findSignatureProblem', () => {
     ['a line and a dot', null, [LINE, [POINT]]],
     ['500 strokes', null, Array(500).fill(LINE)],
     ['501 strokes', 'too_large', Array(501).fill(LINE)],
-    ['50,000 points', 'too_large', Array(5).fill(Array(5000).fill(LINE).flat())],
+    ['10,001 points', 'too_large', [LINE, Array(9999).fill(POINT)]],
   ])('for %s returns %s', (_name, expectedProblem, strokes) => {
     expect(findSignatureProblem(strokes)).toBe(expectedProblem);
   });

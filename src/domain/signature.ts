@@ -1,4 +1,3 @@
-import { zSignatureWriteRequest } from '../services/api/generated/zod.gen';
 import { clampNumber, type Point, type Size } from './geometry';
 
 /** Coordinates are fractions of the pad's width and height, from its top left. */
@@ -9,8 +8,10 @@ export const SIGNATURE_IMAGE = { width: 1000, height: 500, strokeWidth: 6 };
 export const SIGNATURE_ASPECT_RATIO = SIGNATURE_IMAGE.width / SIGNATURE_IMAGE.height;
 
 const COORDINATE_DECIMALS = 4;
-/** At 24 bytes a point, the request stays under the server's limit of 1 MiB. */
-const MAX_POINT_COUNT = 40_000;
+/** The server's limit. */
+const MAX_STROKE_COUNT = 500;
+/** The server's limit for one stroke. Applied to the total, it also keeps a request under 1 MiB. */
+const MAX_POINT_COUNT = 10_000;
 
 function toFraction(offset: number, length: number): number {
   return Number(clampNumber(offset / length, 0, 1).toFixed(COORDINATE_DECIMALS));
@@ -30,8 +31,7 @@ export function findSignatureProblem(strokes: Stroke[]): 'empty' | 'too_large' |
     return 'empty';
   }
   const isWithinLimits =
-    strokes.flat().length <= MAX_POINT_COUNT &&
-    zSignatureWriteRequest.shape.strokes.safeParse(strokes).success;
+    strokes.flat().length <= MAX_POINT_COUNT && strokes.length <= MAX_STROKE_COUNT;
   return isWithinLimits ? null : 'too_large';
 }
 

@@ -17,6 +17,9 @@ import {
 } from '../../services/timesheets/period';
 import { ErrorNotice } from '../visit/ErrorNotice';
 
+/** Fits a date with its year on one line. */
+const MIN_FIELD_WIDTH = 160;
+
 interface PeriodSheetProps {
   initialPeriod: Period;
   today: string;
@@ -62,7 +65,7 @@ export function PeriodSheet({
         value={findPeriodPreset(period, today) ?? null}
         onChange={preset => onSelect(getPresetPeriod(preset, today))}
       />
-      <Grid>
+      <Grid minCellWidth={MIN_FIELD_WIDTH}>
         <DateField
           label={t('from')}
           value={period.fromDate}
