@@ -13,6 +13,8 @@ import type { RowDragProps } from './useRowDrag';
 
 // Below the distance at which the enclosing ScrollView takes the touch.
 const DRAG_THRESHOLD = 4;
+// Fits the longest label at a doubled font scale, so that the input never scrolls.
+const MAX_INPUT_HEIGHT = 900;
 
 interface TaskRowProps {
   index: number;
@@ -97,7 +99,7 @@ export function TaskRow({
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xxs },
   dragged: { zIndex: 1, backgroundColor: colors.surfaceElevated },
-  input: { maxHeight: null, paddingStart: spacing.sm, paddingEnd: spacing.sm },
+  input: { maxHeight: MAX_INPUT_HEIGHT, paddingStart: spacing.sm, paddingEnd: spacing.sm },
   // Aligns the text with the title of a ListRow.
   field: { marginStart: -spacing.sm - spacing.xxs },
   divider: { height: sizes.divider, marginHorizontal: spacing.lg, backgroundColor: colors.divider },
