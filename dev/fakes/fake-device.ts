@@ -77,6 +77,7 @@ export function createFakeDevice({
     notifier: createFakeNotifier(controls, initialNotificationUrl),
     photoPicker: createFakePhotoPicker(controls, createJpegBase64),
     splashScreen: { hideSplash: async () => setState({ isSplashVisible: false }) },
+    systemAppearance: { setColorScheme() {} },
     DateTimePicker: FakeDateTimePicker,
     MapView: getState().hasMap ? createFakeMapView(controls) : null,
   };

@@ -15,6 +15,7 @@ import type { MapViewProps } from './map-view';
 import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photo-picker';
 import type { SplashScreen } from './splash-screen';
+import type { SystemAppearance } from './system-appearance';
 
 /** Every native capability that the app uses. The entry point passes one to `App`. */
 export interface Device {
@@ -31,6 +32,7 @@ export interface Device {
   notifier: Notifier;
   photoPicker: PhotoPicker;
   splashScreen: SplashScreen;
+  systemAppearance: SystemAppearance;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when the build has no Maps API key. */
   MapView: ComponentType<MapViewProps> | null;

@@ -34,6 +34,9 @@ import { WorkerTabs } from './WorkerTabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** From iOS 26 the back swipe starts anywhere, where it competes with panning a map or a photo. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** A role has only its own routes. A change of `navigationKey` closes all open screens. */
 export function RootStack(): ReactElement {
   const role = useAppSelector(selectRole);
@@ -48,10 +51,14 @@ export function RootStack(): ReactElement {
           <>
             <Stack.Screen name="WorkerTabs" component={WorkerTabs} />
             <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-            <Stack.Screen name="Route" component={RouteScreen} />
+            <Stack.Screen name="Route" component={RouteScreen} options={EDGE_SWIPE_OPTIONS} />
             <Stack.Screen name="LocationCheck" component={LocationCheckScreen} />
             <Stack.Screen name="VisitCompletion" component={VisitCompletionScreen} />
-            <Stack.Screen name="PhotoReview" component={PhotoReviewScreen} />
+            <Stack.Screen
+              name="PhotoReview"
+              component={PhotoReviewScreen}
+              options={EDGE_SWIPE_OPTIONS}
+            />
             <Stack.Screen
               name="Signature"
               component={SignatureScreen}
@@ -65,7 +72,11 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="CoordinatorTabs" component={CoordinatorTabs} />
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
             <Stack.Screen name="Correction" component={CorrectionScreen} />
-            <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
+            <Stack.Screen
+              name="ClientEditor"
+              component={ClientEditorScreen}
+              options={EDGE_SWIPE_OPTIONS}
+            />
             <Stack.Screen name="ClientHistory" component={ClientHistoryScreen} />
             <Stack.Screen name="WorkerEditor" component={WorkerEditorScreen} />
             <Stack.Screen name="Roster" component={RosterScreen} />
@@ -80,7 +91,11 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Sync" component={SyncScreen} />
             <Stack.Screen name="Conversation" component={ConversationScreen} />
             <Stack.Screen name="WorkerHours" component={WorkerHoursScreen} />
-            <Stack.Screen name="Attachment" component={AttachmentScreen} />
+            <Stack.Screen
+              name="Attachment"
+              component={AttachmentScreen}
+              options={EDGE_SWIPE_OPTIONS}
+            />
             <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
           </>
         )}

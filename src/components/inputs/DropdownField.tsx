@@ -1,8 +1,9 @@
-import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { IDropdownRef } from 'react-native-element-dropdown';
 
-import { ModalSuspensionContext } from '../sheets/modal-suspension-context';
+import { useIsModalSuspended } from '../sheets/useIsModalSuspended';
+import { useModalReservation } from '../sheets/useModalPresentation';
 import { DropdownList, type DropdownListOptions } from './DropdownList';
 import type { Option } from './option';
 import { PickerField, type PickerFieldOptions } from './PickerField';
@@ -31,7 +32,8 @@ export function DropdownField<Value extends string>({
   // Server-side search replaces `options`, which can drop the chosen one.
   const [chosenOption, setChosenOption] = useState<Option<Value>>();
   const selectedOption = [...options, chosenOption].find(option => option?.value === value);
-  const isSuspended = useContext(ModalSuspensionContext);
+  const isSuspended = useIsModalSuspended();
+  useModalReservation(isOpen);
 
   useEffect(() => {
     if (isOpen && isSuspended) {

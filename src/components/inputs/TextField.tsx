@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { IconButton } from '../buttons/IconButton';
@@ -82,6 +82,8 @@ export function TextField({
           placeholder={labelVariant === 'hidden' ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.success}
+          // iOS tints the caret with this. Android would draw an opaque highlight.
+          selectionColor={Platform.select({ ios: colors.success })}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -1,13 +1,15 @@
-import { type ReactElement, type RefObject, useRef } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import { type ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../themes/sizes';
+import { InputScrollView } from './InputScrollView';
 import { Screen, type ScreenFrameProps } from './Screen';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { type RefreshOptions, useListProps } from './useListProps';
 
 interface ScrollScreenProps extends ScreenFrameProps, RefreshOptions {
   contentStyle?: StyleProp<ViewStyle>;
+  /** Height below the focused input that also stays above the keyboard. */
+  inputClearance?: number;
   scrollRef?: RefObject<ScrollView | null>;
 }
 
@@ -15,20 +17,18 @@ export function ScrollScreen({
   isRefreshing,
   onRefresh,
   contentStyle,
+  inputClearance,
   scrollRef,
   children,
   ...frameProps
 }: ScrollScreenProps): ReactElement {
-  const defaultRef = useRef<ScrollView>(null);
-  const ref = scrollRef ?? defaultRef;
   const listProps = useListProps({ isRefreshing, onRefresh });
-  const focusProps = useFocusedInputScroll(ref);
 
   return (
     <Screen {...frameProps}>
-      <ScrollView ref={ref} {...listProps} {...focusProps}>
+      <InputScrollView ref={scrollRef} inputClearance={inputClearance} {...listProps}>
         <View style={[styles.content, contentStyle]}>{children}</View>
-      </ScrollView>
+      </InputScrollView>
     </Screen>
   );
 }

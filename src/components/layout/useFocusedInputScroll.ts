@@ -1,53 +1,73 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 
 import { spacing } from '../../themes/sizes';
 
+type FocusScrollProps = Required<
+  Pick<
+    ScrollViewProps,
+    'onBlur' | 'onContentSizeChange' | 'onFocus' | 'onLayout' | 'onScroll' | 'scrollEventThrottle'
+  >
+>;
+
 /**
- * Scrolls the focused input into view once the keyboard has opened. KeyboardAvoidingView only
- * shrinks the viewport, which can leave the input behind the footer.
+ * Keeps the focused input, and `clearance` points below it, in view while the keyboard is open.
+ * KeyboardAvoidingView only shrinks the viewport, which can leave the input behind the footer.
  */
 export function useFocusedInputScroll(
   scrollRef: RefObject<ScrollView | null>,
-): Pick<ScrollViewProps, 'onBlur' | 'onFocus' | 'onScroll' | 'scrollEventThrottle'> {
+  clearance = spacing.xxl,
+): FocusScrollProps {
   const scrollOffset = useRef(0);
   const containsFocus = useRef(false);
 
-  useEffect(() => {
-    function scrollToFocusedInput(): void {
+  const revealInput = useCallback(
+    ({ ignoresOffscreenInput = false } = {}) => {
       const scrollView = scrollRef.current;
-      if (scrollView === null || !containsFocus.current) {
+      if (scrollView === null || !containsFocus.current || !Keyboard.isVisible()) {
         return;
       }
       scrollView.getNativeScrollRef()?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
         TextInput.State.currentlyFocusedInput()?.measureInWindow(
           (_inputX, inputY, _inputWidth, inputHeight) => {
-            const overflow = inputY + inputHeight + spacing.xxl - (viewportY + viewportHeight);
-            if (overflow > 0) {
-              scrollView.scrollTo({ y: scrollOffset.current + overflow });
+            const spareHeight = Math.max(0, viewportHeight - inputHeight);
+            const overflow = inputY + inputHeight - (viewportY + viewportHeight);
+            const distance = overflow + Math.min(clearance, spareHeight);
+            const isIgnored = ignoresOffscreenInput && overflow >= inputHeight;
+            if (distance > 0 && !isIgnored) {
+              const y = scrollOffset.current + distance;
+              // The native view clamps `y` to its old size until the new layout is mounted.
+              requestAnimationFrame(() => scrollRef.current?.scrollTo({ y }));
             }
           },
         );
       });
-    }
+    },
+    [clearance, scrollRef],
+  );
 
-    // Android applies the keyboard padding in the render that follows this event.
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      requestAnimationFrame(scrollToFocusedInput),
-    );
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => revealInput());
     return () => subscription.remove();
-  }, [scrollRef]);
+  }, [revealInput]);
 
   return {
     scrollEventThrottle: 16,
     onScroll: event => {
       scrollOffset.current = event.nativeEvent.contentOffset.y;
     },
-    onFocus: () => {
+    onFocus: event => {
+      // The event would bubble from a sheet to the scroll view of the screen under it.
+      event.stopPropagation();
       containsFocus.current = true;
+      revealInput();
     },
     onBlur: () => {
       containsFocus.current = false;
     },
+    // Android shrinks the viewport after `keyboardDidShow`.
+    onLayout: () => revealInput(),
+    // Follows a growing multiline input, unless the user has scrolled away from it.
+    onContentSizeChange: () => revealInput({ ignoresOffscreenInput: true }),
   };
 }

@@ -10,7 +10,7 @@ export interface RefreshOptions {
 
 type ListProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'removeClippedSubviews'
 >;
 
 /** Props for a screen's main list: page margins, the bottom inset and pull to refresh. */
@@ -25,6 +25,8 @@ export function useListProps({ isRefreshing = false, onRefresh }: RefreshOptions
       paddingBottom: bottomInset + spacing.lg,
     },
     keyboardShouldPersistTaps: 'handled',
+    // Android's default for lists breaks text selection, and closes a sheet whose row is clipped.
+    removeClippedSubviews: false,
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}

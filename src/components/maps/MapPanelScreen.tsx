@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '../../device/map-view';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { FloatingHeader } from '../headers/FloatingHeader';
-import { BottomPanel, type BottomPanelProps } from '../sheets/BottomPanel';
+import { BottomPanel, type BottomPanelProps, usePanelKeyboardOffset } from '../sheets/BottomPanel';
 import { MapSurface } from './MapSurface';
 
 const MIN_VISIBLE_MAP_HEIGHT = 72;
@@ -34,6 +34,7 @@ export function MapPanelScreen({
 }: MapPanelScreenProps): ReactElement {
   const { radii, sizes } = useTheme();
   const styles = useStyles();
+  const keyboardOffset = usePanelKeyboardOffset();
   const [headerHeight, setHeaderHeight] = useState(0);
   const bottomInset = radii.sheet + (mapAction ? sizes.control : 0);
   const [mapHeight, setMapHeight] = useState(Number.POSITIVE_INFINITY);
@@ -41,7 +42,11 @@ export function MapPanelScreen({
   const isMapHidden = mapHeight - headerHeight - bottomInset < MIN_VISIBLE_MAP_HEIGHT;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       <FloatingHeader onHeightChange={setHeaderHeight}>
         {header}
         {banner}

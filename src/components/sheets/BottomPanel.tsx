@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { type ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
-import { useFocusedInputScroll } from '../layout/useFocusedInputScroll';
+import { InputScrollView } from '../layout/InputScrollView';
 
 export interface BottomPanelProps {
   /** Scrolls when the panel is taller than the available space. */
@@ -16,33 +16,35 @@ export interface BottomPanelProps {
 export function BottomPanel({ children, footer, scrollRef }: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const panelStyle = usePanelStyle();
-  const defaultRef = useRef<ScrollView>(null);
-  const ref = scrollRef ?? defaultRef;
-  const focusProps = useFocusedInputScroll(ref);
 
   return (
     <View style={panelStyle}>
-      <ScrollView
-        ref={ref}
-        {...focusProps}
+      <InputScrollView
+        ref={scrollRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </InputScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }
 
+function usePanelBottomPadding(): number {
+  const { spacing } = useTheme();
+  return Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.lg);
+}
+
 /** The rounded surface at the bottom of the screen, padded to clear the home bar. */
 export function usePanelStyle(): ViewStyle[] {
-  const { spacing } = useTheme();
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  return [useStyles().panel, { paddingBottom: usePanelBottomPadding() }];
+}
 
-  return [styles.panel, { paddingBottom: Math.max(bottom + spacing.xs, spacing.lg) }];
+/** The `keyboardVerticalOffset` that moves the padding for the home bar under the keyboard. */
+export function usePanelKeyboardOffset(): number {
+  return useTheme().spacing.sm - usePanelBottomPadding();
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({

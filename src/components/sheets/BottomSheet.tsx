@@ -7,7 +7,7 @@ import { useAnimatedTransition, useReduceMotion } from '../../themes/motion';
 import { createThemedStyles } from '../../themes/theme-context';
 import { Column } from '../layout/Column';
 import { Typography } from '../texts/Typography';
-import { BottomPanel, type BottomPanelProps } from './BottomPanel';
+import { BottomPanel, type BottomPanelProps, usePanelKeyboardOffset } from './BottomPanel';
 import { useModalPresentation } from './useModalPresentation';
 
 const SLIDE_DISTANCE = 96;
@@ -51,10 +51,15 @@ function SheetContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardOffset = usePanelKeyboardOffset();
   const translateY = useAnimatedTransition(0, SLIDE_DISTANCE);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={[styles.backdrop, { paddingTop: insets.top }]}
+    >
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { transform: [{ translateY }] }]}

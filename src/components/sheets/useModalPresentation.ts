@@ -1,17 +1,15 @@
-import { useContext, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { ModalSuspensionContext } from './modal-suspension-context';
-
-const DISMISSAL_DURATION_MS = 450;
-
-let lastDismissalTimeMs = Number.NEGATIVE_INFINITY;
+import { enqueueModal } from './modal-queue';
+import { useIsModalSuspended } from './useIsModalSuspended';
 
 /**
- * Returns the `visible` prop for a Modal. iOS ignores a presentation that starts while another
- * modal is being dismissed, so opening is delayed until the latest dismissal has finished.
+ * Returns the `visible` prop for a Modal. Modals are presented one at a time, so one that is
+ * rendered inside another never appears: hide the first, and render the second beside it.
  */
 export function useModalPresentation(isRequested: boolean): boolean {
-  const isSuspended = useContext(ModalSuspensionContext);
+  const isSuspended = useIsModalSuspended();
   const isVisible = isRequested && !isSuspended;
   const [isPresented, setIsPresented] = useState(false);
 
@@ -19,19 +17,21 @@ export function useModalPresentation(isRequested: boolean): boolean {
     if (!isVisible) {
       return undefined;
     }
-    const elapsedMs = Math.abs(Date.now() - lastDismissalTimeMs);
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    if (elapsedMs < DISMISSAL_DURATION_MS) {
-      timer = setTimeout(() => setIsPresented(true), DISMISSAL_DURATION_MS - elapsedMs);
-    } else {
+    const dequeueModal = enqueueModal(() => {
+      // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+      Keyboard.dismiss();
       setIsPresented(true);
-    }
+    });
     return () => {
-      clearTimeout(timer);
       setIsPresented(false);
-      lastDismissalTimeMs = Date.now();
+      dequeueModal();
     };
   }, [isVisible]);
 
   return isVisible && isPresented;
+}
+
+/** Defers every sheet while `isOpen`, for a modal that a library presents. */
+export function useModalReservation(isOpen: boolean): void {
+  useEffect(() => (isOpen ? enqueueModal(() => {}) : undefined), [isOpen]);
 }

@@ -18,6 +18,7 @@ import { nativeLinkHandler } from './native-link-handler';
 import { nativeLocationProvider } from './native-location-provider';
 import { createNativeNotifier } from './native-notifier';
 import { nativePhotoPicker } from './native-photo-picker';
+import { nativeSystemAppearance } from './native-system-appearance';
 
 /** Call once per process: it initialises Sentry, NetInfo and the notification event handlers. */
 export function createNativeDevice(): Device {
@@ -39,6 +40,7 @@ export function createNativeDevice(): Device {
     notifier: createNativeNotifier(),
     photoPicker: nativePhotoPicker,
     splashScreen: { hideSplash: () => BootSplash.hide({ fade: true }) },
+    systemAppearance: nativeSystemAppearance,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     // The Google Maps SDK terminates the app when a map mounts without an API key.
     MapView: hasMapsApiKey ? GoogleMapView : null,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useModalReservation } from '../../components/sheets/useModalPresentation';
 import { useDevice } from '../../device/device-context';
 import type { PhotoDraft } from '../../domain/attachments';
 import { savePhotoDraft } from '../../redux/attachments/attachment-thunks';
@@ -23,6 +24,7 @@ export function usePhotoCapture(
   const { photoPicker } = useDevice();
   const [isCapturing, setIsCapturing] = useState(false);
   const [failure, setFailure] = useState<CameraFailure | null>(null);
+  useModalReservation(isCapturing);
 
   async function capturePhoto(): Promise<void> {
     setIsCapturing(true);

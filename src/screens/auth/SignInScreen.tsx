@@ -15,11 +15,13 @@ import { SignInForm } from './SignInForm';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const dispatch = useAppDispatch();
-  const { isLarge } = useTheme();
+  const { isLarge, sizes, spacing } = useTheme();
   const styles = useStyles();
+  // Keeps the password field and the submit button above the keyboard.
+  const inputClearance = 2 * sizes.control + 3 * spacing.lg;
 
   return (
-    <ScrollScreen contentStyle={styles.content}>
+    <ScrollScreen contentStyle={styles.content} inputClearance={inputClearance}>
       <View style={styles.main}>
         <View style={styles.brand}>
           <Logo />

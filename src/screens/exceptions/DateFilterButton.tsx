@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DatePicker } from '../../components/inputs/DatePicker';
 import { SelectableChip } from '../../components/selectors/SelectableChip';
 import { ChoiceSheet } from '../../components/sheets/ChoiceSheet';
-import { useModalPresentation } from '../../components/sheets/useModalPresentation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DATE_PRESETS, type DateFilter } from './date-filter';
 
@@ -19,7 +18,6 @@ export function DateFilterButton({ value, today, onChange }: DateFilterButtonPro
   const { t } = useTranslation('exceptions');
   const { formatDate } = useFormatters();
   const [openModal, setOpenModal] = useState<'presets' | 'picker' | null>(null);
-  const isPickerPresented = useModalPresentation(openModal === 'picker');
   const closeModal = (): void => setOpenModal(null);
 
   return (
@@ -43,7 +41,7 @@ export function DateFilterButton({ value, today, onChange }: DateFilterButtonPro
         }
         onClose={closeModal}
       />
-      {isPickerPresented && (
+      {openModal === 'picker' && (
         <DatePicker
           title={t('dates.day')}
           value={value.preset === null ? value.date : today}

@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+
+import { useBackButton } from '../../hooks/useBackButton';
 
 /** The limit of `POST /exceptions/accept`. */
 export const MAX_SELECTED_COUNT = 200;
@@ -19,9 +22,13 @@ export function useEventSelection(events: { id: string }[]): EventSelection {
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
   const listedIds = events.map(event => event.id);
   const selectedIds = listedIds.filter(eventId => checkedIds?.includes(eventId));
+  const isActive = checkedIds !== null && events.length > 0;
+  const isFocused = useIsFocused();
+  const endSelection = (): void => setCheckedIds(null);
+  useBackButton(endSelection, isActive && isFocused);
 
   return {
-    isActive: checkedIds !== null && events.length > 0,
+    isActive,
     selectedIds,
     isAllSelected: selectedIds.length >= Math.min(listedIds.length, MAX_SELECTED_COUNT),
     selectNone: () => setCheckedIds([]),
@@ -32,6 +39,6 @@ export function useEventSelection(events: { id: string }[]): EventSelection {
           ? selectedIds.filter(id => id !== eventId)
           : [...selectedIds, eventId],
       ),
-    endSelection: () => setCheckedIds(null),
+    endSelection,
   };
 }

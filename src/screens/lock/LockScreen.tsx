@@ -2,13 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Column } from '../../components/layout/Column';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useProfile } from '../../hooks/useProfile';
 import { SignOutSheet } from '../settings/SignOutSheet';
 import { PasswordUnlockForm } from './PasswordUnlockForm';
@@ -39,20 +40,7 @@ export function LockScreen({
   }, []);
 
   // Android's back button must not reach the screens under the lock.
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isEnteringPassword) {
-        setIsEnteringPassword(false);
-      } else {
-        BackHandler.exitApp();
-      }
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnteringPassword]);
+  useBackButton(() => (isEnteringPassword ? setIsEnteringPassword(false) : BackHandler.exitApp()));
 
   return (
     <>

@@ -47,6 +47,8 @@ export function MessageList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
+      // Android's default makes the text of later rows unselectable.
+      removeClippedSubviews={false}
       onEndReached={hasLoadError ? undefined : onLoadOlder}
       ListFooterComponent={
         <Column align="center">

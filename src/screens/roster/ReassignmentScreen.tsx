@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Column } from '../../components/layout/Column';
+import { renderSearchScrollView } from '../../components/layout/InputScrollView';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
@@ -74,6 +75,7 @@ export function ReassignmentScreen({ route }: ScreenProps<'Reassignment'>): Reac
     >
       <FlatList
         {...listProps}
+        renderScrollComponent={renderSearchScrollView}
         data={matchingCandidates}
         keyExtractor={candidate => candidate.worker_id}
         ListEmptyComponent={renderEmptyList()}

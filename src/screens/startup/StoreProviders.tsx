@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { ToastProvider } from '../../components/feedback/ToastProvider';
+import { useDevice } from '../../device/device-context';
 import { useAppSelector } from '../../redux/hooks';
 import type { AppStore } from '../../redux/store';
 import { ThemeProvider } from '../../themes/ThemeProvider';
@@ -28,6 +29,9 @@ export function StoreProviders({
 
 function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { theme, large_ui } = useAppSelector(state => state.preferences);
+  const { systemAppearance } = useDevice();
+
+  useLayoutEffect(() => systemAppearance.setColorScheme(theme), [systemAppearance, theme]);
 
   return (
     <ThemeProvider preference={theme} isLarge={large_ui}>

@@ -1,11 +1,14 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
-import { DateField } from '../../components/inputs/DateField';
+import { DatePicker } from '../../components/inputs/DatePicker';
+import { PickerField } from '../../components/inputs/PickerField';
 import { Grid } from '../../components/layout/Grid';
 import { FilterChips } from '../../components/selectors/FilterChips';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { useFormatters } from '../../hooks/useFormatters';
 import {
   countPeriodDays,
   findPeriodPreset,
@@ -19,6 +22,10 @@ import { ErrorNotice } from '../visit/ErrorNotice';
 
 /** Fits a date with its year on one line. */
 const MIN_FIELD_WIDTH = 160;
+const DATE_FIELDS = [
+  { name: 'fromDate', labelKey: 'from' },
+  { name: 'toDate', labelKey: 'to' },
+] as const;
 
 interface PeriodSheetProps {
   initialPeriod: Period;
@@ -35,9 +42,23 @@ export function PeriodSheet({
   onClose,
 }: PeriodSheetProps): ReactElement {
   const { t } = useTranslation('timesheets', { keyPrefix: 'period' });
+  const { formatDate } = useFormatters();
   const [period, setPeriod] = useState(initialPeriod);
+  const [editedField, setEditedField] = useState<(typeof DATE_FIELDS)[number] | null>(null);
   const problem = findPeriodProblem(period);
   const dayCount = countPeriodDays(period);
+
+  // The picker is a modal too, so it replaces the sheet.
+  if (editedField !== null) {
+    return (
+      <DatePicker
+        title={t(editedField.labelKey)}
+        value={period[editedField.name]}
+        onChange={date => setPeriod({ ...period, [editedField.name]: date })}
+        onClose={() => setEditedField(null)}
+      />
+    );
+  }
 
   return (
     <BottomSheet
@@ -66,17 +87,17 @@ export function PeriodSheet({
         onChange={preset => onSelect(getPresetPeriod(preset, today))}
       />
       <Grid minCellWidth={MIN_FIELD_WIDTH}>
-        <DateField
-          label={t('from')}
-          value={period.fromDate}
-          onChange={fromDate => setPeriod({ ...period, fromDate })}
-        />
-        <DateField
-          label={t('to')}
-          value={period.toDate}
-          isInvalid={problem !== null}
-          onChange={toDate => setPeriod({ ...period, toDate })}
-        />
+        {DATE_FIELDS.map(field => (
+          <PickerField
+            key={field.name}
+            icon={Calendar}
+            label={t(field.labelKey)}
+            valueText={formatDate(period[field.name])}
+            isInvalid={field.name === 'toDate' && problem !== null}
+            isOpen={false}
+            onOpen={() => setEditedField(field)}
+          />
+        ))}
       </Grid>
     </BottomSheet>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCoordinatorProfile, getTimeFromNow } from '../../../dev/testing/api-builders';
 import { pressControl } from '../../../dev/testing/press-control';
@@ -68,4 +68,17 @@ it('filters a long list by worker name', async () => {
 
   expect(screen.getByText('Dan Lowe')).toBeOnTheScreen();
   expect(screen.queryByText('Maya Okafor')).toBeNull();
+});
+
+it('closes the export sheet before it opens the share sheet', async () => {
+  const { device } = await renderTimesheets();
+  const shareUrl = jest
+    .spyOn(device.linkHandler, 'shareUrl')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressControl('Export');
+  fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+  await waitFor(() => expect(shareUrl).toHaveBeenCalled());
+
+  expect(screen.queryByText('Share link')).toBeNull();
 });

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Column } from '../../components/layout/Column';
+import { renderSearchScrollView } from '../../components/layout/InputScrollView';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
@@ -80,6 +81,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
     >
       <FlatList
         {...listProps}
+        renderScrollComponent={renderSearchScrollView}
         data={rows}
         keyExtractor={row => row.worker_id}
         ListHeaderComponent={listHeader}
