@@ -1,4 +1,5 @@
 import type { Job } from '../services/api/generated/types.gen';
+import type { DateRange } from './date-range';
 import { calculateDistanceM, getConfirmedCoordinates } from './geofence';
 import { addMinutes, MINUTE_MS } from './time';
 import { findOpenVisit, findWorkerEvent, getMissedDeadlineMs } from './visit-actions';
@@ -7,6 +8,9 @@ const MAX_GAP_MS = 5 * MINUTE_MS;
 const MAX_CLIENT_DISTANCE_M = 200;
 const ON_TIME_TOLERANCE_MS = 30_000;
 const CONFIRMATION_AFTER_END_MINUTES = 15;
+
+/** How far before and after a visit the other jobs of its chain are kept. */
+export const CHAIN_MARGIN_MINUTES = 12 * 60;
 
 /** The switch from the open visit `job` to `nextJob`, due at `job.scheduled_end`. */
 export interface TimedTransition {
@@ -66,6 +70,17 @@ export function findTimedTransition(jobs: Job[], workerId: string): TimedTransit
   }
   const nextJob = findNextChainedJob(job, jobs);
   return nextJob && { job, nextJob };
+}
+
+/** Returns the range around each open visit in `jobs`, unless `scheduleRange` covers it. */
+export function listOpenChainRanges(jobs: Job[], scheduleRange: DateRange): DateRange[] {
+  return jobs
+    .filter(job => job.attendance_status === 'checked_in')
+    .map(job => ({
+      from: new Date(addMinutes(job.scheduled_start, -CHAIN_MARGIN_MINUTES)).toISOString(),
+      to: new Date(addMinutes(job.scheduled_end, CHAIN_MARGIN_MINUTES)).toISOString(),
+    }))
+    .filter(range => Date.parse(range.from) < Date.parse(scheduleRange.from));
 }
 
 export function getTransitionTiming(

@@ -67,7 +67,12 @@ const visitItemSchema = baseItemSchema.extend({ job_id: z.string() });
 
 export const outboxItemSchema = z.discriminatedUnion('table', [
   visitItemSchema.extend({ table: z.literal('events'), payload: eventPayloadSchema }),
-  visitItemSchema.extend({ table: z.literal('task_results'), payload: taskResultPayloadSchema }),
+  visitItemSchema.extend({
+    table: z.literal('task_results'),
+    payload: taskResultPayloadSchema,
+    /** True once the server has acknowledged a later result for the same task. */
+    is_superseded: z.boolean().optional(),
+  }),
   visitItemSchema.extend({ table: z.literal('notes'), payload: notePayloadSchema }),
   visitItemSchema.extend({ table: z.literal('photos'), payload: photoPayloadSchema }),
   visitItemSchema.extend({ table: z.literal('signatures'), payload: signaturePayloadSchema }),
@@ -100,6 +105,20 @@ export const INITIAL_DELIVERY_FIELDS = {
 
 export function isVisitItem(item: OutboxItem): item is VisitItem {
   return item.table !== 'messages';
+}
+
+/** Returns `items` without `sentItem`, with the task results that it supersedes marked. */
+export function removeSentItem(items: OutboxItem[], sentItem: OutboxItem): OutboxItem[] {
+  return items
+    .filter(item => item.id !== sentItem.id)
+    .map(item =>
+      item.table === 'task_results' &&
+      sentItem.table === 'task_results' &&
+      item.payload.task_id === sentItem.payload.task_id &&
+      Date.parse(item.payload.occurred_at) < Date.parse(sentItem.payload.occurred_at)
+        ? { ...item, is_superseded: true }
+        : item,
+    );
 }
 
 export function isAttachmentItem(item: OutboxItem): item is AttachmentItem {

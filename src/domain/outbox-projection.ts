@@ -64,7 +64,7 @@ function applyItem(job: ProjectedJob, item: VisitItem, author: Author): Projecte
     case 'events':
       return applyEvent(job, item, author);
     case 'task_results':
-      return applyTaskResult(job, item);
+      return item.is_superseded ? job : applyTaskResult(job, item);
     case 'notes':
       return { ...job, notes: [...job.notes, markUnsent(buildLocalNote(item, author), item)] };
     case 'photos':

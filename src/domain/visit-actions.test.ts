@@ -38,8 +38,19 @@ describe('getVisitAction', () => {
     });
   });
 
-  it.each(['missed', 'cancelled'] as const)('allows no check-in to a %s job', status => {
-    expect(getVisitAction({ ...job, status }, [], getTimeMs('09:00')).type).toBe('none');
+  it('allows no check-in to a cancelled job', () => {
+    expect(getVisitAction({ ...job, status: 'cancelled' }, [], getTimeMs('09:00')).type).toBe(
+      'none',
+    );
+  });
+
+  it.each([
+    ['check_in', '23:59'],
+    ['none', '24:00'],
+  ])('returns %s for a missed job at %s', (expectedType, time) => {
+    expect(getVisitAction({ ...job, status: 'missed' }, [], getTimeMs(time)).type).toBe(
+      expectedType,
+    );
   });
 
   it.each(['missed', 'cancelled'] as const)(
@@ -95,6 +106,12 @@ describe('getPrimaryAction', () => {
       type: 'check_out',
       job,
     });
+  });
+
+  it('skips a missed job, also when the device clock is behind', () => {
+    const job = buildTimedJob('09:00', '10:00', { status: 'missed' });
+
+    expect(getPrimaryAction([job], getTimeMs('10:50'))).toBeNull();
   });
 
   it('returns null when no job remains', () => {

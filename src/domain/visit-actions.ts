@@ -69,6 +69,12 @@ export function getCheckOutReminderTimeMs(job: Job, workerId: string): number {
   );
 }
 
+/** A worker can arrive after the job was marked missed. The server flags that check-in. */
+function isMissedToday(job: Job, nowMs: number): boolean {
+  const dayStartMs = new Date(nowMs).setHours(0, 0, 0, 0);
+  return job.status === 'missed' && Date.parse(job.scheduled_end) > dayStartMs;
+}
+
 /** Returns what the worker can do with `job`, or why not. `jobs` is their whole schedule. */
 export function getVisitAction(job: Job, jobs: Job[], nowMs: number): VisitAction {
   if (job.attendance_status === 'checked_in') {
@@ -78,7 +84,7 @@ export function getVisitAction(job: Job, jobs: Job[], nowMs: number): VisitActio
     const hasEditableTasks = countPendingTasks(job.tasks) > 0 && isInOpenChain(job, jobs);
     return { type: hasEditableTasks ? 'finish_tasks' : 'none' };
   }
-  if (isFinalStatus(job.status)) {
+  if (isFinalStatus(job.status) && !isMissedToday(job, nowMs)) {
     return { type: 'none' };
   }
   const opensAtMs = addMinutes(job.scheduled_start, -CHECK_IN_OPENS_BEFORE_START_MINUTES);
@@ -97,7 +103,9 @@ export function getPrimaryAction(jobs: Job[], nowMs: number): PrimaryAction | nu
   }
   const dueJobs = jobs.filter(
     job =>
-      getVisitAction(job, jobs, nowMs).type === 'check_in' && nowMs <= getMissedDeadlineMs(job),
+      job.status !== 'missed' &&
+      getVisitAction(job, jobs, nowMs).type === 'check_in' &&
+      nowMs <= getMissedDeadlineMs(job),
   );
   // A job that ended unattended was probably skipped, so a current job takes precedence.
   const dueJob = dueJobs.find(job => nowMs < Date.parse(job.scheduled_end)) ?? dueJobs.at(-1);

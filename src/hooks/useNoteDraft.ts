@@ -1,13 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { zConcern } from '../services/api/generated/zod.gen';
+import { getNoteDraftKey, type NoteDraft, noteDraftSchema } from '../domain/note-draft';
 import { useDraft } from './useDraft';
-
-const noteDraftSchema = z.object({ body: z.string(), concern: zConcern.nullable() });
-
-type NoteDraft = z.infer<typeof noteDraftSchema>;
 
 const EMPTY_DRAFT: NoteDraft = { body: '', concern: null };
 
@@ -25,7 +20,7 @@ export function useNoteDraft(jobId: string, { isNoAnswerReport = false } = {}): 
       isNoAnswerReport ? { body: t('note.noAnswer.body'), concern: 'no_answer' } : EMPTY_DRAFT,
     [isNoAnswerReport, t],
   );
-  const draftKey = `${isNoAnswerReport ? 'no-answer' : 'note'}:${jobId}`;
+  const draftKey = getNoteDraftKey(jobId, { isNoAnswerReport });
   const [draft, setDraft, clearDraft] = useDraft(draftKey, noteDraftSchema, defaultDraft);
 
   return {

@@ -38,6 +38,8 @@ export type StackParams = {
     jobId: string;
     kind: 'check_in' | 'check_out';
     initialReading?: LocationReading;
+    /** The back-to-back job that Visit completion showed. */
+    offeredJobId?: string;
   };
   VisitCompletion: { jobId: string };
   NoteEditor: { jobId: string; isNoAnswerReport?: boolean };

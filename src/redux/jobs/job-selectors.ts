@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import moment from 'moment';
 
+import { CHAIN_MARGIN_MINUTES, listOpenChainRanges } from '../../domain/back-to-back';
 import { compareByStart, type DateRange, isOpenOrInRange } from '../../domain/date-range';
 import { isJobOfWorker } from '../../domain/day-schedule';
 import { isVisitItem, type VisitItem } from '../../domain/outbox-item';
@@ -14,14 +15,12 @@ import { selectProfile, selectUserId } from '../session/session-selectors';
 /** Today and the next seven days. */
 export const SCHEDULE_DAY_COUNT = 8;
 
-/** Keeps both jobs of a back-to-back pair that began before midnight. */
-const SCHEDULE_LOOKBACK_HOURS = 12;
-
+/** The margin keeps both jobs of a back-to-back pair that began before midnight. */
 export const selectScheduleRange = createSelector(
   [(state: RootState) => state.sync.today],
   (today): DateRange => {
     const { from, to } = getDayRange(today, SCHEDULE_DAY_COUNT);
-    return { from: moment(from).subtract(SCHEDULE_LOOKBACK_HOURS, 'hours').toISOString(), to };
+    return { from: moment(from).subtract(CHAIN_MARGIN_MINUTES, 'minutes').toISOString(), to };
   },
 );
 
@@ -50,12 +49,14 @@ export function selectJob(state: RootState, jobId: string): ProjectedJob | undef
   return selectProjectedJobs(state).find(job => job.id === jobId);
 }
 
-/** The worker's jobs in the schedule range and their open visits of any date, by start time. */
+/** The worker's jobs in the schedule range and around an open visit of any date, by start time. */
 export const selectScheduleJobs = createSelector(
   [selectProjectedJobs, selectScheduleRange, selectUserId],
-  (jobs, range, userId) =>
-    jobs
+  (jobs, scheduleRange, userId) => {
+    const ranges = [scheduleRange, ...listOpenChainRanges(jobs, scheduleRange)];
+    return jobs
       .filter(job => isJobOfWorker(job, userId))
-      .filter(job => isOpenOrInRange(job, range))
-      .sort(compareByStart),
+      .filter(job => ranges.some(range => isOpenOrInRange(job, range)))
+      .sort(compareByStart);
+  },
 );

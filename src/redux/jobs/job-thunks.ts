@@ -1,15 +1,20 @@
-import { isOpenOrInRange } from '../../domain/date-range';
+import { listOpenChainRanges } from '../../domain/back-to-back';
+import { type DateRange, isOpenOrInRange } from '../../domain/date-range';
 import { toAppError } from '../../services/api/app-error';
 import type { Job } from '../../services/api/generated/types.gen';
 import { zJob, zJobList } from '../../services/api/generated/zod.gen';
 import type { ApiClient, QueryParams } from '../../services/api/http-client';
 import { fetchAllPages } from '../../services/api/pagination';
 import type { AppThunk } from '../app-thunk';
+import { selectJobDrafts } from '../drafts/draft-selectors';
 import type { RootState } from '../root-state';
 import { selectRole } from '../session/session-selectors';
 import { runFullFetch, runPartialFetch } from '../sync/fetch-thunks';
-import { selectScheduleRange, selectVisitItems } from './job-selectors';
+import { selectScheduleJobs, selectScheduleRange, selectVisitItems } from './job-selectors';
 import { jobsReceived, scheduleLoaded } from './jobs-slice';
+
+/** The API's limit on `ids`. */
+const MAX_ID_COUNT = 200;
 
 function fetchJobs(api: ApiClient, params: QueryParams): Promise<Job[]> {
   return fetchAllPages(api, { path: '/jobs', params, schema: zJobList });
@@ -23,12 +28,39 @@ function isInOutbox(state: RootState, jobId: string): boolean {
   return selectVisitItems(state).some(item => item.job_id === jobId);
 }
 
-function isCacheable(state: RootState, job: Job): boolean {
-  return (
-    state.subscriptions.job.includes(job.id) ||
-    isInOutbox(state, job.id) ||
-    (selectRole(state) === 'worker' && isOpenOrInRange(job, selectScheduleRange(state)))
+/** The jobs that are needed whatever their date: those on screen and those with a draft. */
+function selectReferencedJobIds(state: RootState): string[] {
+  const draftJobIds = selectJobDrafts(state).map(draft => draft.jobId);
+  return [...state.subscriptions.job, ...draftJobIds].slice(0, MAX_ID_COUNT);
+}
+
+/** A visit can be open on the server only, as in `fetchedJobs`, or in the outbox only. */
+function selectChainRanges(state: RootState, fetchedJobs: Job[]): DateRange[] {
+  const jobsWithItems = selectScheduleJobs(state).filter(job => isInOutbox(state, job.id));
+  return listOpenChainRanges([...fetchedJobs, ...jobsWithItems], selectScheduleRange(state));
+}
+
+function filterCacheableJobs(state: RootState, fetchedJobs: Job[]): Job[] {
+  const referencedIds = selectReferencedJobIds(state);
+  const knownJobs = [...fetchedJobs, ...selectScheduleJobs(state)];
+  const ranges =
+    selectRole(state) === 'worker'
+      ? [selectScheduleRange(state), ...selectChainRanges(state, knownJobs)]
+      : [];
+  return fetchedJobs.filter(
+    job =>
+      referencedIds.includes(job.id) ||
+      isInOutbox(state, job.id) ||
+      ranges.some(range => isOpenOrInRange(job, range)),
   );
+}
+
+async function fetchSchedule(api: ApiClient, state: RootState): Promise<Job[]> {
+  const jobs = await fetchJobs(api, selectScheduleRange(state));
+  const chains = await Promise.all(
+    selectChainRanges(state, jobs).map(range => fetchJobs(api, range)),
+  );
+  return jobs.concat(...chains);
 }
 
 /**
@@ -44,7 +76,7 @@ function reconcileJobs(
     const jobsBeforeRequest = getState().jobs.byId;
     const fetchedJobs = await requestJobs();
     const state = getState();
-    const jobs = fetchedJobs.filter(job => isCacheable(state, job));
+    const jobs = filterCacheableJobs(state, fetchedJobs);
     const evictedIds = coveredIds.filter(
       jobId =>
         !jobs.some(job => job.id === jobId) &&
@@ -64,8 +96,8 @@ export function refetchJobs(): AppThunk<Promise<void>> {
         const isWorker = selectRole(state) === 'worker';
         await dispatch(
           reconcileJobs(Object.keys(state.jobs.byId), async () => {
-            const schedule = isWorker ? await fetchJobs(api, selectScheduleRange(state)) : [];
-            const otherIds = getState().subscriptions.job.filter(
+            const schedule = isWorker ? await fetchSchedule(api, state) : [];
+            const otherIds = selectReferencedJobIds(getState()).filter(
               jobId => !schedule.some(job => job.id === jobId),
             );
             return [...schedule, ...(await fetchJobsByIds(api, otherIds))];

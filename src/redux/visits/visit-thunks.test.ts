@@ -68,7 +68,7 @@ describe('recordCheckOut', () => {
     saveCompletionDraft(job, { note: 'Ate well.' });
     device.controls.setState({ isStorageFull: true });
 
-    expect(() => store.dispatch(recordCheckOut(job.id, evidence))).toThrow();
+    expect(() => store.dispatch(recordCheckOut(job.id, evidence, nextJob.id))).toThrow();
 
     expect(getPayloads()).toEqual([]);
     expect(selectCompletionDraft(store.getState(), job.id).note).toBe('Ate well.');
@@ -77,8 +77,8 @@ describe('recordCheckOut', () => {
   it('starts the back-to-back job once, with the same time and fix', async () => {
     const { store, getPayloads } = await startOfflineRuntime('09:58', [job, nextJob]);
 
-    store.dispatch(recordCheckOut(job.id, evidence));
-    store.dispatch(recordCheckOut(job.id, evidence));
+    store.dispatch(recordCheckOut(job.id, evidence, nextJob.id));
+    store.dispatch(recordCheckOut(job.id, evidence, nextJob.id));
 
     const sharedFields = { auto: true, occurred_at, lat: evidence.fix.lat };
     expect(getPayloads()).toMatchObject([
@@ -94,7 +94,7 @@ describe('recordCheckOut', () => {
     ]);
     saveCompletionDraft(job, { isChainEnabled: false });
 
-    store.dispatch(recordCheckOut(job.id, evidence));
+    store.dispatch(recordCheckOut(job.id, evidence, nextJob.id));
 
     expect(getPayloads()).toMatchObject([{ kind: 'check_out', auto: false }]);
   });
@@ -104,7 +104,7 @@ describe('recordCheckOut', () => {
       job,
       nextJob,
     ]);
-    store.dispatch(recordCheckOut(job.id, evidence));
+    store.dispatch(recordCheckOut(job.id, evidence, nextJob.id));
     saveCompletionDraft(job, { note: '🙂'.repeat(2001) });
 
     store.dispatch(recordCheckOut(nextJob.id, evidence));

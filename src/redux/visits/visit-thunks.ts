@@ -43,10 +43,14 @@ export function recordCheckIn(
   };
 }
 
-/** Records the job's completion draft with its check-out. Returns null unless the visit is open. */
+/**
+ * Records the job's completion draft with its check-out. Returns null unless the visit is open.
+ * It starts only `offeredJobId`, the back-to-back job that was on screen at the confirmation.
+ */
 export function recordCheckOut(
   jobId: string,
   evidence: LocationEvidence,
+  offeredJobId?: string,
 ): AppThunk<RecordedEvent | null> {
   return (dispatch, getState) => {
     const state = getState();
@@ -56,8 +60,9 @@ export function recordCheckOut(
     }
     const jobs = selectScheduleJobs(state);
     const occurredAt = new Date().toISOString();
+    const offeredJobs = jobs.filter(({ id }) => id === offeredJobId);
     const nextJob = selectCompletionDraft(state, jobId).isChainEnabled
-      ? findCheckOutChainJob(job, jobs, Date.now())
+      ? findCheckOutChainJob(job, offeredJobs, Date.now())
       : undefined;
     // The last check-out of a chain locks its earlier jobs, so their drafts are recorded with it.
     const draftJobs = nextJob ? [job] : [...listChainPredecessors(job, jobs), job];

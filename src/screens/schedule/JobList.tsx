@@ -18,6 +18,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSchedule } from '../../hooks/useSchedule';
 import { spacing } from '../../themes/sizes';
+import { DraftNotices } from './DraftNotices';
 import { JobCard } from './JobCard';
 import { useScrollToRow } from './useScrollToRow';
 
@@ -65,6 +66,7 @@ export function JobList({ day, dayJobs, emptyState, onJobPress }: JobListProps):
       data={dayJobs}
       keyExtractor={job => job.id}
       renderItem={renderJob}
+      ListHeaderComponent={DraftNotices}
       ListEmptyComponent={emptyState}
     />
   );

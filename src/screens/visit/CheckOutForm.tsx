@@ -37,12 +37,12 @@ export function CheckOutForm({ job }: { job: ProjectedJob }): ReactElement {
   const { draft, updateDraft } = useCompletionDraft(job.id);
   const note = useCompletionNote(job.id);
   const location = useLocationReading();
-  const { recordEvent, errorMessage } = useRecordEvent(job.id, 'check_out');
+  const nextJob = findCheckOutChainJob(job, jobs, nowMs);
+  const { recordEvent, errorMessage } = useRecordEvent(job.id, 'check_out', nextJob?.id);
   const [step, setStep] = useState<'editing' | 'pending_tasks' | 'submitting'>('editing');
   const [submitCount, setSubmitCount] = useState(0);
   const scrollRef = useScrollToError(submitCount, errorMessage !== undefined);
 
-  const nextJob = findCheckOutChainJob(job, jobs, nowMs);
   const earlierJobs = listChainPredecessors(job, jobs);
   const pendingTaskCount = countPendingTasks([
     ...earlierJobs.flatMap(({ tasks }) => tasks),
@@ -62,6 +62,7 @@ export function CheckOutForm({ job }: { job: ProjectedJob }): ReactElement {
         jobId: job.id,
         kind: 'check_out',
         initialReading: reading,
+        offeredJobId: nextJob?.id,
       });
     } else {
       recordEvent({ fix: reading.fix });

@@ -35,14 +35,20 @@ interface LocationCheckProps {
   job: Job;
   kind: EventKind;
   initialReading?: LocationReading;
+  offeredJobId?: string;
 }
 
-export function LocationCheck({ job, kind, initialReading }: LocationCheckProps): ReactElement {
+export function LocationCheck({
+  job,
+  kind,
+  initialReading,
+  offeredJobId,
+}: LocationCheckProps): ReactElement {
   const { t } = useTranslation(['visit', 'common']);
   const navigation = useNavigation();
   const { showToast } = useToast();
   const location = useLocationReading(initialReading);
-  const { recordEvent, errorMessage } = useRecordEvent(job.id, kind);
+  const { recordEvent, errorMessage } = useRecordEvent(job.id, kind, offeredJobId);
   const [isRationaleDeclined, setIsRationaleDeclined] = useState(false);
 
   const reading = location.isLocating ? null : location.reading;

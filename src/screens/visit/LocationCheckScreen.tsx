@@ -9,7 +9,7 @@ import { LocationCheck } from './LocationCheck';
 import { VisitUnavailable } from './VisitUnavailable';
 
 export function LocationCheckScreen({ route }: ScreenProps<'LocationCheck'>): ReactElement {
-  const { jobId, kind, initialReading } = route.params;
+  const { jobId, kind, initialReading, offeredJobId } = route.params;
   const { t } = useTranslation('visit');
   const nowMs = useNow();
   const { jobs } = useSchedule();
@@ -17,7 +17,12 @@ export function LocationCheckScreen({ route }: ScreenProps<'LocationCheck'>): Re
   const action = job && getVisitAction(job, jobs, nowMs);
 
   return job && action?.type === kind ? (
-    <LocationCheck job={job} kind={kind} initialReading={initialReading} />
+    <LocationCheck
+      job={job}
+      kind={kind}
+      initialReading={initialReading}
+      offeredJobId={offeredJobId}
+    />
   ) : (
     <VisitUnavailable title={t(`${kind}.title`)} job={job} action={action} />
   );

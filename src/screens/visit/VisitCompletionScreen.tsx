@@ -5,6 +5,8 @@ import { hasDraftInput } from '../../domain/completion-draft';
 import { isInOpenChain } from '../../domain/visit-actions';
 import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import { useSchedule } from '../../hooks/useSchedule';
+import { useAppSelector } from '../../redux/hooks';
+import { selectJob } from '../../redux/jobs/job-selectors';
 import type { ScreenProps } from '../../types/navigation';
 import { CheckOutForm } from './CheckOutForm';
 import { RemainingTasksForm } from './RemainingTasksForm';
@@ -14,7 +16,7 @@ export function VisitCompletionScreen({ route }: ScreenProps<'VisitCompletion'>)
   const { t } = useTranslation('visit');
   const { jobs } = useSchedule();
   const { draft } = useCompletionDraft(route.params.jobId);
-  const job = jobs.find(({ id }) => id === route.params.jobId);
+  const job = useAppSelector(state => selectJob(state, route.params.jobId));
 
   if (job?.attendance_status === 'checked_in') {
     return <CheckOutForm job={job} />;

@@ -17,7 +17,12 @@ interface EventRecorder {
   errorMessage: string | undefined;
 }
 
-export function useRecordEvent(jobId: string, kind: EventKind): EventRecorder {
+/** `offeredJobId` is the back-to-back job that a check-out may start. */
+export function useRecordEvent(
+  jobId: string,
+  kind: EventKind,
+  offeredJobId?: string,
+): EventRecorder {
   const { t } = useTranslation('visit');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -40,9 +45,12 @@ export function useRecordEvent(jobId: string, kind: EventKind): EventRecorder {
   }
 
   function recordEvent(evidence: LocationEvidence): void {
-    const createThunk = kind === 'check_in' ? recordCheckIn : recordCheckOut;
+    const thunk =
+      kind === 'check_in'
+        ? recordCheckIn(jobId, evidence)
+        : recordCheckOut(jobId, evidence, offeredJobId);
     try {
-      const recordedEvent = dispatch(createThunk(jobId, evidence));
+      const recordedEvent = dispatch(thunk);
       if (recordedEvent !== null) {
         confirmEvent(recordedEvent);
       }

@@ -25,9 +25,8 @@ export function useTimedTransition(
   const isDue = (timing === 'on_time' || timing === 'late') && !isCheckOutOnScreen;
 
   const completeAttempt = useEffectEvent((fix: LocationFix | null) => {
-    // Opening the check-out cancels only an on-time attempt. After a locked phone it would move
-    // the whole of the next visit into this one.
-    if (timing !== 'on_time' || !isCheckOutOnScreen) {
+    // The check-out can open while the attempt waits for a fix or a refetch.
+    if (!isCheckOutOnScreen) {
       recordTransition({ fix });
     }
   });

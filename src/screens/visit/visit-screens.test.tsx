@@ -1,49 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeDevice } from '../../../dev/fakes/fake-device';
-import type { FakeDeviceState } from '../../../dev/fakes/fake-device-state';
 import { buildClient, buildTask } from '../../../dev/testing/api-builders';
-import { renderApp } from '../../../dev/testing/render-app';
-import { flushUpdates } from '../../../dev/testing/render-with-store';
+import {
+  advanceClock,
+  launchApp,
+  openCompletion,
+  pressButton,
+} from '../../../dev/testing/visit-app';
 import {
   buildFix,
   buildOpenVisit,
   buildTimedJob,
-  getTimeMs,
   getTimestamp,
 } from '../../../dev/testing/visit-builders';
-import type { Job } from '../../services/api/generated/types.gen';
 
 const scheduledJob = buildTimedJob('10:00', '11:00');
 const openVisit = buildOpenVisit('09:00', '10:00');
-
-afterEach(() => jest.useRealTimers());
-
-async function launchApp(clockTime: string, jobs: Job[], state: Partial<FakeDeviceState> = {}) {
-  jest.useFakeTimers({ now: getTimeMs(clockTime) });
-  const { device, server } = await renderApp({
-    jobs,
-    device: createFakeDevice({ state: { hasMap: false, ...state } }),
-  });
-  return {
-    server,
-    controls: device.controls,
-    getEvents: () => server.getRequests('POST /events').map(({ body }) => body),
-  };
-}
-
-function pressButton(name: string) {
-  return flushUpdates(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function advanceClock(durationMs: number) {
-  return flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function openCompletion() {
-  await pressButton('Check out');
-  await advanceClock(1000);
-}
 
 describe('check-in', () => {
   it('shows the rationale before it requests permission', async () => {
@@ -153,11 +125,10 @@ describe('check-out', () => {
   });
 
   it('can save the note after a correction has closed the visit', async () => {
-    const { server } = await launchApp('09:50', [openVisit]);
+    const { server, publishJobs } = await launchApp('09:50', [openVisit]);
     await openCompletion();
     fireEvent.changeText(screen.getByLabelText('Visit note'), 'Ate well.');
-    server.data.jobs = [{ ...openVisit, attendance_status: 'checked_out' }];
-    await flushUpdates(() => server.publishChange('job', [openVisit.id]));
+    await publishJobs([{ ...openVisit, attendance_status: 'checked_out' }]);
 
     await pressButton('Save');
 

@@ -118,6 +118,23 @@ it.each(['account_disabled', 'permission_denied'] as const)(
   },
 );
 
+it('keeps the session when the new token expires while the app is suspended', async () => {
+  const { server, onAccessLoss, fetchProfile } = createTestClient();
+  const getNow = jest.spyOn(Date, 'now');
+  server.expireAccessTokens();
+  server.setHandler('POST /auth/refresh', request => {
+    const response = server.runDefaultHandler(request);
+    getNow.mockReturnValue(Date.now() + 20 * 60_000);
+    server.expireAccessTokens();
+    return response;
+  });
+
+  await expect(fetchProfile()).rejects.toMatchObject({ code: 'not_authenticated' });
+
+  getNow.mockRestore();
+  expect(onAccessLoss).not.toHaveBeenCalled();
+});
+
 it('ignores a refused refresh token that a password change has replaced', async () => {
   const { server, client, onAccessLoss, fetchProfile } = createTestClient();
   const refreshRoute = createDeferredHandler();

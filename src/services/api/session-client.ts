@@ -1,7 +1,11 @@
+import { MINUTE_MS } from '../../domain/time';
 import { toAppError } from './app-error';
 import type { TokenPair } from './generated/types.gen';
 import { zAccessToken } from './generated/zod.gen';
 import type { ApiClient, ApiRequest, HttpClient } from './http-client';
+
+/** Longer than any request, and shorter than the lifetime of an access token. */
+const MAX_REFRESH_AGE_MS = 5 * MINUTE_MS;
 
 export type AccessLossReason = 'session_expired' | 'access_denied';
 
@@ -27,6 +31,7 @@ export function createSessionClient(options: {
   const abortController = new AbortController();
   let { tokens } = options;
   let pendingRefresh: Promise<void> | null = null;
+  let accessTokenRequestedAtMs = 0;
 
   function setTokens(newTokens: TokenPair): void {
     tokens = newTokens;
@@ -48,13 +53,22 @@ export function createSessionClient(options: {
     }
   }
 
-  async function sendFinalAttempt<Result>(request: ApiRequest<Result>): Promise<Result> {
+  async function sendFinalAttempt<Result>(
+    request: ApiRequest<Result>,
+    refreshStartedAtMs: number,
+  ): Promise<Result> {
     const attemptTokens = tokens;
     try {
       return await sendAttempt(request);
     } catch (error) {
+      // A new access token can expire while the app is suspended. The next request refreshes again.
+      const isRefreshRecent = Date.now() - refreshStartedAtMs < MAX_REFRESH_AGE_MS;
       // A password change replaces the tokens, which makes a 401 for the old ones irrelevant.
-      if (toAppError(error).code === 'not_authenticated' && tokens === attemptTokens) {
+      if (
+        toAppError(error).code === 'not_authenticated' &&
+        tokens === attemptTokens &&
+        isRefreshRecent
+      ) {
         options.onAccessLoss('session_expired');
       }
       throw error;
@@ -63,14 +77,19 @@ export function createSessionClient(options: {
 
   async function requestAccessToken(): Promise<void> {
     const { refresh } = tokens;
+    const refreshStartedAtMs = Date.now();
     try {
-      const { access } = await sendFinalAttempt({
-        method: 'POST',
-        path: '/auth/refresh',
-        body: { refresh },
-        schema: zAccessToken,
-      });
+      const { access } = await sendFinalAttempt(
+        {
+          method: 'POST',
+          path: '/auth/refresh',
+          body: { refresh },
+          schema: zAccessToken,
+        },
+        refreshStartedAtMs,
+      );
       if (tokens.refresh === refresh) {
+        accessTokenRequestedAtMs = refreshStartedAtMs;
         setTokens({ access, refresh });
       }
     } catch (error) {
@@ -101,7 +120,7 @@ export function createSessionClient(options: {
         }
       }
       await refreshAccessToken(accessToken);
-      return sendFinalAttempt(request);
+      return sendFinalAttempt(request, accessTokenRequestedAtMs);
     },
     getTokens: () => tokens,
     setTokens,

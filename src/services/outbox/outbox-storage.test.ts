@@ -79,7 +79,7 @@ it('removes photo bytes with their item', () => {
   const photo = buildPhotoItem();
   storage.addItems([photo], { [photo.id]: { content_base64: 'cGhvdG8=' } });
 
-  storage.removeItem(photo.id);
+  storage.removeItem(photo);
 
   expect(stores.attachments.getKeys()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
   attachmentContentSchema,
   type OutboxItem,
   outboxItemSchema,
+  removeSentItem,
 } from '../../domain/outbox-item';
 import { createAppError } from '../api/app-error';
 import { parseJson } from '../storage/parse-json';
@@ -20,13 +21,16 @@ const documentSchema = z.object({
   items: z.array(z.unknown()),
 });
 
-/** Every write is synchronous. One that fails throws, and leaves the items unchanged. */
+/**
+ * Every write is synchronous, and one that fails throws. `addItems` then changes nothing. The other
+ * writes still apply in memory, so that full storage does not stop delivery.
+ */
 export interface OutboxStorage {
   getItems(): OutboxItem[];
   /** Skips items whose id is already stored. `contents` maps attachment ids to their bytes. */
   addItems(items: OutboxItem[], contents: Record<string, AttachmentContent>): void;
   replaceItem(item: OutboxItem): void;
-  removeItem(itemId: string): void;
+  removeItem(sentItem: OutboxItem): void;
   readContent(itemId: string): AttachmentContent | undefined;
   /** True when the store holds data that this version of the app cannot read. */
   hasUnreadableData(): boolean;
@@ -63,10 +67,12 @@ export function openOutboxStorage(
   stores: Pick<UserStores, 'outbox' | 'attachments'>,
 ): OutboxStorage {
   let items = loadItems(stores.outbox);
+  // Sent items whose removal failed. The cache may lack their replies, so they stay in the store,
+  // for a replay after a restart, until a later removal succeeds.
+  const sentItems: OutboxItem[] = [];
 
-  function writeItems(newItems: OutboxItem[]): void {
-    writeValue(stores.outbox, ITEMS_KEY, { version: FORMAT_VERSION, items: newItems });
-    items = newItems;
+  function writeItems(storedItems: OutboxItem[]): void {
+    writeValue(stores.outbox, ITEMS_KEY, { version: FORMAT_VERSION, items: storedItems });
   }
 
   return {
@@ -78,16 +84,21 @@ export function openOutboxStorage(
         writeValue(stores.attachments, itemId, content);
       }
       const storedIds = new Set(items.map(item => item.id));
-      writeItems([...items, ...newItems.filter(item => !storedIds.has(item.id))]);
+      const unsentItems = [...items, ...newItems.filter(item => !storedIds.has(item.id))];
+      writeItems([...sentItems, ...unsentItems]);
+      items = unsentItems;
     },
 
     replaceItem(newItem) {
-      writeItems(items.map(item => (item.id === newItem.id ? newItem : item)));
+      items = items.map(item => (item.id === newItem.id ? newItem : item));
+      writeItems([...sentItems, ...items]);
     },
 
-    removeItem(itemId) {
-      writeItems(items.filter(item => item.id !== itemId));
-      stores.attachments.removeItem(itemId);
+    removeItem(sentItem) {
+      items = removeSentItem(items, sentItem);
+      sentItems.push(sentItem);
+      writeItems(items);
+      sentItems.splice(0).forEach(item => stores.attachments.removeItem(item.id));
     },
 
     readContent: itemId => parseJson(stores.attachments.getItem(itemId), attachmentContentSchema),

@@ -38,27 +38,30 @@ export function createOutbox(options: {
   const { api, storage, listeners } = options;
   let isClosed = false;
 
+  function runStorageWrite(write: () => void): void {
+    try {
+      write();
+    } catch (error) {
+      listeners.onStorageError(error);
+    }
+  }
+
   async function attemptItem(item: OutboxItem): Promise<boolean> {
     const outcome = await postItem(item, api, storage).catch(toAppError);
     if (isClosed) {
       // A later session may own the storage now. It replays the item.
       return false;
     }
-    const isAcknowledged = 'itemId' in outcome;
-    try {
-      if (isAcknowledged) {
+    if ('itemId' in outcome) {
+      runStorageWrite(() => {
         listeners.onAcknowledgement(outcome);
-        storage.removeItem(item.id);
-      } else {
-        storage.replaceItem(applyFailedAttempt(item, outcome));
-      }
-      return isAcknowledged;
-    } catch (error) {
-      listeners.onStorageError(error);
-      return false;
-    } finally {
-      listeners.onItemsChange(storage.getItems());
+        storage.removeItem(item);
+      });
+    } else {
+      runStorageWrite(() => storage.replaceItem(applyFailedAttempt(item, outcome)));
     }
+    listeners.onItemsChange(storage.getItems());
+    return !storage.getItems().some(({ id }) => id === item.id);
   }
 
   // Attachments have their own lane, so that a slow upload never delays an event.
@@ -91,7 +94,9 @@ export function createOutbox(options: {
       storage
         .getItems()
         .filter(item => item.status === 'rejected' && itemIds.includes(item.id))
-        .forEach(item => storage.replaceItem({ ...item, status: 'pending' }));
+        .forEach(item =>
+          runStorageWrite(() => storage.replaceItem({ ...item, status: 'pending' })),
+        );
       listeners.onItemsChange(storage.getItems());
       await sendPendingItems();
     },

@@ -53,6 +53,15 @@ export function JobFooter({ job, action, today }: JobFooterProps): ReactElement 
           text={t('footer.otherVisitOpen')}
         />
       )}
+      {action.type === 'check_in' && job.status === 'missed' && (
+        <IconText
+          isCentered
+          icon={Flag}
+          color="warning"
+          weight="medium"
+          text={t('footer.missed')}
+        />
+      )}
       <PillButton
         label={t('visit:check_in.title')}
         isDisabled={action.type === 'not_open_yet'}
