@@ -12,7 +12,7 @@ const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
 const clientFrameSchema = z.object({ type: z.string(), token: z.string().default('') });
 
-export interface LiveServer {
+interface LiveServer {
   publishChange(
     organisation: Organisation,
     topic: LiveTopic,

@@ -21,7 +21,7 @@ export interface FakeDevice extends Device {
   notifier: FakeNotifier;
 }
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   apiUrl?: string;
   disk?: KeyValueStore;
   state?: Partial<FakeDeviceState>;

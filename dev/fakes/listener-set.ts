@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../src/device/subscription';
 
-export interface ListenerSet<Value> {
+interface ListenerSet<Value> {
   addListener(listener: (value: Value) => void): Unsubscribe;
   notifyListeners(value: Value): void;
 }

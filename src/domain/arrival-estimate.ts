@@ -4,7 +4,7 @@ import { MINUTE_MS } from './time';
 
 const SECONDS_PER_MINUTE = 60;
 
-export interface ArrivalEstimate {
+interface ArrivalEstimate {
   durationMinutes: number;
   arrivalTimeMs: number;
   /** Whole minutes after the scheduled start. Zero if on time, or if the job is not upcoming. */

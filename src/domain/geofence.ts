@@ -11,7 +11,7 @@ export interface ClientLocation {
   has_confirmed_location: boolean;
 }
 
-export interface GeofenceResult {
+interface GeofenceResult {
   distanceM: number;
   isWithinFence: boolean;
 }

@@ -6,10 +6,10 @@ import type {
   VisitEvent,
 } from '../services/api/generated/types.gen';
 
-export type JobNotice =
+type JobNotice =
   'voided' | 'reassigned' | 'cancelled' | 'cancelled_attended' | 'missed' | 'missed_attended';
 
-export type WithheldReason = 'reassigned' | 'cancelled' | 'future' | 'past';
+type WithheldReason = 'reassigned' | 'cancelled' | 'future' | 'past';
 
 export type QueryStatus = 'none' | 'unanswered' | 'answered';
 

@@ -1,7 +1,7 @@
 import { clampNumber, type Point, type Size } from './geometry';
 
 /** `x` and `y` translate the scaled content from the centre of its viewport. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useDevice } from '../device/device-context';
 import { useAppSelector } from '../redux/hooks';
 import { selectRole, selectUserId } from '../redux/session/session-selectors';
+import { NotificationTasks } from '../screens/notifications/NotificationTasks';
 import { ErrorBoundary } from '../screens/startup/ErrorBoundary';
 import { useNavigationTheme } from '../themes/navigation-theme';
 import type { StackParams } from '../types/navigation';
-import { CoordinatorBackgroundTasks } from './CoordinatorBackgroundTasks';
 import { RootStack } from './RootStack';
 import { useDeepLinks } from './useDeepLinks';
 import { usePasswordOffer } from './usePasswordOffer';
@@ -30,7 +30,7 @@ export function NavigationRoot(): ReactElement {
       <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
         <RootStack />
         {role === 'worker' && <WorkerBackgroundTasks key={userId} />}
-        {role === 'coordinator' && <CoordinatorBackgroundTasks key={userId} />}
+        {role === 'coordinator' && <NotificationTasks key={userId} />}
       </NavigationContainer>
     </ErrorBoundary>
   );

@@ -8,7 +8,7 @@ const RIVER_SPACING_M = 1600;
 const RIVER_WIDTH_M = 70;
 
 /** SVG path data, in view coordinates. */
-export interface Scenery {
+interface Scenery {
   streets: string;
   mainRoads: string;
   parks: string;

@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { Typography } from '../texts/Typography';
 import { BasePressable } from './BasePressable';
 
-export type PillButtonVariant = 'primary' | 'inverse' | 'secondary' | 'danger';
+type PillButtonVariant = 'primary' | 'inverse' | 'secondary' | 'danger';
 
 const VARIANT_COLORS: Record<PillButtonVariant | 'disabled', ToneColors> = {
   primary: TONE_COLORS.primary,

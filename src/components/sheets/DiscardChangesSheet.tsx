@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 
-export type DiscardChangesSheetProps = Pick<
-  ConfirmSheetProps,
-  'isVisible' | 'onClose' | 'onConfirm'
->;
+type DiscardChangesSheetProps = Pick<ConfirmSheetProps, 'isVisible' | 'onClose' | 'onConfirm'>;
 
 export function DiscardChangesSheet(sheetProps: DiscardChangesSheetProps): ReactElement {
   const { t } = useTranslation();

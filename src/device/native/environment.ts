@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
-export interface Environment {
+interface Environment {
   apiUrl: string;
   hasMapsApiKey: boolean;
   sentryDsn: string | null;

@@ -9,7 +9,7 @@ import { baseApi, PAGED_QUERY_OPTIONS } from './base-api';
 
 type ClientFilter = { search?: string; archived?: boolean };
 
-export const clientsApi = baseApi.injectEndpoints({
+const clientsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listClients: build.infiniteQuery<Page<Client>, ClientFilter, string | null>({
       infiniteQueryOptions: PAGED_QUERY_OPTIONS,

@@ -19,7 +19,7 @@ export type ReviewStatus = Exclude<Review, 'none'>;
 
 type ExceptionFilter = Partial<DateRange> & { review: ReviewStatus };
 
-export const exceptionsApi = baseApi.injectEndpoints({
+const exceptionsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listExceptions: build.infiniteQuery<Page<FlaggedEvent>, ExceptionFilter, string | null>({
       infiniteQueryOptions: PAGED_QUERY_OPTIONS,

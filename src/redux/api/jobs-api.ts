@@ -16,7 +16,7 @@ import { baseApi } from './base-api';
 
 type JobSummaryFilter = DateRange & { worker_id?: string; client_id?: string };
 
-export const jobsApi = baseApi.injectEndpoints({
+const jobsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listJobSummaries: build.query<JobSummary[], JobSummaryFilter>({
       queryFn: (filter, { extra }) =>

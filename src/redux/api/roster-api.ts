@@ -19,7 +19,7 @@ import {
 } from '../../services/api/generated/zod.gen';
 import { baseApi } from './base-api';
 
-export const rosterApi = baseApi.injectEndpoints({
+const rosterApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSeries: build.query<Series, string>({
       query: seriesId => ({ path: `/series/${seriesId}`, schema: zSeries }),

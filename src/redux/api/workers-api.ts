@@ -11,7 +11,7 @@ import { baseApi, PAGED_QUERY_OPTIONS } from './base-api';
 
 type WorkerFilter = { search?: string; active?: boolean; role?: Worker['role'] };
 
-export const workersApi = baseApi.injectEndpoints({
+const workersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listWorkers: build.infiniteQuery<Page<Worker>, WorkerFilter, string | null>({
       infiniteQueryOptions: PAGED_QUERY_OPTIONS,

@@ -5,7 +5,7 @@ import type { Profile } from '../../services/api/generated/types.gen';
 import type { AccessLossReason } from '../../services/api/session-client';
 import { reuseUnchangedParts } from '../structural-sharing';
 
-export interface MagicLinkSignIn {
+interface MagicLinkSignIn {
   /** Already consumed. Android passes a launch link to the app again on later launches. */
   code: string;
   signedInAt: string;

@@ -15,6 +15,7 @@ import { IconText } from '../../components/texts/IconText';
 import { Typography } from '../../components/texts/Typography';
 import { findSignatureProblem, type Stroke } from '../../domain/signature';
 import { findWorkerEvent } from '../../domain/visit-actions';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
@@ -24,7 +25,6 @@ import { useAppDispatch } from '../../redux/hooks';
 import { showSubmitError } from '../../services/api/form-errors';
 import type { Job } from '../../services/api/generated/types.gen';
 import { zSignatureWriteRequest } from '../../services/api/generated/zod.gen';
-import { useCloseWithToast } from '../jobs/useCloseWithToast';
 import { FormFooter } from '../shared/FormFooter';
 import { SignatureField } from './SignatureField';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
-import { HomeHeader } from '../../components/headers/HomeHeader';
+import { DateHeader } from '../../components/headers/DateHeader';
 import { Column } from '../../components/layout/Column';
 import { Screen } from '../../components/layout/Screen';
 import {
@@ -23,7 +23,7 @@ import { RetryNotice } from '../shared/RetryNotice';
 import { SyncBanner } from '../shared/SyncBanner';
 import { ConcernList } from './ConcernList';
 import { DashboardShortcuts } from './DashboardShortcuts';
-import { EmptyDay } from './EmptyDay';
+import { EmptyDashboard } from './EmptyDashboard';
 import { FilterStatus } from './FilterStatus';
 import { JobCountTiles } from './JobCountTiles';
 import { JobGroupList } from './JobGroupList';
@@ -58,14 +58,14 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
     return filter ? (
       <EmptyState icon={CircleCheck} title={t(`filter.empty.${filter}`)} />
     ) : (
-      <EmptyDay />
+      <EmptyDashboard />
     );
   }
 
   return (
     <Screen
       header={
-        <HomeHeader
+        <DateHeader
           userName={profile.display_name}
           date={today}
           subtitle={profile.organisation_name}

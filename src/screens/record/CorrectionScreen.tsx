@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getRecordedVisit } from '../../domain/recorded-visit';
 import { useJob } from '../../hooks/useJob';
 import type { ScreenProps } from '../../types/navigation';
-import { DeletedJobState } from '../jobs/DeletedJobState';
+import { DeletedJobState } from '../shared/DeletedJobState';
 import { LoadingScreen } from '../shared/LoadingScreen';
 import { CorrectionForm } from './CorrectionForm';
 

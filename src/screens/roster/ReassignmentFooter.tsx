@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { NoticeCard } from '../../components/cards/NoticeCard';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { isConnectionError } from '../../services/api/app-error';
 import { getErrorMessage } from '../../services/api/error-message';
 import type { ReassignmentCandidate } from '../../services/api/generated/types.gen';
 import { getFirstName } from '../../services/format/names';
-import { useCloseWithToast } from '../jobs/useCloseWithToast';
 import type { Reassignment } from './useReassignment';
 
 export function ReassignmentFooter({ reassignment }: { reassignment: Reassignment }): ReactElement {

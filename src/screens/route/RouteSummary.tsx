@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/badges/Chip';
+import { PanelHeading } from '../../components/headers/PanelHeading';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
@@ -15,7 +16,6 @@ import { estimateArrival } from '../../domain/arrival-estimate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import type { Job, Route } from '../../services/api/generated/types.gen';
-import { PanelHeading } from '../visit/PanelHeading';
 import type { RouteState } from './useJobRoute';
 
 const APPEARANCES = {

@@ -15,8 +15,9 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { ScreenProps } from '../../types/navigation';
 import { AttachmentSection } from '../attachments/AttachmentSection';
+import { JobUnavailable } from '../shared/JobUnavailable';
+import { QueryNotice } from '../shared/QueryNotice';
 import { SyncBanner } from '../shared/SyncBanner';
-import { QueryNotice } from '../visit/QueryNotice';
 import { AccessNotes } from './detail/AccessNotes';
 import { AddressCard } from './detail/AddressCard';
 import { CareNotes } from './detail/CareNotes';
@@ -27,7 +28,6 @@ import { JobHeading } from './detail/JobHeading';
 import { JobStatusNotice } from './detail/JobStatusNotice';
 import { TaskChecklist } from './detail/TaskChecklist';
 import { VisitTimeline } from './detail/VisitTimeline';
-import { JobUnavailable } from './JobUnavailable';
 
 export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>): ReactElement {
   const { jobId } = route.params;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HomeHeader } from '../../components/headers/HomeHeader';
+import { DateHeader } from '../../components/headers/DateHeader';
 import { findOpenVisit, findWorkerEvent } from '../../domain/visit-actions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
@@ -35,7 +35,7 @@ export function ScheduleHeader({ day, jobCount }: ScheduleHeaderProps): ReactEle
   }
 
   return (
-    <HomeHeader
+    <DateHeader
       userName={profile.display_name}
       date={day}
       subtitle={getSubtitle()}

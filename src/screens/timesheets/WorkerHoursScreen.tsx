@@ -10,6 +10,7 @@ import { useListProps } from '../../components/layout/useListProps';
 import { sumTotals } from '../../domain/timesheet-totals';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useWorkerName } from '../../hooks/useWorkerName';
 import { useListTimesheetVisitsQuery } from '../../redux/api/timesheets-api';
 import { useAppSelector } from '../../redux/hooks';
 import {
@@ -22,7 +23,6 @@ import {
 import { groupVisitsByDay } from '../../services/timesheets/timesheet-days';
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
-import { useWorkerName } from '../jobs/useWorkerName';
 import { RetryNotice } from '../shared/RetryNotice';
 import { SyncBanner } from '../shared/SyncBanner';
 import { DayCard } from './DayCard';

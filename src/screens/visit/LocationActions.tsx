@@ -9,8 +9,8 @@ import {
   requiresReason,
 } from '../../domain/location-outcome';
 import type { LocationReader } from '../../hooks/useLocationReading';
+import { useLocationRetryAction } from '../../hooks/useLocationRetryAction';
 import type { EventKind } from '../../services/api/generated/types.gen';
-import { useLocationRetryAction } from './useLocationRetryAction';
 
 interface LocationActionsProps {
   kind: EventKind;

@@ -4,9 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PanelHeading } from '../../components/headers/PanelHeading';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { ListRow } from '../../components/list-items/ListRow';
-import { PanelHeading } from './PanelHeading';
 
 /** Panel content that precedes the system's location prompt. The caller supplies the buttons. */
 export function LocationRationale(): ReactElement {

@@ -8,13 +8,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '../../components/cards/StatTile';
+import { PanelHeading } from '../../components/headers/PanelHeading';
 import { Grid } from '../../components/layout/Grid';
 import type { LocationFix } from '../../domain/coordinates';
 import { evaluateGeofence, isPoorAccuracy } from '../../domain/geofence';
 import type { LocationOutcome } from '../../domain/location-outcome';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobClient } from '../../services/api/generated/types.gen';
-import { PanelHeading } from './PanelHeading';
 
 const UNKNOWN_VALUE = '–';
 
@@ -29,7 +29,7 @@ const APPEARANCES = {
   denied: { icon: LocateOff, tone: 'warning' },
 } as const;
 
-export type LocationStep = LocationOutcome | 'locating';
+type LocationStep = LocationOutcome | 'locating';
 
 interface LocationSummaryProps {
   step: LocationStep;

@@ -21,8 +21,8 @@ import { enqueueOutboxItems } from '../../redux/outbox/outbox-thunks';
 import { getErrorMessage } from '../../services/api/error-message';
 import { zNoteWriteRequest } from '../../services/api/generated/zod.gen';
 import type { ScreenProps } from '../../types/navigation';
+import { QueryNotice } from '../shared/QueryNotice';
 import { ConcernField } from './ConcernField';
-import { QueryNotice } from './QueryNotice';
 import { NOTE_LIMIT } from './visit-validation';
 
 const validateNote = createFormValidator(

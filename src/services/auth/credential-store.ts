@@ -13,7 +13,7 @@ const credentialsSchema = z.object({
 
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export interface CredentialStore {
+interface CredentialStore {
   /** Rejects when the keychain cannot be read, which is different from having no credentials. */
   readCredentials(): Promise<Credentials | undefined>;
   writeCredentials(credentials: Credentials): Promise<void>;

@@ -4,7 +4,7 @@ import type { LiveChange, LiveTopic } from './live-frame';
 
 const BATCH_INTERVAL_MS = 250;
 
-export interface ChangeBatcher {
+interface ChangeBatcher {
   addChange(change: LiveChange): void;
   cancelBatch(): void;
 }

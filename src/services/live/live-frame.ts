@@ -20,7 +20,7 @@ export interface LiveChange {
 }
 
 /** `other` is a pong, or a frame that this version of the app does not know. */
-export type LiveFrame = { type: 'ready' | 'other' } | { type: 'change'; change: LiveChange };
+type LiveFrame = { type: 'ready' | 'other' } | { type: 'change'; change: LiveChange };
 
 const frameSchema = z.object({ type: z.string(), ids: z.array(z.string()).default([]) });
 

@@ -4,7 +4,7 @@ import {
   isPermissionDenied,
   type LocationReading,
 } from '../../domain/location-outcome';
-import { waitForDelay } from '../scheduling/delay';
+import { waitForDelay } from '../concurrency/delay';
 
 const FIX_TIMEOUT_MS = 20_000;
 const STALE_FIX_RETRY_DELAY_MS = 1000;

@@ -2,7 +2,7 @@ import type { OutboxItem } from '../../domain/outbox-item';
 import { findNextItem, getRetryDelayMs } from '../../domain/outbox-retry';
 
 /** Sends one sequence of items in order, one request at a time. */
-export interface OutboxLane {
+interface OutboxLane {
   /** Resolves when every item has been sent, has been rejected or is waiting for a backoff. */
   sendItems(): Promise<void>;
   cancelBackoff(): void;

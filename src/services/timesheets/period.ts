@@ -20,7 +20,7 @@ export const PERIOD_PRESETS = [
   'lastMonth',
 ] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function buildDayPeriod(fromDate: string, dayCount: number): Period {
   return { fromDate, toDate: addDays(fromDate, dayCount - 1) };

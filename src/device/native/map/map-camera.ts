@@ -18,7 +18,7 @@ export interface ViewportSize {
   height: number;
 }
 
-export interface FittedCamera {
+interface FittedCamera {
   center: LatLng;
   zoom: number;
   heading: number;

@@ -10,12 +10,12 @@ import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
 import { isEditableJob } from '../../../domain/job-booking';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { Timeline } from '../record/Timeline';
-import { useCloseWithToast } from '../useCloseWithToast';
 import { DateFields } from './DateFields';
-import { JobActions } from './JobActions';
+import { JobRemovalActions } from './JobRemovalActions';
 import { LockedJobFooter } from './LockedJobFooter';
 import { ParticipantFields } from './ParticipantFields';
 import { PatternFields } from './PatternFields';
@@ -96,7 +96,7 @@ export function JobForm({
           icon={Tag}
           returnKeyType="done"
         />
-        {job && !isLocked && <JobActions job={job} onRemoved={closeForm} />}
+        {job && !isLocked && <JobRemovalActions job={job} onRemoved={closeForm} />}
         {job && !isDeleted && <Timeline job={job} />}
       </ScrollScreen>
       <SavePrompts form={form} />

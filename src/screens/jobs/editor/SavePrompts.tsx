@@ -6,11 +6,11 @@ import { ListGroup } from '../../../components/list-items/ListGroup';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWorkerName } from '../../../hooks/useWorkerName';
 import { isGroupEdited } from '../../../services/jobs/job-form-values';
 import { buildFollowingValues } from '../../../services/jobs/job-requests';
 import { toJobInterval } from '../../../services/jobs/job-times';
 import { ScopeSheet } from '../ScopeSheet';
-import { useWorkerName } from '../useWorkerName';
 import { formatPatternSummary } from './pattern-summary';
 import type { JobFormState } from './useJobForm';
 

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '../../../components/buttons/TextButton';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import { useUpdateClientMutation } from '../../../redux/api/clients-api';
 import type { Client } from '../../../services/api/generated/types.gen';
 import { DeactivationSheet } from '../editor/DeactivationSheet';
-import { useOutcomeToast } from '../editor/useOutcomeToast';
 
 /** Archives an active client after a confirmation, or restores an archived one. */
 export function ArchiveButton({ client }: { client: Client }): ReactElement {

@@ -11,12 +11,12 @@ import { NoticeCard } from '../../../components/cards/NoticeCard';
 import type { IconComponent } from '../../../components/icons/Icon';
 import { Typography } from '../../../components/texts/Typography';
 import type { Coordinates } from '../../../domain/coordinates';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import { useUpdateClientMutation } from '../../../redux/api/clients-api';
 import type { Client } from '../../../services/api/generated/types.gen';
 import { getSavedPin, type PinStatus } from '../../../services/people/client-form';
 import { spacing } from '../../../themes/sizes';
 import type { Tone } from '../../../themes/tones';
-import { useOutcomeToast } from '../editor/useOutcomeToast';
 
 type UnconfirmedStatus = Exclude<PinStatus, 'matched' | 'manual'>;
 

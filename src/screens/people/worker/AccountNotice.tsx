@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { PillButton } from '../../../components/buttons/PillButton';
 import { NoticeCard } from '../../../components/cards/NoticeCard';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import { useResendInvitationMutation } from '../../../redux/api/workers-api';
 import type { Worker } from '../../../services/api/generated/types.gen';
 import { spacing } from '../../../themes/sizes';
-import { useOutcomeToast } from '../editor/useOutcomeToast';
 
 /** Says why the worker has no access yet or any more. Empty for an account in use. */
 export function AccountNotice({ worker }: { worker: Worker }): ReactElement | null {

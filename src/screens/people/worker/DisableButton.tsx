@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton } from '../../../components/buttons/TextButton';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import { useProfile } from '../../../hooks/useProfile';
 import { useUpdateWorkerMutation } from '../../../redux/api/workers-api';
 import type { Worker } from '../../../services/api/generated/types.gen';
 import { DeactivationSheet } from '../editor/DeactivationSheet';
-import { useOutcomeToast } from '../editor/useOutcomeToast';
 
 /** Disables an active account after a confirmation, or re-enables a disabled one. */
 export function DisableButton({ worker }: { worker: Worker }): ReactElement {

@@ -11,7 +11,7 @@ import { ListRow } from '../../../../components/list-items/ListRow';
 import { moveItem } from '../../../../domain/list-order';
 import type { JobFormValues, TaskValue } from '../../../../services/jobs/job-form-values';
 import { MoveTaskSheet } from './MoveTaskSheet';
-import { TaskRow } from './TaskRow';
+import { TaskInputRow } from './TaskInputRow';
 import { useRowDrag } from './useRowDrag';
 
 export function TaskListField(): ReactElement {
@@ -59,7 +59,7 @@ export function TaskListField(): ReactElement {
     >
       <Card isFlush>
         {tasks.map((task, index) => (
-          <TaskRow
+          <TaskInputRow
             key={task.key}
             index={index}
             label={task.label}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { LoadStatus } from '../../hooks/useSubscription';
-import { LoadingScreen } from '../shared/LoadingScreen';
 import { VisitUnavailable } from '../visit/VisitUnavailable';
+import { LoadingScreen } from './LoadingScreen';
 
 interface JobUnavailableProps {
   title: string;

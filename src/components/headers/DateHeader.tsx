@@ -14,7 +14,7 @@ import { HeaderBar } from './HeaderBar';
 const LONG_DATE_MIN_WIDTH = 375;
 const MEDIUM_DATE_MIN_WIDTH = 295;
 
-interface HomeHeaderProps {
+interface DateHeaderProps {
   userName: string;
   /** The title. Its format shortens as the screen narrows or the text grows. */
   date: DateInput;
@@ -24,13 +24,13 @@ interface HomeHeaderProps {
   onSettingsPress(): void;
 }
 
-export function HomeHeader({
+export function DateHeader({
   userName,
   date,
   subtitle,
   statusColor,
   onSettingsPress,
-}: HomeHeaderProps): ReactElement {
+}: DateHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { scale } = useTheme();

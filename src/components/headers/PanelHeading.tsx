@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '../../components/feedback/useAnnouncement';
-import type { IconComponent } from '../../components/icons/Icon';
-import { IconCircle } from '../../components/icons/IconCircle';
-import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
-import { Typography } from '../../components/texts/Typography';
 import type { Tone } from '../../themes/tones';
+import { useAnnouncement } from '../feedback/useAnnouncement';
+import type { IconComponent } from '../icons/Icon';
+import { IconCircle } from '../icons/IconCircle';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { Typography } from '../texts/Typography';
 
 interface PanelHeadingProps {
   icon: IconComponent;

@@ -13,12 +13,12 @@ import type { Job } from '../../../services/api/generated/types.gen';
 import { spacing } from '../../../themes/sizes';
 import { CancelJobSheets, type CancellationStep } from '../CancelJobSheets';
 
-interface JobActionsProps {
+interface JobRemovalActionsProps {
   job: Job;
   onRemoved(message: string): void;
 }
 
-export function JobActions({ job, onRemoved }: JobActionsProps): ReactElement {
+export function JobRemovalActions({ job, onRemoved }: JobRemovalActionsProps): ReactElement {
   const { t } = useTranslation('jobs');
   const [cancellationStep, setCancellationStep] = useState<CancellationStep>(null);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);

@@ -1,5 +1,5 @@
-import { useToast } from '../../../components/feedback/toast-context';
-import { getErrorMessage } from '../../../services/api/error-message';
+import { useToast } from '../components/feedback/toast-context';
+import { getErrorMessage } from '../services/api/error-message';
 
 type ShowOutcome = (request: Promise<unknown>, successMessage: string) => Promise<void>;
 

@@ -16,7 +16,7 @@ const DRAG_THRESHOLD = 4;
 // Fits the longest label at a doubled font scale, so that the input never scrolls.
 const MAX_INPUT_HEIGHT = 900;
 
-interface TaskRowProps {
+interface TaskInputRowProps {
   index: number;
   label: string;
   error?: string;
@@ -29,7 +29,7 @@ interface TaskRowProps {
   onRemove(): void;
 }
 
-export function TaskRow({
+export function TaskInputRow({
   index,
   label,
   error,
@@ -40,7 +40,7 @@ export function TaskRow({
   onSubmit,
   onMovePress,
   onRemove,
-}: TaskRowProps): ReactElement {
+}: TaskInputRowProps): ReactElement {
   const { t } = useTranslation('jobs');
   const styles = useStyles();
   const number = index + 1;

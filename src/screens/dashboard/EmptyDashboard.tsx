@@ -16,7 +16,7 @@ import { useListClientsInfiniteQuery } from '../../redux/api/clients-api';
 import { useListWorkersInfiniteQuery } from '../../redux/api/workers-api';
 
 /** Lists the set-up steps while the organisation lacks a client or a worker. */
-export function EmptyDay(): ReactElement {
+export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
   const clientsQuery = useListClientsInfiniteQuery({});

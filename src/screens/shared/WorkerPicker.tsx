@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import type { Option } from '../../components/inputs/option';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useWorkerName } from '../../hooks/useWorkerName';
 import { useListWorkersInfiniteQuery } from '../../redux/api/workers-api';
 import type { Worker } from '../../services/api/generated/types.gen';
 import { PersonPicker, type PersonPickerOptions } from './PersonPicker';
-import { useWorkerName } from './useWorkerName';
 
 function buildWorkerOption(worker: Worker): Option {
   return { value: worker.id, label: worker.display_name, description: worker.email };
