@@ -16,14 +16,10 @@ function getJobUrl(job: Job): string {
   return `doorstep://jobs/${job.id}`;
 }
 
-function formatJobTimes(
-  job: Job,
-  formatters: Formatters,
-): Record<'start' | 'end' | 'dayAndTimeRange', string> {
+function formatJobTimes(job: Job, formatters: Formatters): Record<'start' | 'end', string> {
   return {
     start: formatters.formatTime(job.scheduled_start),
     end: formatters.formatTime(job.scheduled_end),
-    dayAndTimeRange: formatters.formatDayAndTimeRange(job.scheduled_start, job.scheduled_end),
   };
 }
 
@@ -52,13 +48,18 @@ export function buildScheduleNotification(
     return undefined;
   }
   const kind = changes.length === 1 ? change.kind : 'multiple';
-  const values = { ...formatJobTimes(change.job, formatters), jobCount: changes.length };
+  const { job } = change;
+  const values = {
+    ...formatJobTimes(job, formatters),
+    dayAndTimeRange: formatters.formatDayAndTimeRange(job.scheduled_start, job.scheduled_end),
+    jobCount: changes.length,
+  };
   return {
-    id: `schedule_change:${change.job.id}`,
+    id: `schedule_change:${job.id}`,
     channel: 'updates',
     title: t(`scheduleChanges.${kind}.title`),
     body: t(`scheduleChanges.${kind}.body`, values),
-    url: kind === 'multiple' || kind === 'removed' ? HOME_URL : getJobUrl(change.job),
+    url: kind === 'multiple' || kind === 'removed' ? HOME_URL : getJobUrl(job),
   };
 }
 
