@@ -108,10 +108,12 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_S,
     "socket_timeout": 2 * REDIS_TIMEOUT_S,
     "max_retries": 0,
+    # With emulated acknowledgements, a worker that holds a task exits when Redis stops (kombu 5.7).
+    # No task needs redelivery: pending work is stored in PostgreSQL, and beat's tasks resume it.
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 

@@ -2,7 +2,6 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from time import monotonic, sleep
 
 import pytest
 from django.db import connection, transaction
@@ -12,10 +11,9 @@ from doorstep.jobs.tasks import mark_missed_jobs
 from doorstep.jobs.tests.helpers import DAY, MINUTE, build_job_payload, create_offset_job
 from doorstep.visits.tests.factories import build_event_payload
 from tests.concurrency import run_concurrently
+from tests.polling import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-LOCK_WAIT_TIMEOUT_S = 30
 
 
 def run_interleaved(first, second):
@@ -24,22 +22,17 @@ def run_interleaved(first, second):
         with transaction.atomic():
             first_result = first()
             future = executor.submit(run_concurrently, second)
-            wait_until_blocking()
+            wait_until(is_blocking_another_transaction, "`second` waits for a lock of `first`")
         return first_result, future.result()[0]
 
 
-def wait_until_blocking():
-    deadline = monotonic() + LOCK_WAIT_TIMEOUT_S
+def is_blocking_another_transaction():
     with connection.cursor() as cursor:
-        while monotonic() < deadline:
-            cursor.execute(
-                "SELECT 1 FROM pg_locks"
-                " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-            )
-            if cursor.fetchone():
-                return
-            sleep(0.01)
-    pytest.fail("The second transaction never waited for a lock of the first.")
+        cursor.execute(
+            "SELECT 1 FROM pg_locks"
+            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        )
+        return cursor.fetchone() is not None
 
 
 def prepare_event_request(job, **fields):
