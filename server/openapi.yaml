@@ -869,8 +869,7 @@ paths:
   /exceptions/accept:
     post:
       operationId: acceptExceptions
-      description: Accepts several events. Skips a late check-out whose visit has
-        no correction.
+      description: Accepts several events. Skips those that need a correction first.
       tags:
       - exceptions
       requestBody:
@@ -5419,8 +5418,6 @@ components:
           maxLength: 30
         email:
           type: string
-          format: email
-          maxLength: 254
         role:
           $ref: '#/components/schemas/Role'
         active:

@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 from doorstep.accounts.models import NAME_MAX_LENGTH, PHONE_MAX_LENGTH, Role
@@ -79,10 +80,17 @@ class ProfileSerializer(ContactSerializer):
 
 
 class WorkerSerializer(ContactSerializer):
-    email = LowerCaseEmailField()
+    # No `email` format: the app's validator is stricter than Django's, and one stored address that
+    # it rejects would fail the whole list.
+    email = serializers.CharField()
     role = serializers.ChoiceField(Role.choices, required=False)
     active = serializers.BooleanField(required=False)
     invitation_pending = serializers.BooleanField(read_only=True)
+
+
+@extend_schema_serializer(component_name="Worker")
+class WorkerWriteSerializer(WorkerSerializer):
+    email = LowerCaseEmailField()
 
 
 class WorkerQuerySerializer(serializers.Serializer[Any]):

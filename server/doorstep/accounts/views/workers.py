@@ -6,7 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from doorstep.accounts.selectors import get_worker, list_workers
-from doorstep.accounts.serializers import WorkerQuerySerializer, WorkerSerializer
+from doorstep.accounts.serializers import (
+    WorkerQuerySerializer,
+    WorkerSerializer,
+    WorkerWriteSerializer,
+)
 from doorstep.accounts.services.profiles import invite_worker, resend_invitation, update_worker
 from doorstep.accounts.throttling import throttle_invitation
 from doorstep.core.pagination import build_list_response, paginate_queryset
@@ -31,11 +35,13 @@ class WorkerListView(ApiView):
         return build_list_response(WorkerSerializer(page, many=True).data, next_url)
 
     @extend_schema(
-        operation_id="createWorker", request=WorkerSerializer, responses={201: WorkerSerializer}
+        operation_id="createWorker",
+        request=WorkerWriteSerializer,
+        responses={201: WorkerSerializer},
     )
     def post(self, request: Request) -> Response:
         """Creates an account of either role and mails its invitation."""
-        values = parse_body(request, WorkerSerializer)
+        values = parse_body(request, WorkerWriteSerializer)
         worker = invite_worker(org_id=self.profile.org_id, author=self.profile, values=values)
         return Response(WorkerSerializer(worker).data, status=HTTPStatus.CREATED)
 
@@ -50,12 +56,12 @@ class WorkerDetailView(ApiView):
 
     @extend_schema(
         operation_id="updateWorker",
-        request=WorkerSerializer,
+        request=WorkerWriteSerializer,
         responses={200: WorkerSerializer, 409: ApiErrorSerializer},
     )
     def patch(self, request: Request, worker_id: UUID) -> Response:
         """`email` can change only while the invitation is pending, which mails a new one."""
-        values = parse_body(request, WorkerSerializer, partial=True)
+        values = parse_body(request, WorkerWriteSerializer, partial=True)
         worker = update_worker(coordinator=self.profile, worker_id=worker_id, values=values)
         return Response(WorkerSerializer(worker).data)
 

@@ -75,7 +75,7 @@ class ExceptionAcceptanceView(ApiView):
         responses=AcceptanceResultSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Accepts several events. Skips a late check-out whose visit has no correction."""
+        """Accepts several events. Skips those that need a correction first."""
         event_ids = parse_body(request, AcceptanceSerializer)["ids"]
         return Response(accept_events(coordinator=self.profile, event_ids=event_ids))
 
