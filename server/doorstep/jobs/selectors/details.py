@@ -15,7 +15,7 @@ from django.db.models import F, OuterRef, QuerySet
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import CONFIRMED_GEOCODE_STATUSES
 from doorstep.core.errors import NotFoundError
-from doorstep.jobs.disclosure import can_read_restricted_notes
+from doorstep.jobs.disclosure import can_read_restricted_notes, redact_event
 from doorstep.jobs.models import Job
 from doorstep.jobs.selectors.scope import get_visible_jobs
 from doorstep.visits.attendance import derive_attendance
@@ -98,7 +98,7 @@ def build_job_details(profile: Profile, job_rows: Sequence[Row]) -> Sequence[Row
         job_id = job["id"]
         job["client"] = _extract_client(job)
         job["tasks"] = tasks[job_id]
-        job["events"] = events[job_id]
+        job["events"] = [redact_event(profile, event) for event in events[job_id]]
         job["attachments"] = attachments[job_id]
         job["notes"] = [records.build_visit_note(note) for note in notes[job_id]]
         job["handover_notes"] = [

@@ -114,3 +114,23 @@ def test_handover_has_only_ordinary_notes_of_the_clients_earlier_visits(
     handover_notes = worker_api_client.get(f"/jobs/{job.id}").data["handover_notes"]
 
     assert [note["id"] for note in handover_notes] == [earlier_note.id]
+
+
+def test_another_workers_position_and_review_are_withheld(
+    worker_api_client, coordinator_api_client, job, other_worker
+):
+    private_fields = {
+        "lat": 1.5,
+        "lng": 2.5,
+        "exception_text": "At my doctor's",
+        "review_comment": "Where were you?",
+    }
+    VisitEventFactory(job=job, worker=other_worker, review="queried", **private_fields)
+
+    worker_event, coordinator_event = (
+        api_client.get(f"/jobs/{job.id}").data["events"][0]
+        for api_client in (worker_api_client, coordinator_api_client)
+    )
+
+    assert worker_event == coordinator_event | dict.fromkeys(private_fields)
+    assert coordinator_event.items() >= private_fields.items()
