@@ -16,6 +16,7 @@ from doorstep.audit.services import apply_changes, record_audit_entry
 from doorstep.core.errors import InvalidTransitionError
 from doorstep.jobs.models import Job, JobSeries
 from doorstep.jobs.services.cancellation import cancel_jobs, delete_jobs
+from doorstep.jobs.validation import validate_job_duration
 from doorstep.live.publishing import batch_changes, publish_change
 from doorstep.roster.definition import SeriesDefinition, build_series_values
 from doorstep.roster.recurrence import (
@@ -121,6 +122,8 @@ def _list_edited_occurrences(tail: SeriesTail, definition: SeriesDefinition) -> 
     used_dates = set(unchanged_jobs.values_list("occurrence_date", flat=True))
     moved_occurrences = []
     if _keeps_moved_date(tail, definition) and tail.first_date not in series.skipped_dates:
+        # On a daylight-saving night, the elapsed duration differs from the wall-clock one.
+        validate_job_duration(definition.scheduled_start, definition.scheduled_end)
         used_dates |= {tail.first_date, definition.start_date}
         moved_occurrences = [
             Occurrence(tail.first_date, definition.scheduled_start, definition.scheduled_end)

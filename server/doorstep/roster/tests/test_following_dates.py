@@ -11,6 +11,7 @@ from doorstep.roster.tests.builders import (
     get_local_time,
     get_occurrence_job,
 )
+from tests.responses import get_field_error_codes
 
 
 def test_changed_weekday_replaces_the_later_jobs(post_series, edit_following):
@@ -120,3 +121,16 @@ def test_cancellation_leaves_a_started_job(post_series, cancel_following):
     cancel_following(0)
 
     assert get_booked_day_indexes() == [0]
+
+
+def test_moved_job_cannot_exceed_12_hours_when_daylight_saving_ends(
+    post_series, edit_following, coordinator_api_client
+):
+    post_series()
+    start = get_local_time(5, hour=20)
+    moved_times = {"scheduled_start": start, "scheduled_end": get_local_time(5, hour=21)}
+    coordinator_api_client.patch(f"/jobs/{get_occurrence_job(0).id}", moved_times)
+
+    response = edit_following(0, scheduled_start=start, scheduled_end=get_local_time(6, hour=8))
+
+    assert get_field_error_codes(response) == {"scheduled_end": "invalid_duration"}
