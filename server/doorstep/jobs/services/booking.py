@@ -22,6 +22,7 @@ from doorstep.jobs.services.availability import (
 )
 from doorstep.jobs.services.changes import audit_job_changes, publish_job_changes, save_job_changes
 from doorstep.jobs.services.checklist import TaskInput, get_task_labels, replace_tasks
+from doorstep.jobs.services.stored_events import apply_stored_events
 from doorstep.jobs.validation import require_status, validate_job_duration
 
 EDITABLE_FIELDS = ("worker_id", "scheduled_start", "scheduled_end", "service_type")
@@ -117,6 +118,8 @@ def update_job(
             new_values=new_values,
         )
     save_job_changes([job], former_worker_ids=job.former_worker_ids, **_get_editable_values(job))
+    if "worker_id" in new_values:
+        apply_stored_events([job], author=coordinator)
     return job
 
 
@@ -133,6 +136,7 @@ def reassign_jobs(jobs: Sequence[Job], *, worker_id: UUID, coordinator: Profile)
     new_values = {"worker_id": worker_id}
     audit_job_changes(moved_jobs, new_values, author=coordinator, action=AuditAction.UPDATED)
     save_job_changes(moved_jobs, **new_values)
+    apply_stored_events(moved_jobs, author=coordinator)
 
 
 def _reserve_job_times(jobs: Sequence[Job], worker_id: UUID) -> None:
