@@ -14,6 +14,7 @@ from doorstep.audit.models import AuditAction
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import Job, JobStatus
 from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.live.publishing import publish_change
 from doorstep.visits.errors import UnassignedJobError
 
 
@@ -45,6 +46,8 @@ def find_replay(
     for job_id, sender_id in records.filter(id=record_id).values_list("job_id", sender_column):
         if sender_id != sender.id:
             raise FieldValidationError("id", "Another sender has used this id.", "unique")
+        # The process that stored the record may have died before it could publish the change.
+        publish_change(topic="job", ids=[job_id], org_id=sender.org_id)
         return WriteResult(job_id, is_replay=True)
     return None
 

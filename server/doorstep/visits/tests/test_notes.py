@@ -89,3 +89,13 @@ def test_replayed_resolution_is_stored_once(resolve_concern, job):
 
 def test_concern_of_another_organisation_is_not_found(resolve_concern):
     assert resolve_concern(VisitNoteFactory(concern="general")).status_code == 404
+
+
+def test_replayed_concern_is_published_again(worker_api_client, coordinator, capture_frames, job):
+    payload = build_note_payload(job, concern="no_answer")
+    worker_api_client.post("/notes", payload)
+
+    with capture_frames(coordinator) as frames:
+        worker_api_client.post("/notes", payload)
+
+    assert {"type": "concern.changed", "ids": [str(payload["id"])]} in frames

@@ -99,3 +99,13 @@ def test_write_is_published_to_coordinators(
         worker_api_client.post(path, build_payload(path, job))
 
     assert frames == [{"type": "job.changed", "ids": [str(job.id)]}]
+
+
+def test_replay_publishes_the_job_again(worker_api_client, coordinator, capture_frames, job, path):
+    payload = build_payload(path, job)
+    worker_api_client.post(path, payload)
+
+    with capture_frames(coordinator) as frames:
+        worker_api_client.post(path, payload)
+
+    assert frames == [{"type": "job.changed", "ids": [str(job.id)]}]
