@@ -17,6 +17,8 @@ from doorstep.visits.choices import (
 
 Row = Mapping[str, Any]
 
+MAX_VISIT_DURATION = timedelta(hours=24)
+
 # The columns that `derive_attendance` reads.
 EVENT_COLUMNS = ("worker_id", "kind", "occurred_at", "recorded_at", "review")
 NOTE_COLUMNS = (

@@ -9,7 +9,7 @@ import { MAX_SELECTED_COUNT } from './useEventSelection';
 
 interface BulkAcceptButtonProps {
   eventIds: string[];
-  /** `skippedIds` are the late check-outs that need a correction first. */
+  /** `skippedIds` are the events that need a correction first. */
   onAccepted(skippedIds: string[]): void;
 }
 

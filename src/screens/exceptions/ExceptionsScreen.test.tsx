@@ -101,7 +101,7 @@ it('reports the events that bulk acceptance skips', async () => {
 
   await pressControl('Accept 2 selected');
 
-  expect(await screen.findByText(/^1 late check-out needs its real times/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 visit needs its real times/)).toBeOnTheScreen();
 });
 
 it('accepts only the selected events that are still listed', async () => {

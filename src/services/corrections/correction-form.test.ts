@@ -1,6 +1,6 @@
 import { buildEvent, buildJob, WORKER_ID } from '../../../dev/testing/api-builders';
 import { getRecordedVisit } from '../../domain/recorded-visit';
-import { addDays, toLocalDate } from '../format/calendar';
+import { addDays, toCalendarDate, toLocalDate } from '../format/calendar';
 import {
   buildCorrectionFields,
   type CorrectionFormValues,
@@ -48,4 +48,13 @@ it('does not prefill the time of a late check-out', () => {
   });
 
   expect(getCorrectionFormValues(job, getRecordedVisit(job, WORKER_ID)).end_time).toBe('');
+});
+
+it('does not prefill the date or time of a check-in from a reset clock', () => {
+  const job = buildJob({ events: [buildEvent({ occurred_at: '1970-01-01T00:00:00Z' })] });
+
+  expect(getCorrectionFormValues(job, getRecordedVisit(job, WORKER_ID))).toMatchObject({
+    date: toCalendarDate(job.scheduled_start),
+    start_time: '',
+  });
 });

@@ -2,11 +2,14 @@ import { z } from 'zod';
 
 import { isLateCheckOut } from '../../domain/event-review';
 import type { RecordedVisit } from '../../domain/recorded-visit';
+import { addMinutes } from '../../domain/time';
 import { i18n } from '../../i18n/i18n';
 import type { CorrectionReason, CorrectionWriteRequest, Job } from '../api/generated/types.gen';
 import { zCorrectionWriteRequest } from '../api/generated/zod.gen';
 import { toCalendarDate, toClockTime } from '../format/calendar';
 import { type LocalJobTimes, toJobInterval } from '../jobs/job-times';
+
+const MAX_EARLY_START_MINUTES = 24 * 60;
 
 export interface CorrectionFormValues extends LocalJobTimes {
   reason: CorrectionReason | '';
@@ -17,14 +20,21 @@ export function isVoidingCorrection(values: Pick<CorrectionFormValues, 'reason'>
   return values.reason === 'visit_did_not_happen';
 }
 
+/** A reset device clock can date a check-in years before its job. */
+function isStartInDoubt(job: Job, { isCorrected, startedAt }: RecordedVisit): boolean {
+  const earliestStartMs = addMinutes(job.scheduled_start, -MAX_EARLY_START_MINUTES);
+  return !isCorrected && !!startedAt && Date.parse(startedAt) < earliestStartMs;
+}
+
 /** A time that was not recorded, or is in doubt, starts empty, so that none is assumed. */
 export function getCorrectionFormValues(job: Job, visit: RecordedVisit): CorrectionFormValues {
   const isEndInDoubt = !visit.isCorrected && visit.checkOut && isLateCheckOut(visit.checkOut);
+  const startedAt = isStartInDoubt(job, visit) ? null : visit.startedAt;
   return {
     reason: '',
     body: '',
-    date: toCalendarDate(visit.startedAt ?? job.scheduled_start),
-    start_time: visit.startedAt ? toClockTime(visit.startedAt) : '',
+    date: toCalendarDate(startedAt ?? job.scheduled_start),
+    start_time: startedAt ? toClockTime(startedAt) : '',
     end_time: visit.endedAt && !isEndInDoubt ? toClockTime(visit.endedAt) : '',
   };
 }

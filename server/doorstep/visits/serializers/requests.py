@@ -3,11 +3,13 @@
 from datetime import timedelta
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from doorstep.core.fields import MAX_ID_COUNT, LatitudeField, LongitudeField, OffsetDateTimeField
 from doorstep.core.serializers import OptionalRangeSerializer
 from doorstep.jobs.models import MAX_REASON_LENGTH, TaskOutcome
+from doorstep.visits.attendance import MAX_VISIT_DURATION
 from doorstep.visits.choices import (
     Concern,
     CorrectionReason,
@@ -17,8 +19,7 @@ from doorstep.visits.choices import (
     ReviewDecision,
 )
 from doorstep.visits.models import MAX_NOTE_LENGTH, MAX_REVIEW_COMMENT_LENGTH
-
-MAX_CORRECTED_DURATION = timedelta(hours=24)
+from doorstep.visits.verification import MAX_CLOCK_SKEW
 
 
 class OptionalTextField(serializers.CharField):
@@ -92,9 +93,12 @@ class CorrectionWriteSerializer(NoteTextSerializer):
         message = "Required unless `reason` is visit_did_not_happen."
         require_fields(attrs, ("corrected_start", "corrected_end"), message)
         duration = attrs["corrected_end"] - attrs["corrected_start"]
-        if not timedelta(0) < duration <= MAX_CORRECTED_DURATION:
+        if not timedelta(0) < duration <= MAX_VISIT_DURATION:
             message = "Must be after `corrected_start`, by at most 24 hours."
             raise serializers.ValidationError({"corrected_end": message}, code="invalid_duration")
+        if attrs["corrected_end"] - timezone.now() > MAX_CLOCK_SKEW:
+            message = "Must be at most 5 minutes in the future."
+            raise serializers.ValidationError({"corrected_end": message}, code="in_future")
         return attrs
 
 

@@ -12,9 +12,10 @@ from doorstep.jobs.models import Job
 from doorstep.jobs.services.changes import save_job_changes
 from doorstep.live.publishing import publish_change
 from doorstep.messaging.services import send_message
-from doorstep.visits.choices import EventKind, Review, ReviewFlag
+from doorstep.visits.choices import Review
 from doorstep.visits.errors import CorrectionRequiredError
-from doorstep.visits.models import Visit, VisitEvent
+from doorstep.visits.models import VisitEvent
+from doorstep.visits.selectors.required_corrections import find_ids_requiring_correction
 from doorstep.visits.services.projection import refresh_visits
 
 
@@ -32,9 +33,9 @@ def review_event(
     if (event.review, event.review_comment) == (review, review_comment):
         # A retry after a lost reply must not message the worker twice.
         return
-    if review == Review.ACCEPTED and _find_ids_requiring_correction(events):
+    if review == Review.ACCEPTED and find_ids_requiring_correction(events):
         raise CorrectionRequiredError(
-            f"Cannot accept the late check-out {event.id} before its visit has a correction."
+            f"Cannot accept event {event.id} before its visit has a new correction."
         )
 
     _save_reviews(events, coordinator, review, review_comment)
@@ -55,7 +56,7 @@ def accept_events(*, coordinator: Profile, event_ids: Collection[UUID]) -> dict[
     events = _lock_events(coordinator, event_ids)
     if len(events) != len(set(event_ids)):
         raise FieldValidationError("ids", "An id matches no event.", "does_not_exist")
-    skipped_ids = _find_ids_requiring_correction(events)
+    skipped_ids = find_ids_requiring_correction(events)
     skipped_ids += [event.id for event in events if event.review == Review.NONE]
     accepted_events = [event for event in events if event.id not in skipped_ids]
     changed_events = [event for event in accepted_events if event.review != Review.ACCEPTED]
@@ -68,20 +69,6 @@ def _lock_events(coordinator: Profile, event_ids: Collection[UUID]) -> list[Visi
     events = VisitEvent.objects.filter(org_id=coordinator.org_id, id__in=event_ids)
     Job.objects.filter(id__in=events.values("job_id")).lock_rows()
     return list(events.select_related("job").order_by("occurred_at"))
-
-
-def _find_ids_requiring_correction(events: Sequence[VisitEvent]) -> list[UUID]:
-    """A check-out long after the end was probably forgotten, so its time would overpay."""
-    corrected_visits = Visit.objects.filter(
-        job_id__in=[event.job_id for event in events], is_corrected=True
-    ).values_list("job_id", "worker_id")
-    return [
-        event.id
-        for event in events
-        if event.kind == EventKind.CHECK_OUT
-        and ReviewFlag.OUTSIDE_TIME_WINDOW in event.review_flags
-        and (event.job_id, event.worker_id) not in corrected_visits
-    ]
 
 
 def _save_reviews(

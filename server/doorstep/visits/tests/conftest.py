@@ -6,6 +6,11 @@ from doorstep.visits.tests.factories import build_event_payload
 
 
 @pytest.fixture
+def _move_to_job_end(job, time_machine):  # noqa: F811
+    time_machine.move_to(job.scheduled_end)
+
+
+@pytest.fixture
 def post_event(worker_api_client):
     """Post a new event as `worker`, refresh `event_job`, and return the stored event."""
 

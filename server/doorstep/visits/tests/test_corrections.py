@@ -11,6 +11,8 @@ from doorstep.jobs.tests.helpers import (
 )
 from doorstep.visits.tests.factories import build_correction_payload
 
+pytestmark = pytest.mark.usefixtures("_move_to_job_end")
+
 
 @pytest.fixture
 def post_correction(coordinator_api_client, job):
@@ -20,7 +22,7 @@ def post_correction(coordinator_api_client, job):
 
 
 @pytest.fixture
-def late_check_out(post_event, job, time_machine):
+def late_check_out(_move_to_job_end, post_event, job, time_machine):
     post_event(job)
     time_machine.move_to(job.scheduled_start + DAY)
     return post_event(job, "check_out")
@@ -125,3 +127,12 @@ def test_late_check_out_does_not_affect_the_next_visit(post_event, job):
     next_job = create_offset_job(job, DAY)
 
     assert (post_event(next_job).review, next_job.status) == ("none", "in_progress")
+
+
+@pytest.mark.parametrize(("minutes", "expected_fields"), [(5, []), (6, ["corrected_end"])])
+def test_end_over_5_minutes_in_the_future_is_invalid(
+    post_correction, job, minutes, expected_fields
+):
+    response = post_correction(corrected_end=job.scheduled_end + minutes * MINUTE)
+
+    assert list(response.json().get("details", [])) == expected_fields
