@@ -25,7 +25,14 @@ def read_rows(text: str, ignored_headers: Iterable[str] = ()) -> dict[int, dict[
     rows = {}
     messages = []
     for row_number, cells in records:
-        if not any(cells) or _is_header(cells):
+        if not any(cells):
+            continue
+        if _is_header(cells):
+            if _index_columns(cells) != _index_columns(header):
+                messages.append(
+                    f"Row {row_number} is a header that differs from row {header_number}. "
+                    "Save each table as its own file."
+                )
             continue
         row = {
             column: cell
@@ -74,6 +81,10 @@ def _parse_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]
 
 def _is_header(cells: list[str]) -> bool:
     return REQUIRED_COLUMNS.issubset(map(_normalize_column, cells))
+
+
+def _index_columns(header: list[str]) -> dict[int, str]:
+    return {index: _normalize_column(cell) for index, cell in enumerate(header) if cell}
 
 
 def _normalize_column(cell: str) -> str:

@@ -26,11 +26,15 @@ class IdentityIndex(Generic[Reference]):
         entries = self._by_name_and_address.setdefault(_build_key(values), {})
         entries.setdefault(external_id, reference)
 
-    def find_match(self, values: Mapping[str, Any]) -> Reference | None:
+    def consume_match(self, values: Mapping[str, Any]) -> Reference | None:
+        """Return the matching entry. One without an `external_id` matches only one such id."""
         entries = self._by_name_and_address.get(_build_key(values), {})
-        if external_id := values.get("external_id"):
-            return self._by_external_id.get(external_id, entries.get(""))
-        return next(iter(entries.values()), None)
+        external_id = values.get("external_id")
+        if not external_id:
+            return next(iter(entries.values()), None)
+        if external_id in self._by_external_id:
+            return self._by_external_id[external_id]
+        return entries.pop("", None)
 
 
 def _build_key(values: Mapping[str, Any]) -> tuple[str, str]:

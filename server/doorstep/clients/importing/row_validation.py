@@ -56,9 +56,9 @@ def validate_rows(
                 for column, column_messages in serializers.as_serializer_error(error).items()
             ]
         else:
-            if duplicate_number := earlier_rows.find_match(values):
+            if earlier_row_number := earlier_rows.consume_match(values):
                 messages.append(
-                    f"Row {row_number} is the same client as row {duplicate_number}. "
+                    f"Row {row_number} is the same client as row {earlier_row_number}. "
                     "Remove one, or give them different values in 'external_id'."
                 )
             earlier_rows.add_entry(values, row_number)

@@ -36,23 +36,28 @@ def resolve_due_addresses() -> None:
 def resolve_client_address(client_id: UUID) -> GeocodeStatus | None:
     """Look up and store the client's location. Return its status, or None if none was needed."""
     unresolved_clients = Client.objects.filter(id=client_id, next_geocode_at__isnull=False)
-    address = unresolved_clients.values_list("address", flat=True).first()
-    if address is None:
+    address_values = unresolved_clients.values("address", "suburb").first()
+    if address_values is None:
         return None
     # An address that keeps failing moves to the end of the sweep, so it starves no other.
     unresolved_clients.update(next_geocode_at=timezone.now())
 
-    values = _look_up_location(address)
+    values = _look_up_location(_build_full_address(**address_values))
 
     with transaction.atomic():
         # The result is stale if a pin was set or the address was edited during the lookup.
-        client = unresolved_clients.filter(address=address).select_for_update(no_key=True).first()
+        client = unresolved_clients.filter(**address_values).select_for_update(no_key=True).first()
         if client is None:
             return None
         if client.suburb:
             values.pop("suburb", None)
         save_client_changes(client, values, author=None)
     return GeocodeStatus(client.geocode_status)
+
+
+def _build_full_address(*, address: str, suburb: str) -> str:
+    """A spreadsheet often has the street and the suburb in separate columns."""
+    return address if suburb.casefold() in address.casefold() else f"{address}, {suburb}"
 
 
 def _look_up_location(address: str) -> dict[str, Any]:

@@ -26,7 +26,7 @@ def import_clients(
     new_clients = [
         build_client(org_id=org_id, values=values)
         for values in rows
-        if existing_clients.find_match(values) is None
+        if existing_clients.consume_match(values) is None
     ]
     if not is_dry_run:
         insert_clients(new_clients, org_id=org_id, author=None)

@@ -61,6 +61,16 @@ def test_manual_suburb_is_kept(post_client, geocode_address):
     assert post_client(suburb="Westgarth").suburb == "Westgarth"
 
 
+@pytest.mark.parametrize(
+    ("address", "suburb"),
+    [("1 High St", "Coburg"), ("1 High St, Coburg", "COBURG"), ("1 High St, Coburg", "")],
+)
+def test_lookup_names_the_suburb_once(post_client, geocode_address, address, suburb):
+    post_client(address=address, suburb=suburb)
+
+    geocode_address.assert_called_once_with("1 High St, Coburg")
+
+
 def test_manual_pin_is_not_looked_up(post_client, geocode_address):
     post_client(lat=1, lng=2)
     geocode_pending_clients()

@@ -105,6 +105,7 @@ def test_imported_address_is_geocoded_by_the_sweep(run_import, geocode_address):
         ("name,address,suburb\nA,7 Elm St, Coburg,", "Row 2 has 4 cells"),
         ("name,address,\nA,7 Elm St,Coburg", "Row 2 has a value in a column that has no header"),
         ('name,address\nA,"7 Elm St\nB,8 Elm St', "Row 2 is not valid CSV"),
+        ("name,address\nA,B\naddress,name\nD,C", "Row 3 is a header that differs from row 1"),
         ("name,address\nA,#N/A", "Row 2, column 'address': #N/A is a spreadsheet formula error"),
         ("name,address,external_id\nA,B,4.3E+11", "column 'external_id': .* rounded"),
         ("name,address,lat\nA,B,10", "Row 2, column 'lng'"),
@@ -181,6 +182,14 @@ def test_external_id_decides_identity(run_import, organisation, stored_values, e
     run_import("name,address,external_id\nIda Berg,7 Elm St,007\n")
 
     assert Client.objects.count() == expected_count
+
+
+def test_stored_client_without_an_external_id_matches_only_one_row(run_import, organisation):
+    ClientFactory(org=organisation, name="Jan Berg", address="7 Elm St")
+    text = "name,address,external_id\nJan Berg,7 Elm St,007\nJan Berg,7 Elm St,008\n"
+
+    assert "1 new, 1 existing" in run_import(text)
+    assert "0 new, 2 existing" in run_import(text)
 
 
 def test_client_of_another_organisation_is_no_duplicate(run_import):

@@ -42,9 +42,8 @@ class Command(BaseCommand):
 
         if options["verbosity"] > 1:
             for client in clients:
-                self.stdout.write(
-                    json.dumps({field: getattr(client, field) for field in WRITABLE_FIELDS})
-                )
+                values = {field: getattr(client, field) for field in WRITABLE_FIELDS}
+                self.stdout.write(json.dumps(values, ensure_ascii=False))
         outcome = "Dry run, nothing saved" if options["dry_run"] else "Import complete"
         self.stdout.write(
             f"{outcome}: {len(clients)} new, {len(rows) - len(clients)} existing and unchanged."
@@ -63,7 +62,7 @@ def _read_text(path: Path, encoding: str) -> str:
     except UnicodeError as error:
         raise CommandError(
             f"{path} is not text in the encoding {encoding}. Save it as 'CSV UTF-8', or pass "
-            "its encoding, such as --encoding cp1252."
+            "its encoding, such as --encoding cp1252 or --encoding utf-16."
         ) from error
     if len(text) > MAX_FILE_CHARACTERS:
         raise CommandError(f"{path} exceeds {MAX_FILE_CHARACTERS:,} characters. Split the file.")
