@@ -19,11 +19,11 @@ export function getSessionAccount(sessions: Sessions, token = ''): Account {
   if (account === undefined) {
     throw new HttpError(401, 'not_authenticated', 'The token is missing or unknown.');
   }
-  checkActive(account);
+  requireActiveAccount(account);
   return account;
 }
 
-function checkActive({ profile }: Account): void {
+function requireActiveAccount({ profile }: Account): void {
   if (!profile.active) {
     throw new HttpError(403, 'account_disabled', `Profile ${profile.id} is disabled.`);
   }
@@ -37,7 +37,7 @@ export function createAuthRouter(accounts: Account[], sessions: Sessions): Route
   }
 
   function startSession(account: Account): TokenPair {
-    checkActive(account);
+    requireActiveAccount(account);
     const token = randomUUID();
     sessions.set(token, account);
     return { access: token, refresh: token };

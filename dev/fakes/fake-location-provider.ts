@@ -1,10 +1,12 @@
 import type { LocationProvider, LocationResult } from '../../src/device/location-provider';
+import { isPermissionDenied } from '../../src/domain/location-outcome';
+import { waitForDelay } from '../../src/services/concurrency/delay';
 import type { FakeControls } from './fake-controls';
 import type { FakeDeviceState } from './fake-device-state';
 import { offsetCoordinates } from './offset-coordinates';
 
 function buildLocationResult(state: FakeDeviceState): LocationResult {
-  if (state.locationPermission === 'requestable' || state.locationPermission === 'blocked') {
+  if (isPermissionDenied(state.locationPermission)) {
     return { status: 'permission_denied' };
   }
   if (state.fixFailure !== null) {
@@ -34,7 +36,7 @@ export function createFakeLocationProvider(controls: FakeControls): LocationProv
     async getCurrentFix({ timeoutMs }) {
       const { fixDelayMs } = controls.getState();
       if (fixDelayMs > 0) {
-        await new Promise<void>(resolve => setTimeout(resolve, Math.min(fixDelayMs, timeoutMs)));
+        await waitForDelay(Math.min(fixDelayMs, timeoutMs));
       }
       return fixDelayMs > timeoutMs
         ? { status: 'timeout' }

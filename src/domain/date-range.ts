@@ -3,9 +3,9 @@ import type { Job } from '../services/api/generated/types.gen';
 /** A half-open interval of ISO 8601 instants, in the form of the API's `from` and `to`. */
 export type DateRange = { from: string; to: string };
 
-type ScheduledTimes = Pick<Job, 'scheduled_start' | 'scheduled_end'>;
+export type JobInterval = Pick<Job, 'scheduled_start' | 'scheduled_end'>;
 
-export function intersectsRange(job: ScheduledTimes, range: DateRange): boolean {
+export function intersectsRange(job: JobInterval, range: DateRange): boolean {
   return (
     Date.parse(job.scheduled_start) < Date.parse(range.to) &&
     Date.parse(job.scheduled_end) > Date.parse(range.from)
@@ -14,12 +14,12 @@ export function intersectsRange(job: ScheduledTimes, range: DateRange): boolean 
 
 /** An open visit is listed whatever its date. */
 export function isOpenOrInRange(
-  job: ScheduledTimes & Pick<Job, 'attendance_status'>,
+  job: JobInterval & Pick<Job, 'attendance_status'>,
   range: DateRange,
 ): boolean {
   return job.attendance_status === 'checked_in' || intersectsRange(job, range);
 }
 
-export function compareByStart(first: ScheduledTimes, second: ScheduledTimes): number {
+export function compareByStart(first: JobInterval, second: JobInterval): number {
   return Date.parse(first.scheduled_start) - Date.parse(second.scheduled_start);
 }

@@ -1,4 +1,5 @@
 import type { Coordinates } from './coordinates';
+import { toRadians } from './geometry';
 
 const EARTH_RADIUS_M = 6_371_000;
 const MAX_ACCURACY_ALLOWANCE_M = 100;
@@ -14,10 +15,6 @@ export interface ClientLocation {
 interface GeofenceResult {
   distanceM: number;
   isWithinFence: boolean;
-}
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }
 
 /** Returns the haversine distance. */

@@ -11,3 +11,7 @@ export interface Size {
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}

@@ -1,12 +1,10 @@
 import type { Job, JobSummary } from '../services/api/generated/types.gen';
-import { intersectsRange } from './date-range';
+import { intersectsRange, type JobInterval } from './date-range';
 import { isFinalStatus, type JobProgress } from './job-status';
 import { MINUTE_MS } from './time';
 
 export const MIN_JOB_MINUTES = 15;
 export const MAX_JOB_MINUTES = 12 * 60;
-
-export type JobInterval = Pick<Job, 'scheduled_start' | 'scheduled_end'>;
 
 export function getScheduledMinutes({ scheduled_start, scheduled_end }: JobInterval): number {
   return (Date.parse(scheduled_end) - Date.parse(scheduled_start)) / MINUTE_MS;

@@ -1,5 +1,6 @@
 import type { Job } from '../services/api/generated/types.gen';
 import { findNextChainedJob } from './back-to-back';
+import { isUnstartedJob } from './job-booking';
 import { addMinutes } from './time';
 import { findOpenVisit, getCheckOutReminderTimeMs } from './visit-actions';
 
@@ -23,13 +24,11 @@ interface ReminderPlanInput {
 }
 
 function planJobStarts(jobs: Job[]): Reminder[] {
-  return jobs
-    .filter(job => job.status === 'scheduled' && job.attendance_status === 'none')
-    .map(job => ({
-      kind: 'job_start',
-      job,
-      timeMs: addMinutes(job.scheduled_start, -JOB_REMINDER_LEAD_MINUTES),
-    }));
+  return jobs.filter(isUnstartedJob).map(job => ({
+    kind: 'job_start',
+    job,
+    timeMs: addMinutes(job.scheduled_start, -JOB_REMINDER_LEAD_MINUTES),
+  }));
 }
 
 /** Covers the whole chain from `job`, because the app cannot plan again while it is suspended. */

@@ -11,7 +11,7 @@ export type VisitAction =
   | { type: 'not_open_yet'; opensAtMs: number }
   | { type: 'other_visit_open'; openVisit: Job };
 
-export interface PrimaryAction {
+interface PrimaryAction {
   type: 'check_in' | 'check_out' | 'open_job';
   job: Job;
 }

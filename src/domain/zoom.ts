@@ -23,10 +23,10 @@ export function translateZoom({ scale, x, y }: Zoom, offset: Point, viewport: Si
 /** Scales by `factor` about `focalPoint`, which is measured from the top left of `viewport`. */
 export function scaleZoom(zoom: Zoom, factor: number, focalPoint: Point, viewport: Size): Zoom {
   const scale = clampNumber(zoom.scale * factor, 1, MAX_SCALE);
-  const growth = scale / zoom.scale - 1;
+  const scaleChange = scale / zoom.scale - 1;
   const offset = {
-    x: (viewport.width / 2 + zoom.x - focalPoint.x) * growth,
-    y: (viewport.height / 2 + zoom.y - focalPoint.y) * growth,
+    x: (viewport.width / 2 + zoom.x - focalPoint.x) * scaleChange,
+    y: (viewport.height / 2 + zoom.y - focalPoint.y) * scaleChange,
   };
   return translateZoom({ ...zoom, scale }, offset, viewport);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPinGeometry, MapPin } from '../../../src/components/maps/MapPin';
 import type { MapMarker } from '../../../src/device/map-view';
-import type { Point } from './map-camera';
+import type { Point } from '../../../src/domain/geometry';
 
 interface FakeMapMarkerProps {
   marker: MapMarker;

@@ -2,10 +2,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '../../../src/device/map-view';
+import type { Size } from '../../../src/domain/geometry';
 import { DEFAULT_DEVICE_STATE } from '../fake-device-state';
 import { FakeMapMarker } from './FakeMapMarker';
 import { MapCanvas } from './MapCanvas';
-import { fitCamera, projectCoordinates, type Size, unprojectPoint } from './map-camera';
+import { fitCamera, projectCoordinates, unprojectPoint } from './map-camera';
 
 const MAX_TAP_DISTANCE = 6;
 

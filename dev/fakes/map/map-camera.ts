@@ -1,20 +1,11 @@
 import type { MapViewProps } from '../../../src/device/map-view';
 import type { Coordinates } from '../../../src/domain/coordinates';
+import type { Point, Size } from '../../../src/domain/geometry';
 import { getLongitudeScale, METRES_PER_DEGREE } from '../offset-coordinates';
 
 const PADDING = { top: 48, side: 40, bottom: 20 };
 const MAX_POINTS_PER_METRE = 0.87;
 const MIN_CONTENT_SIZE = 24;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface MapCamera extends Size {
   /** The whole degree nearest to the content. The scenery is laid out in metres from it. */

@@ -1,6 +1,7 @@
-import { getRange, type MapCamera, type Point } from './map-camera';
+import { clampNumber, toRadians, type Point } from '../../../src/domain/geometry';
+import { getRange, type MapCamera } from './map-camera';
 
-const GRID_ANGLE_RADIANS = (8 * Math.PI) / 180;
+const GRID_ANGLE_RADIANS = toRadians(8);
 const BLOCK_SIZE_M = 50;
 const MIN_BLOCK_POINTS = 36;
 const BLOCKS_PER_DISTRICT = 4;
@@ -95,6 +96,6 @@ export function generateScenery({
     rivers: listMultiples(xRange, Math.max(RIVER_SPACING_M, districtM * 4))
       .map(buildRiver)
       .join(''),
-    riverWidth: Math.min(Math.max(RIVER_WIDTH_M * pointsPerMetre, 12), 30),
+    riverWidth: clampNumber(RIVER_WIDTH_M * pointsPerMetre, 12, 30),
   };
 }

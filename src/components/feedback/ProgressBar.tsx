@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '../../domain/geometry';
 import type { ColorName } from '../../themes/colors';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 
@@ -39,7 +40,7 @@ export function ProgressBar({ label, total, segments }: ProgressBarProps): React
 }
 
 function getPercentage(value: number, total: number): number {
-  return total > 0 ? Math.min(100, Math.max(0, (100 * value) / total)) : 0;
+  return total > 0 ? clampNumber((100 * value) / total, 0, 100) : 0;
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({

@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DateInput } from '../../services/format/calendar';
 import type { ColorName } from '../../themes/colors';
-import { useTheme } from '../../themes/theme-context';
+import { useTextScale } from '../../themes/text-scale';
 import { Avatar } from '../badges/Avatar';
 import { IconButton } from '../buttons/IconButton';
 import { HeaderBar } from './HeaderBar';
@@ -33,12 +33,12 @@ export function DateHeader({
 }: DateHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const { scale } = useTheme();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
 
   return (
     <HeaderBar
-      title={formatDay(date, getDayStyle(width / (scale * fontScale)))}
+      title={formatDay(date, getDayStyle(width / textScale))}
       subtitle={subtitle}
       leading={<Avatar name={userName} size="md" statusColor={statusColor} />}
       accessory={

@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../themes/sizes';
-import { useTheme } from '../../themes/theme-context';
+import { useTextScale } from '../../themes/text-scale';
 
 interface GridProps {
   /** Width, at the default text size, below which a cell moves to the next line. */
@@ -12,9 +12,8 @@ interface GridProps {
 
 /** Cells of equal width, side by side where they fit. */
 export function Grid({ minCellWidth = 140, children }: GridProps): ReactElement {
-  const { scale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: minCellWidth * scale * fontScale }];
+  const textScale = useTextScale();
+  const cellStyle = [styles.cell, { flexBasis: minCellWidth * textScale }];
 
   return (
     <View style={styles.grid}>

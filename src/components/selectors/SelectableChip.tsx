@@ -10,7 +10,7 @@ interface SelectableChipProps {
   label: string;
   icon?: IconComponent;
   isSelected?: boolean;
-  role?: 'button' | 'checkbox' | 'radio';
+  role?: 'button' | 'radio';
   onPress(): void;
 }
 

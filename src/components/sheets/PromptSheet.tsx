@@ -11,8 +11,6 @@ interface PromptSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
   placeholder?: string;
   initialValue?: string;
   characterLimit: number;
-  isOptional?: boolean;
-  isMultiline?: boolean;
   /** Receives valid, trimmed text. The sheet stays open until the caller clears `isVisible`. */
   onConfirm(text: string): void;
 }
@@ -23,8 +21,6 @@ export function PromptSheet({
   placeholder,
   initialValue = '',
   characterLimit,
-  isOptional = false,
-  isMultiline = true,
   onConfirm,
   onClose,
   children,
@@ -34,13 +30,7 @@ export function PromptSheet({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const text = editedText ?? initialValue;
-  const schema = z.object({
-    text: z
-      .string()
-      .trim()
-      .min(isOptional ? 0 : 1)
-      .max(characterLimit),
-  });
+  const schema = z.object({ text: z.string().trim().min(1).max(characterLimit) });
   const error = createFormValidator(schema)({ text }).text;
 
   useEffect(() => {
@@ -71,11 +61,9 @@ export function PromptSheet({
           placeholder={placeholder}
           value={text}
           onChangeText={setEditedText}
-          multiline={isMultiline}
+          multiline
           characterLimit={characterLimit}
           error={hasSubmitted ? error : undefined}
-          returnKeyType={isMultiline ? 'default' : 'done'}
-          onSubmitEditing={isMultiline ? undefined : submitText}
         />
       </ConfirmSheet>
       <DiscardChangesSheet

@@ -1,5 +1,6 @@
 import Geolocation, { type GeoError, type GeoPosition } from 'react-native-geolocation-service';
 
+import { isPermissionDenied } from '../../domain/location-outcome';
 import type { LocationProvider, LocationResult } from '../location-provider';
 import { getLocationPermissionStatus, requestLocationAccess } from './location-permission';
 
@@ -45,7 +46,7 @@ function toLocationResult(response: GeoPosition | GeoError): LocationResult {
 
 async function readFix(timeoutMs: number, allowSystemDialog: boolean): Promise<LocationResult> {
   const permissionStatus = await getLocationPermissionStatus();
-  if (permissionStatus === 'requestable' || permissionStatus === 'blocked') {
+  if (isPermissionDenied(permissionStatus)) {
     return { status: 'permission_denied' };
   }
 

@@ -12,15 +12,15 @@ import { enqueueOutboxItems } from '../outbox/outbox-thunks';
 import { synchronize } from '../sync/sync-thunks';
 import { selectJob, selectScheduleJobs } from './job-selectors';
 
-const DAY_MINUTES = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 
 jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 9, 0)));
 
 function buildJobInDays(dayCount: number) {
   return buildJob({
-    scheduled_start: getTimeFromNow(dayCount * DAY_MINUTES),
-    scheduled_end: getTimeFromNow(dayCount * DAY_MINUTES + 60),
+    scheduled_start: getTimeFromNow(dayCount * MINUTES_PER_DAY),
+    scheduled_end: getTimeFromNow(dayCount * MINUTES_PER_DAY + 60),
   });
 }
 
@@ -28,7 +28,7 @@ function getScheduleIds({ store }: TestRuntime) {
   return selectScheduleJobs(store.getState()).map(job => job.id);
 }
 
-async function checkIn({ store }: TestRuntime, jobId: string) {
+async function enqueueCheckIn({ store }: TestRuntime, jobId: string) {
   store.dispatch(enqueueOutboxItems([buildEventItem({ job_id: jobId })]));
   await flushPromises();
 }
@@ -88,7 +88,7 @@ it('keeps a job that the server no longer returns while the outbox references it
   const job = buildJob();
   const runtime = await startTestRuntime({ jobs: [job] });
   runtime.server.setHandler('POST /events', () => 'timeout');
-  await checkIn(runtime, job.id);
+  await enqueueCheckIn(runtime, job.id);
   runtime.server.data.jobs = [];
 
   await runtime.store.dispatch(synchronize());
@@ -115,7 +115,7 @@ it.each([
   const slowRoute = createDeferredHandler();
   runtime.server.setHandler('GET /jobs', slowRoute.handler);
   await publishJobChange(runtime, [job.id]);
-  await checkIn(runtime, job.id);
+  await enqueueCheckIn(runtime, job.id);
 
   slowRoute.sendResponse(buildPageResponse(hasJob ? [job] : []));
   await flushPromises();
@@ -131,7 +131,7 @@ it('shows exactly one check-in in every state from the tap to the acknowledgemen
     eventCounts.add(selectJob(runtime.store.getState(), job.id)?.events.length),
   );
 
-  await checkIn(runtime, job.id);
+  await enqueueCheckIn(runtime, job.id);
 
   expect(runtime.store.getState().outbox.items).toEqual([]);
   expect([...eventCounts]).toEqual([1]);
@@ -140,7 +140,7 @@ it('shows exactly one check-in in every state from the tap to the acknowledgemen
 it('still shows a sent check-in when the process is killed and restarts offline', async () => {
   const job = buildJob();
   const runtime = await startTestRuntime({ jobs: [job] });
-  await checkIn(runtime, job.id);
+  await enqueueCheckIn(runtime, job.id);
   await setAirplaneMode(runtime, true);
 
   const device = createFakeDevice({ disk: runtime.device.disk });
@@ -154,7 +154,7 @@ it('keeps the identity of a job that neither the outbox nor a refetch changed', 
   const runtime = await startTestRuntime({ jobs: [changedJob, otherJob] });
   const projectedJob = selectJob(runtime.store.getState(), otherJob.id);
 
-  await checkIn(runtime, changedJob.id);
+  await enqueueCheckIn(runtime, changedJob.id);
   await runtime.store.dispatch(synchronize());
 
   expect(selectJob(runtime.store.getState(), otherJob.id)).toBe(projectedJob);

@@ -37,7 +37,7 @@ function addMessages(thread: CachedThread, messages: Message[]): void {
   }
 }
 
-function addToOwnThread(state: MessagesState, message: Message): void {
+function storeMessage(state: MessagesState, message: Message): void {
   addMessages(getOrCreateThread(state, message.thread_worker_id), [message]);
 }
 
@@ -66,13 +66,13 @@ export const messagesSlice = createSlice({
       thread.olderPageUrl = page.next;
     },
     liveMessagesReceived(state, action: PayloadAction<Message[]>) {
-      action.payload.forEach(message => addToOwnThread(state, message));
+      action.payload.forEach(message => storeMessage(state, message));
     },
   },
   extraReducers: builder =>
     builder.addCase(outboxItemAcknowledged, (state, { payload }) => {
       if ('message' in payload) {
-        addToOwnThread(state, payload.message);
+        storeMessage(state, payload.message);
       }
     }),
 });

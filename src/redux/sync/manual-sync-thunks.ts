@@ -1,6 +1,7 @@
 import type { AppThunk } from '../app-thunk';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
 import { retryOutboxItems } from '../outbox/outbox-thunks';
+import { selectHasFetchError } from './sync-selectors';
 import { synchronize } from './sync-thunks';
 
 /** Retries every outbox item, rejected ones too, refetches, and reports the outcome. */
@@ -14,6 +15,6 @@ export function runManualSync(): AppThunk<Promise<'synced' | 'offline' | 'failed
       return 'offline';
     }
     const hasUnsentData = outbox.items.length > 0 || outbox.hasUnreadableData;
-    return hasUnsentData || Object.keys(sync.fetchErrors).length > 0 ? 'failed' : 'synced';
+    return hasUnsentData || selectHasFetchError(getState()) ? 'failed' : 'synced';
   };
 }

@@ -5,15 +5,11 @@ import type { AppThunk } from '../app-thunk';
 import { fetchChangedJobSummaries, refetchJobSummaries } from '../job-summaries/job-summary-thunks';
 import { fetchChangedJobs, refetchJobs } from '../jobs/job-thunks';
 import { fetchChangedMessages, refetchThreads } from '../messages/message-thunks';
-import type { RootState } from '../root-state';
 import { syncProfile } from '../session/profile-thunks';
 import { selectRole, selectUserId } from '../session/session-selectors';
 import { syncCompleted } from '../session/session-slice';
+import { selectHasFetchError } from './sync-selectors';
 import { dateChanged, liveStatusChanged } from './sync-slice';
-
-function selectHasFetchError(state: RootState): boolean {
-  return Object.keys(state.sync.fetchErrors).length > 0;
-}
 
 function refetchRoleData(): AppThunk<Promise<unknown>> {
   return dispatch =>

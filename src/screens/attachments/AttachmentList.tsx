@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { sortAttachments } from '../../domain/attachments';
 import type { ProjectedJob } from '../../domain/outbox-projection';
+import { useTextScale } from '../../themes/text-scale';
 import { useTheme } from '../../themes/theme-context';
 import { getAttachmentTitle } from './attachment-title';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
@@ -14,12 +15,13 @@ const SIGNATURE_COLUMN_SPAN = 2;
 
 /** A grid of thumbnails that spans the page between its margins. */
 export function AttachmentList({ job }: { job: ProjectedJob }): ReactElement {
-  const { scale, spacing } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { spacing } = useTheme();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const gridWidth = width - 2 * spacing.page;
   const columnCount = Math.max(
     SIGNATURE_COLUMN_SPAN,
-    Math.floor(gridWidth / (MIN_CELL_WIDTH * scale * fontScale)),
+    Math.floor(gridWidth / (MIN_CELL_WIDTH * textScale)),
   );
   const columnWidth = Math.floor((gridWidth + spacing.sm) / columnCount);
 

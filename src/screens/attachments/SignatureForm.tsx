@@ -28,7 +28,7 @@ import { zSignatureWriteRequest } from '../../services/api/generated/zod.gen';
 import { FormFooter } from '../shared/FormFooter';
 import { SignatureField } from './SignatureField';
 
-const validate = createFormValidator(
+const validateForm = createFormValidator(
   z.object({
     signer_name: z.string().trim().pipe(zSignatureWriteRequest.shape.signer_name),
     strokes: z.custom<Stroke[]>().superRefine((strokes, context) => {
@@ -50,7 +50,7 @@ export function SignatureForm({ job }: { job: Job }): ReactElement {
     findWorkerEvent(job, profile.id, 'check_in')?.occurred_at ?? job.scheduled_start;
   const formik = useFormik<{ signer_name: string; strokes: Stroke[] }>({
     initialValues: { signer_name: job.client.name, strokes: [] },
-    validate,
+    validate: validateForm,
     async onSubmit(values, form) {
       try {
         dispatch(recordSignature(job.id, values.signer_name, values.strokes));

@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '../../components/badges/Avatar';
 import { Icon } from '../../components/icons/Icon';
@@ -14,7 +13,8 @@ import type { DisplayStatus } from '../../domain/display-status';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary } from '../../services/api/generated/types.gen';
 import { LARGE_CONTROLS_SCALE } from '../../themes/sizes';
-import { createThemedStyles, useTheme } from '../../themes/theme-context';
+import { useTextScale } from '../../themes/text-scale';
+import { createThemedStyles } from '../../themes/theme-context';
 import { formatJobTime, getJobSubtitle } from './job-subtitle';
 import { JobBadges } from './JobBadges';
 import { RowAction } from './RowAction';
@@ -41,9 +41,8 @@ function JobRowContent({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const styles = useStyles();
-  const { scale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const isTextEnlarged = scale * fontScale >= LARGE_CONTROLS_SCALE;
+  const textScale = useTextScale();
+  const isTextEnlarged = textScale >= LARGE_CONTROLS_SCALE;
   const isVerified = job.checked_in_at !== null && !job.is_flagged && status !== 'overdue';
   const badges = (
     <JobBadges status={status} isFlagged={job.is_flagged} delayMinutes={delayMinutes} />

@@ -14,7 +14,7 @@ import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { IconText } from '../../components/texts/IconText';
 import { isLateCheckOut } from '../../domain/event-review';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAppSelector } from '../../redux/hooks';
+import { useToday } from '../../hooks/useToday';
 import { EventExplanation } from '../shared/EventExplanation';
 import { ClientPinButton } from './ClientPinButton';
 import { getEventSubtitle } from './event-subtitle';
@@ -31,7 +31,7 @@ export function ExceptionDetailSheet({
   const { t } = useTranslation('exceptions');
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const scheduledTimes = formatters.formatDayAndTimeRange(
     event.scheduled_start,
     event.scheduled_end,

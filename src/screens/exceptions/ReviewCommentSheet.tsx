@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/feedback/toast-context';
+import { getCharacterLimit } from '../../components/forms/form-validator';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useReviewEventMutation } from '../../redux/api/exceptions-api';
 import { getErrorMessage } from '../../services/api/error-message';
 import { zEventReviewRequest } from '../../services/api/generated/zod.gen';
 import type { ExceptionSheetProps } from './sheet-props';
 
-const COMMENT_CHARACTER_LIMIT = Number(
-  zEventReviewRequest.shape.review_comment.unwrap().unwrap().maxLength,
+const COMMENT_CHARACTER_LIMIT = getCharacterLimit(
+  zEventReviewRequest.shape.review_comment.unwrap().unwrap(),
 );
 const REVIEWS_BY_ACTION = { accept: 'accepted', query: 'queried' } as const;
 

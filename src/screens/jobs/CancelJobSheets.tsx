@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCharacterLimit } from '../../components/forms/form-validator';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCancelJobMutation } from '../../redux/api/jobs-api';
@@ -10,7 +11,7 @@ import type { Job } from '../../services/api/generated/types.gen';
 import { zCancellationRequest } from '../../services/api/generated/zod.gen';
 import { type Scope, ScopeSheet } from './ScopeSheet';
 
-const MAX_REASON_LENGTH = Number(zCancellationRequest.shape.cancellation_reason.maxLength);
+const REASON_CHARACTER_LIMIT = getCharacterLimit(zCancellationRequest.shape.cancellation_reason);
 
 /** Asks for the scope, asks for the reason for a scope, or (null) shows no sheet. */
 export type CancellationStep = 'scope' | Scope | null;
@@ -78,7 +79,7 @@ export function CancelJobSheets({
         message={t(`cancellation.${scope}.message`, { worker: job.worker_name })}
         label={t('cancellation.reason')}
         placeholder={t('cancellation.placeholder')}
-        characterLimit={MAX_REASON_LENGTH}
+        characterLimit={REASON_CHARACTER_LIMIT}
         confirmLabel={t(`cancellation.${scope}.confirm`)}
         cancelLabel={t(`cancellation.${scope}.keep`)}
         isBusy={jobRequest.isLoading || seriesRequest.isLoading}

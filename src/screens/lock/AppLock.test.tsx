@@ -95,21 +95,24 @@ it.each<[string, number, boolean, (device: Device) => unknown]>([
   ['the notification prompt', 0, false, device => device.notifier.requestPermission()],
   ['the camera', 1, false, device => device.photoPicker.takePhoto()],
   ['the camera', 3, true, device => device.photoPicker.takePhoto()],
-])('after %s for %d min, isLocked is %s', async (_name, absenceMinutes, isLocked, openPrompt) => {
-  const device = createFakeDevice();
-  device.photoPicker.takePhoto = createAndroidPrompt(device, { status: 'cancelled' });
-  device.locationProvider.requestPermission = createAndroidPrompt(device, 'granted');
-  device.notifier.requestPermission = createAndroidPrompt(device, 'granted');
-  await renderWithAppLock(device, <Content openPrompt={openPrompt} />);
-  device.controls.setState({ unlockResult: 'cancelled' });
+])(
+  'after %s for %d min, isLocked is %s',
+  async (_name, backgroundMinutes, isLocked, openPrompt) => {
+    const device = createFakeDevice();
+    device.photoPicker.takePhoto = createAndroidPrompt(device, { status: 'cancelled' });
+    device.locationProvider.requestPermission = createAndroidPrompt(device, 'granted');
+    device.notifier.requestPermission = createAndroidPrompt(device, 'granted');
+    await renderWithAppLock(device, <Content openPrompt={openPrompt} />);
+    device.controls.setState({ unlockResult: 'cancelled' });
 
-  await pressButton('Content');
-  expect(device.appLifecycle.getState()).toBe('background');
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + absenceMinutes * MINUTE_MS);
-  await emitLifecycleStates(device, 'active');
+    await pressButton('Content');
+    expect(device.appLifecycle.getState()).toBe('background');
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + backgroundMinutes * MINUTE_MS);
+    await emitLifecycleStates(device, 'active');
 
-  expect(isContentAccessible()).toBe(!isLocked);
-});
+    expect(isContentAccessible()).toBe(!isLocked);
+  },
+);
 
 it('keeps the text typed in a sheet across a lock', async () => {
   const { device } = await renderWithAppLock(

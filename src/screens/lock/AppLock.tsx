@@ -12,9 +12,9 @@ import { useAppLock } from './useAppLock';
 export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const device = useDevice();
   const promptTracker = useMemo(() => trackSystemPrompts(device), [device]);
-  const { isLocked, isAway, lastFailure, requestDeviceUnlock, unlockApp } =
+  const { isLocked, isOutOfForeground, lastFailure, requestDeviceUnlock, unlockApp } =
     useAppLock(promptTracker);
-  const isCovered = isLocked || isAway;
+  const isCovered = isLocked || isOutOfForeground;
 
   return (
     <>
@@ -32,7 +32,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactElement {
           />
         </View>
       )}
-      {isAway && <PrivacyCover />}
+      {isOutOfForeground && <PrivacyCover />}
     </>
   );
 }

@@ -7,22 +7,22 @@ import { MINUTE_MS } from '../../domain/time';
 import { useAppSelector } from '../../redux/hooks';
 import type { SystemPromptTracker } from '../../services/app-lock/system-prompts';
 
-/** A longer absence locks the app even though a system prompt caused it. */
+/** A longer time in the background locks the app even though a system prompt caused it. */
 const SYSTEM_PROMPT_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export type UnlockFailure = Exclude<UnlockResult, 'unlocked'>;
 
 interface AppLockState {
   isLocked: boolean;
-  /** True while the app is out of the foreground, where the app switcher can capture it. */
-  isAway: boolean;
+  /** True while the app switcher can capture the screen. */
+  isOutOfForeground: boolean;
   lastFailure: UnlockFailure | null;
   requestDeviceUnlock(): Promise<void>;
   unlockApp(): void;
 }
 
 /**
- * Locks at launch and on leaving the foreground, and prompts once on each return. Signing in and
+ * Locks at launch and on leaving the foreground, and prompts once on each resume. Signing in and
  * enabling the setting do not lock, because the user has just authenticated.
  */
 export function useAppLock({ device, isPromptOpen }: SystemPromptTracker): AppLockState {
@@ -32,7 +32,7 @@ export function useAppLock({ device, isPromptOpen }: SystemPromptTracker): AppLo
     state => state.preferences.app_lock && state.session.profile !== null,
   );
   const [isLocked, setIsLocked] = useState(isEnabled);
-  const [isAway, setIsAway] = useState(false);
+  const [isOutOfForeground, setIsAway] = useState(false);
   const [lastFailure, setLastFailure] = useState<UnlockFailure | null>(null);
   const unlockRequest = useRef<'idle' | 'due' | 'open'>(isEnabled ? 'due' : 'idle');
   const promptBackgroundTimeMs = useRef<number | null>(null);
@@ -71,10 +71,10 @@ export function useAppLock({ device, isPromptOpen }: SystemPromptTracker): AppLo
     }
   }
 
-  function handleReturn(): void {
-    const absenceMs = Date.now() - (promptBackgroundTimeMs.current ?? Date.now());
+  function handleResume(): void {
+    const backgroundDurationMs = Date.now() - (promptBackgroundTimeMs.current ?? Date.now());
     promptBackgroundTimeMs.current = null;
-    if (isEnabled && Math.abs(absenceMs) > SYSTEM_PROMPT_TIMEOUT_MS) {
+    if (isEnabled && Math.abs(backgroundDurationMs) > SYSTEM_PROMPT_TIMEOUT_MS) {
       lockApp();
     }
     if (unlockRequest.current === 'due') {
@@ -88,7 +88,7 @@ export function useAppLock({ device, isPromptOpen }: SystemPromptTracker): AppLo
   const handleStateChange = useEffectEvent((state: LifecycleState) => {
     setIsAway(state === 'background' || (state === 'inactive' && !isPromptOpen()));
     if (state === 'active') {
-      handleReturn();
+      handleResume();
     } else if (state === 'background' && isPromptOpen()) {
       promptBackgroundTimeMs.current = Date.now();
     } else if (state === 'background' && isEnabled) {
@@ -101,5 +101,11 @@ export function useAppLock({ device, isPromptOpen }: SystemPromptTracker): AppLo
     return appLifecycle.addStateListener(state => handleStateChange(state));
   }, [appLifecycle]);
 
-  return { isLocked, isAway: isEnabled && isAway, lastFailure, requestDeviceUnlock, unlockApp };
+  return {
+    isLocked,
+    isOutOfForeground: isEnabled && isOutOfForeground,
+    lastFailure,
+    requestDeviceUnlock,
+    unlockApp,
+  };
 }

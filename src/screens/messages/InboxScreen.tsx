@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
 import { Column } from '../../components/layout/Column';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useListThreadsInfiniteQuery } from '../../redux/api/threads-api';
@@ -25,8 +25,7 @@ import { ThreadRow } from './ThreadRow';
 
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation('messages');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { searchText, search, setSearchText } = useDebouncedSearch();
   const query = useListThreadsInfiniteQuery({ search });
   const listProps = useListProps(usePullToRefresh(query.refetch));
   const hasFailed = query.isError && !query.isFetching;

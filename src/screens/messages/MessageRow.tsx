@@ -9,7 +9,8 @@ import { Typography } from '../../components/texts/Typography';
 import { isIncomingMessage } from '../../domain/messages';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useToday } from '../../hooks/useToday';
+import { useAppDispatch } from '../../redux/hooks';
 import { retryOutboxItems } from '../../redux/outbox/outbox-thunks';
 import { toCalendarDate } from '../../services/format/calendar';
 import { spacing } from '../../themes/sizes';
@@ -24,7 +25,7 @@ export const MessageRow = memo(function MessageRowContent({
   const { t } = useTranslation('messages');
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const { formatDayAndTime, formatRelativeDay, formatTime } = useFormatters();
   const isIncoming = isIncomingMessage(message, profile.id);
   const isOwn = message.sender_id === profile.id;

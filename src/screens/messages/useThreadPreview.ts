@@ -5,6 +5,7 @@ import type { ProjectedMessage } from '../../domain/outbox-messages';
 import { useTextDraft } from '../../hooks/useDraft';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../redux/hooks';
 import { selectThreadMessages } from '../../redux/messages/message-selectors';
 import type { Thread } from '../../services/api/generated/types.gen';
@@ -22,7 +23,7 @@ export function useThreadPreview(thread: Thread): ThreadPreview {
   const { t } = useTranslation('messages');
   const profile = useProfile();
   const { formatRelativeDay, formatTime } = useFormatters();
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const [draft] = useTextDraft(getMessageDraftKey(thread.worker_id));
   const messages = useAppSelector(state => selectThreadMessages(state, thread.worker_id));
   const unsentMessages = messages.filter(message => message.delivery_status !== 'sent');

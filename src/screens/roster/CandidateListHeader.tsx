@@ -22,17 +22,17 @@ export function CandidateListHeader({
   onSearchChange,
 }: CandidateListHeaderProps): ReactElement {
   const { t } = useTranslation('roster');
-  const isAnyoneFree = candidates.some(candidate => candidate.is_available);
+  const hasAvailableCandidate = candidates.some(candidate => candidate.is_available);
 
   return (
     <>
       <SectionHeader title={t('reassignment.candidates')} />
-      {isAnyoneFree && (
+      {hasAvailableCandidate && (
         <Typography variant="label" color="textSecondary">
           {t('reassignment.order')}
         </Typography>
       )}
-      {!isAnyoneFree && candidates.length > 0 && (
+      {!hasAvailableCandidate && candidates.length > 0 && (
         <NoticeCard
           isAlert
           tone="warning"

@@ -16,19 +16,19 @@ interface CandidateRowProps {
 
 export function CandidateRow({ candidate, isSelected, onSelect }: CandidateRowProps): ReactElement {
   const { t } = useTranslation('roster');
-  const isFree = candidate.is_available;
+  const isAvailable = candidate.is_available;
 
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      isDisabled={!isFree}
+      isDisabled={!isAvailable}
       title={candidate.worker_name}
-      titleColor={isFree ? 'text' : 'textSecondary'}
+      titleColor={isAvailable ? 'text' : 'textSecondary'}
       subtitle={t('reassignment.visits', { count: candidate.visit_count })}
       leading={<CheckMark isChecked={isSelected} />}
       trailing={
-        isFree ? (
+        isAvailable ? (
           <Chip icon={Check} tone="success" label={t('reassignment.free')} />
         ) : (
           <Chip

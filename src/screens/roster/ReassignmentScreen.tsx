@@ -14,6 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
 import { SegmentedControl } from '../../components/selectors/SegmentedControl';
+import { matchesSearch } from '../../domain/text-search';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useWorkerName } from '../../hooks/useWorkerName';
@@ -40,7 +41,7 @@ export function ReassignmentScreen({ route }: ScreenProps<'Reassignment'>): Reac
   const listProps = useListProps(usePullToRefresh(refetch));
   const hasJobs = jobs !== undefined && jobs.length > 0;
   const matchingCandidates = (candidates ?? []).filter(candidate =>
-    candidate.worker_name.toLowerCase().includes(search.trim().toLowerCase()),
+    matchesSearch(candidate.worker_name, search),
   );
 
   function renderEmptyList(): ReactElement {

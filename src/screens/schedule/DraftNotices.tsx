@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { ListRow } from '../../components/list-items/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { type JobDraft, selectJobDrafts } from '../../redux/drafts/draft-selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { selectJob } from '../../redux/jobs/job-selectors';
@@ -23,7 +24,7 @@ function DraftNotice({ jobId, kind }: JobDraft): ReactNode {
   const { t } = useTranslation(['schedule', 'visit']);
   const navigation = useNavigation();
   const { formatDayAndTimeRange } = useFormatters();
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const job = useAppSelector(state => selectJob(state, jobId));
   if (job === undefined || job.attendance_status === 'checked_in') {
     return null;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '../../components/badges/Avatar';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useProfile } from '../../hooks/useProfile';
-import { useTheme } from '../../themes/theme-context';
+import { useTextScale } from '../../themes/text-scale';
 
 /** With less room than this, at the regular text size, the name moves below the avatar. */
 const MIN_TEXT_WIDTH = 160;
@@ -15,7 +14,7 @@ const MIN_TEXT_WIDTH = 160;
 export function ProfileSummary(): ReactElement {
   const { t } = useTranslation('settings');
   const { display_name, organisation_name, role } = useProfile();
-  const minWidth = MIN_TEXT_WIDTH * useTheme().scale * useWindowDimensions().fontScale;
+  const minWidth = MIN_TEXT_WIDTH * useTextScale();
 
   return (
     <Row isWrapping gap="md">

@@ -35,14 +35,14 @@ export function SyncScreen(): ReactElement {
     data: items.filter(item => item.status === status),
   })).filter(section => section.data.length > 0);
 
-  async function syncAndReport(): Promise<void> {
+  async function runSyncWithToast(): Promise<void> {
     const result = await dispatch(runManualSync());
     showToast(t(`result.${result}`), RESULT_TONES[result]);
   }
 
   // Each control has its own progress indicator.
-  const listProps = useListProps(usePullToRefresh(syncAndReport));
-  const buttonRefresh = usePullToRefresh(syncAndReport);
+  const listProps = useListProps(usePullToRefresh(runSyncWithToast));
+  const buttonRefresh = usePullToRefresh(runSyncWithToast);
 
   return (
     <Screen

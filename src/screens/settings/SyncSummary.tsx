@@ -52,7 +52,7 @@ export function SyncSummary(): ReactElement {
 function LastSyncedRow(): ReactElement {
   const { t } = useTranslation('sync');
   const { formatTimeAgo } = useFormatters();
-  const now = useNow();
+  const nowMs = useNow();
   const lastSyncedAt = useAppSelector(state => state.session.lastSyncedAt);
 
   return (
@@ -60,7 +60,7 @@ function LastSyncedRow(): ReactElement {
       <SettingsRow
         icon={RefreshCw}
         title={t('lastSynced')}
-        subtitle={lastSyncedAt === null ? t('neverSynced') : formatTimeAgo(lastSyncedAt, now)}
+        subtitle={lastSyncedAt === null ? t('neverSynced') : formatTimeAgo(lastSyncedAt, nowMs)}
       />
     </ListGroup>
   );

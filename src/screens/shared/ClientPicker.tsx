@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Option } from '../../components/inputs/option';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useGetClientQuery, useListClientsInfiniteQuery } from '../../redux/api/clients-api';
 import type { Client } from '../../services/api/generated/types.gen';
 import { PersonPicker, type PersonPickerOptions } from './PersonPicker';
@@ -11,8 +11,7 @@ function buildClientOption(client: Client): Option {
 }
 
 export function ClientPicker({ valueLabel, ...pickerProps }: PersonPickerOptions): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, setSearchText } = useDebouncedSearch();
   const listQuery = useListClientsInfiniteQuery({ search });
   const { currentData: client } = useGetClientQuery(pickerProps.value, {
     skip: pickerProps.value === '' || valueLabel !== undefined,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { LoadStatus } from '../../hooks/useSubscription';
-import { VisitUnavailable } from '../visit/VisitUnavailable';
 import { LoadingScreen } from './LoadingScreen';
+import { VisitUnavailable } from './VisitUnavailable';
 
 interface JobUnavailableProps {
   title: string;

@@ -48,7 +48,7 @@ export function PersonPicker<Person extends { id: string }>({
     () => (hasSearchFailed ? [] : rows.map(buildOption)),
     [buildOption, hasSearchFailed, rows],
   );
-  const hasNoPeople = rows.length === 0 && search === '' && !isFetching && !error;
+  const isListEmpty = rows.length === 0 && search === '' && !isFetching && !error;
   const errorMessage = error ? getErrorMessage(error) : undefined;
 
   return (
@@ -60,10 +60,10 @@ export function PersonPicker<Person extends { id: string }>({
         options={options}
         valueLabel={valueLabel ?? t(error ? 'nameUnavailable' : 'common:states.loading')}
         isLoading={isFetching}
-        emptyMessage={hasNoPeople ? t(`${kind}.empty`) : errorMessage}
+        emptyMessage={isListEmpty ? t(`${kind}.empty`) : errorMessage}
         onEndReached={loadNextPage}
       />
-      {hasNoPeople && onCreate && (
+      {isListEmpty && onCreate && (
         <Row>
           <TextButton isCompact icon={Plus} label={t(`${kind}.create`)} onPress={onCreate} />
         </Row>

@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Option } from '../../components/inputs/option';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useWorkerName } from '../../hooks/useWorkerName';
 import { useListWorkersInfiniteQuery } from '../../redux/api/workers-api';
 import type { Worker } from '../../services/api/generated/types.gen';
@@ -12,8 +12,7 @@ function buildWorkerOption(worker: Worker): Option {
 }
 
 export function WorkerPicker({ valueLabel, ...pickerProps }: PersonPickerOptions): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, setSearchText } = useDebouncedSearch();
   const listQuery = useListWorkersInfiniteQuery({ search, active: true, role: 'worker' });
   const workerName = useWorkerName(pickerProps.value);
 

@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/badges/Chip';
 import { Card } from '../../components/cards/Card';
@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TimesheetDay } from '../../services/timesheets/timesheet-days';
+import { useTextScale } from '../../themes/text-scale';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { VisitRow } from './VisitRow';
 
@@ -24,12 +25,12 @@ interface DayCardProps {
 
 export function DayCard({ day, isToday, onVisitPress }: DayCardProps): ReactElement {
   const { t } = useTranslation('timesheets', { keyPrefix: 'day' });
-  const { scale, spacing } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { spacing } = useTheme();
+  const textScale = useTextScale();
   const styles = useStyles();
   const { formatDay, formatDuration } = useFormatters();
   const { date, totals, visits } = day;
-  const dateWidth = DATE_TEXT_WIDTH * scale * fontScale + spacing.xl;
+  const dateWidth = DATE_TEXT_WIDTH * textScale + spacing.xl;
   const captionColor = isToday ? 'success' : 'textSecondary';
 
   return (

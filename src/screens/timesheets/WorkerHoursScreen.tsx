@@ -10,9 +10,9 @@ import { useListProps } from '../../components/layout/useListProps';
 import { sumTotals } from '../../domain/timesheet-totals';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useToday } from '../../hooks/useToday';
 import { useWorkerName } from '../../hooks/useWorkerName';
 import { useListTimesheetVisitsQuery } from '../../redux/api/timesheets-api';
-import { useAppSelector } from '../../redux/hooks';
 import {
   countPeriodDays,
   getPeriodRange,
@@ -38,7 +38,7 @@ export function WorkerHoursScreen({ navigation, route }: ScreenProps<'WorkerHour
   const { t } = useTranslation('timesheets');
   const isWorker = useProfile().role === 'worker';
   const workerName = useWorkerName(isWorker ? '' : workerId);
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const [period, setPeriod] = useState(() => initialPeriod ?? getPresetPeriod('thisWeek', today));
   const query = useListTimesheetVisitsQuery({ workerId, ...getPeriodRange(period) });
   const visits = query.currentData?.results;

@@ -5,8 +5,8 @@ import { getVisitAction } from '../../domain/visit-actions';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { ScreenProps } from '../../types/navigation';
+import { VisitUnavailable } from '../shared/VisitUnavailable';
 import { LocationCheck } from './LocationCheck';
-import { VisitUnavailable } from './VisitUnavailable';
 
 export function LocationCheckScreen({ route }: ScreenProps<'LocationCheck'>): ReactElement {
   const { jobId, kind, initialReading, offeredJobId } = route.params;

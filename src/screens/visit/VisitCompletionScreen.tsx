@@ -8,9 +8,9 @@ import { useSchedule } from '../../hooks/useSchedule';
 import { useAppSelector } from '../../redux/hooks';
 import { selectJob } from '../../redux/jobs/job-selectors';
 import type { ScreenProps } from '../../types/navigation';
+import { VisitUnavailable } from '../shared/VisitUnavailable';
 import { CheckOutForm } from './CheckOutForm';
 import { RemainingTasksForm } from './RemainingTasksForm';
-import { VisitUnavailable } from './VisitUnavailable';
 
 export function VisitCompletionScreen({ route }: ScreenProps<'VisitCompletion'>): ReactElement {
   const { t } = useTranslation('visit');

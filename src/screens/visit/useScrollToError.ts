@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-/** Scrolls to the end after each failed submission: on a small screen the error is below the fold. */
+/** Scrolls to the end after each failed submission: the error can be outside the viewport. */
 export function useScrollToError(
   submitCount: number,
   hasError: boolean,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Keychain } from '../../device/keychain';
-import { createTaskQueue } from '../scheduling/task-queue';
+import { createTaskQueue } from '../concurrency/task-queue';
 import { parseJson } from '../storage/parse-json';
 
 const KEYCHAIN_SERVICE = 'doorstep.credentials';

@@ -2,6 +2,7 @@ import type { TokenPair } from '../api/generated/types.gen';
 import type { HttpClient } from '../api/http-client';
 import { createSessionClient, type SessionClient } from '../api/session-client';
 import type { Transport } from '../api/transport';
+import { createTaskQueue, type TaskQueue } from '../concurrency/task-queue';
 import {
   createLiveConnection,
   type LiveConnection,
@@ -9,7 +10,6 @@ import {
 } from '../live/live-connection';
 import { createOutbox, type Outbox, type OutboxListeners } from '../outbox/outbox';
 import { openOutboxStorage } from '../outbox/outbox-storage';
-import { createTaskQueue, type TaskQueue } from '../scheduling/task-queue';
 import type { UserStores } from '../storage/user-stores';
 
 export type CachedResource = 'profile' | 'jobs' | 'jobSummaries' | 'messages';

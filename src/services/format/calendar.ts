@@ -1,4 +1,5 @@
 import moment from 'moment';
+import type { DateRange } from '../../domain/date-range';
 
 /** An ISO 8601 timestamp, a `YYYY-MM-DD` local date, epoch milliseconds or a Date. */
 export type DateInput = string | number | Date;
@@ -31,7 +32,7 @@ export function getWeekStart(date: DateInput): string {
 }
 
 /** Returns the half-open range of `dayCount` local days from `firstDate`, as ISO timestamps. */
-export function getDayRange(firstDate: DateInput, dayCount = 1): { from: string; to: string } {
+export function getDayRange(firstDate: DateInput, dayCount = 1): DateRange {
   return {
     from: toLocalDate(toCalendarDate(firstDate)).toISOString(),
     to: toLocalDate(addDays(firstDate, dayCount)).toISOString(),

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
-import { getScheduledMinutes, hasValidDuration, type JobInterval } from '../../domain/job-booking';
+import type { JobInterval } from '../../domain/date-range';
+import { getScheduledMinutes, hasValidDuration } from '../../domain/job-booking';
 import { addDays, toCalendarDate, toClockTime, toLocalDate } from '../format/calendar';
 
 /** A local `YYYY-MM-DD` date with `HH:mm` times. An end before the start is on the next day. */

@@ -37,7 +37,7 @@ export function getRosterRange(filter: RosterFilter): DateRange {
   return getDayRange(getFirstDate(filter), PERIOD_DAY_COUNTS[filter.period]);
 }
 
-function groupByWorker(jobs: JobSummary[], date: string): RosterSection[] {
+function groupJobsByWorker(jobs: JobSummary[], date: string): RosterSection[] {
   const sections = new Map<string, Required<RosterSection>>();
   for (const job of jobs) {
     const { worker_id: workerId, worker_name: workerName } = job;
@@ -57,7 +57,7 @@ function groupByWorker(jobs: JobSummary[], date: string): RosterSection[] {
   );
 }
 
-function groupByDay(jobs: JobSummary[], filter: RosterFilter): RosterSection[] {
+function groupJobsByDay(jobs: JobSummary[], filter: RosterFilter): RosterSection[] {
   return listDays(getFirstDate(filter), PERIOD_DAY_COUNTS.week).map(date => {
     const range = getDayRange(date);
     const data = jobs.filter(job => intersectsRange(job, range));
@@ -72,8 +72,8 @@ export function buildRosterSections(jobs: JobSummary[], filter: RosterFilter): R
   }
   const sortedJobs = [...jobs].sort(compareByStart);
   return filter.period === 'day'
-    ? groupByWorker(sortedJobs, filter.date)
-    : groupByDay(sortedJobs, filter);
+    ? groupJobsByWorker(sortedJobs, filter.date)
+    : groupJobsByDay(sortedJobs, filter);
 }
 
 /** Cancelled jobs are listed, but do not count. */

@@ -36,7 +36,7 @@ export function createOutboxLane(options: {
     backoffTimers.set(item.id, timer);
   }
 
-  async function sendFrom(firstItem: OutboxItem): Promise<void> {
+  async function sendItemsFrom(firstItem: OutboxItem): Promise<void> {
     let item: OutboxItem | undefined = firstItem;
     while (item) {
       isBackoffCancelled = false;
@@ -53,7 +53,7 @@ export function createOutboxLane(options: {
   async function sendItems(): Promise<void> {
     const item = findSendableItem();
     if (item) {
-      activeRun ??= sendFrom(item);
+      activeRun ??= sendItemsFrom(item);
     }
     await activeRun;
   }

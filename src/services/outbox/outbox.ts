@@ -65,13 +65,13 @@ export function createOutbox(options: {
   }
 
   // Attachments have their own lane, so that a slow upload never delays an event.
-  const lanes = [false, true].map(isAttachmentLane =>
+  const lanes = [
     createOutboxLane({
-      getItems: () =>
-        storage.getItems().filter(item => isAttachmentItem(item) === isAttachmentLane),
+      getItems: () => storage.getItems().filter(item => !isAttachmentItem(item)),
       attemptItem,
     }),
-  );
+    createOutboxLane({ getItems: () => storage.getItems().filter(isAttachmentItem), attemptItem }),
+  ];
 
   async function sendPendingItems(): Promise<void> {
     lanes.forEach(lane => lane.cancelBackoff());

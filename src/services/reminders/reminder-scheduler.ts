@@ -1,12 +1,12 @@
 import type { LocalNotification, Notifier } from '../../device/notifier';
-import { createTaskQueue } from '../scheduling/task-queue';
+import { createTaskQueue } from '../concurrency/task-queue';
 
-export interface PlannedNotification {
+interface PlannedNotification {
   notification: LocalNotification;
   timeMs: number;
 }
 
-export interface ReminderScheduler {
+interface ReminderScheduler {
   /** Schedules the future notifications of `plan`, and removes reminders that are not in it. */
   applyPlan(plan: PlannedNotification[]): Promise<void>;
 }
@@ -22,7 +22,7 @@ export function createReminderScheduler(
   const queue = createTaskQueue();
   const appliedIds = new Set<string>();
 
-  async function removeObsolete(plan: PlannedNotification[]): Promise<void> {
+  async function removeObsoleteNotifications(plan: PlannedNotification[]): Promise<void> {
     const obsoleteIds = new Set([...appliedIds, ...(await notifier.getScheduledIds())]);
     plan.forEach(({ notification }) => obsoleteIds.delete(notification.id));
     if (obsoleteIds.size > 0) {
@@ -48,7 +48,7 @@ export function createReminderScheduler(
   return {
     applyPlan: plan =>
       queue.runTask(async () => {
-        await removeObsolete(plan);
+        await removeObsoleteNotifications(plan);
         for (const plannedNotification of plan) {
           await scheduleNotification(plannedNotification);
         }

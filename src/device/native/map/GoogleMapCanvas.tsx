@@ -2,13 +2,14 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, type MapPressEvent, PROVIDER_GOOGLE } from 'react-native-maps';
 
+import type { Size } from '../../../domain/geometry';
 import { useReduceMotion } from '../../../themes/motion';
 import { useTheme } from '../../../themes/theme-context';
 import type { MapViewProps } from '../../map-view';
 import { buildGoogleMapStyle } from './google-map-style';
 import { GoogleMapMarker } from './GoogleMapMarker';
 import { GoogleMapPolyline } from './GoogleMapPolyline';
-import { calculateCamera, getMetresPerPoint, toLatLng, type ViewportSize } from './map-camera';
+import { calculateCamera, getMetresPerPoint, toLatLng } from './map-camera';
 
 const GEOFENCE_STROKE_WIDTH = 2;
 
@@ -20,7 +21,7 @@ export function GoogleMapCanvas({
   onPress,
   onMarkerPress,
   ...content
-}: MapViewProps & { size: ViewportSize }): ReactElement {
+}: MapViewProps & { size: Size }): ReactElement {
   const { isDark, mapColors } = useTheme();
   const isMotionReduced = useReduceMotion();
   const mapRef = useRef<MapView>(null);

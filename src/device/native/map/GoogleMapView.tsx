@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import type { Size } from '../../../domain/geometry';
 import { createThemedStyles } from '../../../themes/theme-context';
 import type { MapViewProps } from '../../map-view';
 import { GoogleMapCanvas } from './GoogleMapCanvas';
-import type { ViewportSize } from './map-camera';
 
 /** Measures itself before it mounts the map, because the initial camera depends on the size. */
 export function GoogleMapView(props: MapViewProps): ReactElement {
   const styles = useStyles();
-  const [size, setSize] = useState<ViewportSize | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import type { LatLng } from 'react-native-maps';
 
 import type { Coordinates } from '../../../domain/coordinates';
+import { toRadians, type Size } from '../../../domain/geometry';
 import type { MapViewProps } from '../../map-view';
 
 /** Width of the Web Mercator world at zoom 0, in points. Each zoom level doubles it. */
@@ -12,11 +13,6 @@ const WORLD_ZOOM = 1;
 const EDGE_PADDING = 44;
 
 export type MapContent = Pick<MapViewProps, 'markers' | 'circles' | 'polyline' | 'fallbackCenter'>;
-
-export interface ViewportSize {
-  width: number;
-  height: number;
-}
 
 interface FittedCamera {
   center: LatLng;
@@ -30,12 +26,12 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
 }
 
 export function getMetresPerPoint(lat: number, zoom: number): number {
-  return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / (WORLD_SIZE * 2 ** zoom);
+  return (EQUATOR_LENGTH_M * Math.cos(toRadians(lat))) / (WORLD_SIZE * 2 ** zoom);
 }
 
 /** Returns Web Mercator coordinates at zoom 0, in points from (0°, 0°). */
 function projectCoordinates({ lat, lng }: Coordinates): { x: number; y: number } {
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  const mercatorY = Math.asinh(Math.tan(toRadians(lat)));
   return { x: (lng / 360) * WORLD_SIZE, y: (mercatorY / (2 * Math.PI)) * WORLD_SIZE };
 }
 
@@ -55,7 +51,7 @@ function fitAxis(values: number[], viewportLength: number): { center: number; zo
  * Returns the closest camera that shows all of `content`. Unlike `fitToCoordinates`, it is known
  * before the map's first frame, includes circles, and limits the zoom on a single pin.
  */
-export function calculateCamera(content: MapContent, viewport: ViewportSize): FittedCamera {
+export function calculateCamera(content: MapContent, viewport: Size): FittedCamera {
   const { markers, circles = [], polyline, fallbackCenter } = content;
   const points = [...markers.map(marker => marker.coordinates), ...(polyline?.points ?? [])];
   const areas = [...circles, ...points.map(center => ({ center, radiusM: 0 }))].map(area => ({

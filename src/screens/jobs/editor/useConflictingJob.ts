@@ -5,7 +5,7 @@ import type { JobFormValues } from '../../../services/jobs/job-form-values';
 import { toJobInterval } from '../../../services/jobs/job-times';
 
 /**
- * Returns the worker's job that overlaps `values`, kept live. The server has the final say: a
+ * Returns the worker's job that overlaps `values`, kept live. The server is authoritative: a
  * save that it refuses refetches this query.
  */
 export function useConflictingJob(values: JobFormValues, jobId?: string): JobSummary | undefined {

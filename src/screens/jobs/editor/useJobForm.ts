@@ -2,7 +2,7 @@ import { type FormikContextType, useFormik } from 'formik';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { JobInterval } from '../../../domain/job-booking';
+import type { JobInterval } from '../../../domain/date-range';
 import { getErrorMessage } from '../../../services/api/error-message';
 import { getFieldErrors } from '../../../services/api/form-errors';
 import { type JobFormValues, removeBlankTasks } from '../../../services/jobs/job-form-values';

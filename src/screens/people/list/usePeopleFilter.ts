@@ -1,20 +1,15 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useDebouncedSearch, type DebouncedSearch } from '../../../hooks/useDebouncedSearch';
 
-export interface PeopleFilter {
-  searchText: string;
-  /** `searchText`, trimmed and debounced. */
-  search: string;
+export interface PeopleFilter extends DebouncedSearch {
   status: 'active' | 'inactive';
-  setSearchText(text: string): void;
   setStatus(status: PeopleFilter['status']): void;
 }
 
 export function usePeopleFilter(): PeopleFilter {
-  const [searchText, setSearchText] = useState('');
+  const { searchText, search, setSearchText } = useDebouncedSearch();
   const [status, setStatus] = useState<PeopleFilter['status']>('active');
-  const search = useDebouncedValue(searchText.trim());
 
   return { searchText, search, status, setSearchText, setStatus };
 }
