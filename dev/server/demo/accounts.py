@@ -14,11 +14,14 @@ ORGANISATION_NAMES = {"demo": "Merri Home Care", "empty": "Darebin Community Sup
 DEMO_ORG_ID = derive_id("organisation", "demo")
 # Australia reserves these numbers for fiction.
 PHONE_NUMBERS = [
-    f"0491 {digits}"
-    for digits in (
-        *("570 006", "570 156", "570 157", "570 158"),
-        *("570 159", "570 110", "570 313", "570 737"),
-    )
+    "0491 570 006",
+    "0491 570 156",
+    "0491 570 157",
+    "0491 570 158",
+    "0491 570 159",
+    "0491 570 110",
+    "0491 570 313",
+    "0491 570 737",
 ]
 
 

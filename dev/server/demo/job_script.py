@@ -15,7 +15,7 @@ from doorstep.audit.models import AuditAction
 from doorstep.jobs.models import Job, JobStatus, TaskOutcome
 from doorstep.jobs.services.availability import get_bookable_client, reserve_intervals
 from doorstep.jobs.services.booking import create_jobs
-from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes
 from doorstep.visits.choices import CorrectionReason, EventKind, Review
 from doorstep.visits.services.events import record_visit_event
 from doorstep.visits.services.notes import record_correction, record_note
@@ -134,8 +134,7 @@ class JobScript:
         # `mark_missed_jobs` would also change the jobs of other organisations.
         new_values = {"status": JobStatus.MISSED}
         with self.set_clock(minute):
-            audit_job_changes([self.job], new_values, author=None, action=AuditAction.MISSED)
-            save_job_changes([self.job], **new_values)
+            save_audited_job_changes([self.job], new_values, author=None, action=AuditAction.MISSED)
 
     def _record_event(
         self,

@@ -22,6 +22,5 @@ def get_client(name: str) -> Client:
 def get_local_time(day_offset: int, clock_time: str) -> datetime:
     """Return `clock_time` ("HH:MM") in the active time zone, `day_offset` days from today."""
     day = timezone.localdate() + timedelta(days=day_offset)
-    return timezone.make_aware(datetime.combine(day, time.fromisoformat(clock_time))).astimezone(
-        UTC
-    )
+    local_time = timezone.make_aware(datetime.combine(day, time.fromisoformat(clock_time)))
+    return local_time.astimezone(UTC)

@@ -10,7 +10,7 @@ from dev.server.demo.messages import seed_messages
 from dev.server.demo.past_scenarios import seed_past_scenarios
 from dev.server.demo.routine_jobs import seed_routine_jobs
 from dev.server.demo.series import seed_series
-from doorstep.accounts.models import Organisation
+from doorstep.accounts.selectors import lock_organisation
 from doorstep.audit.models import AuditAction, AuditEntry
 from doorstep.live.publishing import batch_changes
 
@@ -24,7 +24,7 @@ def seed_demo_data() -> None:
     """Add what the demo organisation lacks, around the current time in the active time zone."""
     seed_accounts()
     # The lock makes a concurrent run wait, and then find this run's rows.
-    Organisation.objects.select_for_update(no_key=True).get(id=DEMO_ORG_ID)
+    lock_organisation(DEMO_ORG_ID)
     # An audit entry on the organisation records each run that added current scenarios.
     last_run = AuditEntry.objects.filter(subject_id=DEMO_ORG_ID).order_by("created_at").last()
 

@@ -1,5 +1,5 @@
 from collections.abc import Iterable, Mapping
-from typing import Any
+from typing import Any, Protocol
 from uuid import UUID
 
 from django.db.models import Model
@@ -8,19 +8,27 @@ from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction, AuditEntry
 
 
-def record_audit_entry(
-    *,
-    org_id: UUID,
-    author: Profile | None,
-    subject_id: UUID,
+class AuditSubject(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+    @property
+    def org_id(self) -> UUID: ...
+
+
+def build_audit_entry(
+    subject: AuditSubject,
     action: AuditAction,
     old_values: Mapping[str, Any],
     new_values: Mapping[str, Any],
-) -> None:
-    AuditEntry.objects.create(
-        org_id=org_id,
+    *,
+    author: Profile | None,
+) -> AuditEntry:
+    """Return an unsaved entry, for `save` or `record_audit_entries`."""
+    return AuditEntry(
+        org_id=subject.org_id,
         author=author,
-        subject_id=subject_id,
+        subject_id=subject.id,
         action=action,
         old_values=old_values,
         new_values=new_values,

@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
+from rest_framework_simplejwt.tokens import Token
 
 from doorstep.core.errors import PayloadTooLargeError
 from doorstep.core.pagination import ListEnvelope
@@ -22,6 +23,10 @@ class ApiView(APIView):
     def profile(self) -> "Profile":
         """The authenticated caller."""
         return cast("Profile", self.request.user)
+
+    @property
+    def access_token(self) -> Token:
+        return cast(Token, self.request.auth)
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         if int(request.META.get("CONTENT_LENGTH") or 0) > self.max_body_bytes:

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from typing import Self
 from uuid import UUID
 
@@ -46,6 +46,11 @@ def build_intersection_filter(start: datetime, end: datetime) -> Q:
         scheduled_start__lt=end,
         scheduled_end__gt=start,
     )
+
+
+def build_running_series_filter(day: date | F) -> Q:
+    """Match the series that continue after `day`."""
+    return Q(end_date=None) | Q(end_date__gt=day)
 
 
 class JobSeries(DomainModel):

@@ -5,24 +5,11 @@ from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce, Lower
 
 from doorstep.accounts.models import Profile, Role
-from doorstep.core.errors import NotFoundError
+from doorstep.accounts.selectors import get_visible_profiles
+from doorstep.core.lookups import get_by_id
 from doorstep.messaging.models import Message
 
 MESSAGE_PAGE_SIZE = 50
-
-
-def get_thread_workers(profile: Profile) -> QuerySet[Profile]:
-    """Return the profiles whose thread `profile` may read and write.
-
-    Their role is not checked: a worker who is promoted keeps the thread and its queued messages.
-    """
-    profiles = Profile.objects.filter(org_id=profile.org_id)
-    return profiles if profile.is_coordinator else profiles.filter(id=profile.id)
-
-
-def check_thread_access(*, profile: Profile, thread_worker_id: UUID) -> None:
-    if not get_thread_workers(profile).filter(id=thread_worker_id).exists():
-        raise NotFoundError(f"Worker {thread_worker_id} has no thread.")
 
 
 def get_read_marker_field(reader: Profile) -> str:
@@ -38,8 +25,8 @@ def get_message_page(
     *, profile: Profile, thread_worker_id: UUID, cursor: int | None
 ) -> tuple[list[Message], int | None]:
     """Return the latest messages before `cursor`, oldest first, and the cursor of older ones."""
-    check_thread_access(profile=profile, thread_worker_id=thread_worker_id)
-    messages = get_visible_messages(profile).filter(thread_worker_id=thread_worker_id)
+    worker = get_by_id(get_visible_profiles(profile), thread_worker_id)
+    messages = get_visible_messages(profile).filter(thread_worker=worker)
     if cursor is not None:
         messages = messages.filter(sequence__lt=cursor)
     page = list(reversed(messages.order_by("-sequence")[:MESSAGE_PAGE_SIZE]))
@@ -50,7 +37,7 @@ def get_message_page(
 def list_threads(*, profile: Profile, search: str) -> QuerySet[Any]:
     """Return one profile per thread, with `thread` and `unread_count`, latest message first."""
     return (
-        get_thread_workers(profile)
+        get_visible_profiles(profile)
         .filter(
             Q(role=Role.WORKER) | Q(thread__isnull=False), display_name__unaccent__icontains=search
         )
@@ -65,7 +52,7 @@ def list_threads(*, profile: Profile, search: str) -> QuerySet[Any]:
 
 
 def count_unread_messages(profile: Profile) -> int:
-    totals = get_thread_workers(profile).aggregate(total=Sum(_build_unread_count(profile)))
+    totals = get_visible_profiles(profile).aggregate(total=Sum(_build_unread_count(profile)))
     return int(totals["total"])
 
 

@@ -4,14 +4,11 @@ from uuid import UUID
 from django.db import transaction
 
 from doorstep.accounts.models import Profile
-from doorstep.core.errors import FieldValidationError
+from doorstep.accounts.selectors import get_visible_profiles
+from doorstep.core.lookups import get_by_field_id, get_by_id
 from doorstep.live.publishing import publish_change
 from doorstep.messaging.models import Message, Thread
-from doorstep.messaging.selectors import (
-    check_thread_access,
-    get_read_marker_field,
-    get_thread_workers,
-)
+from doorstep.messaging.selectors import get_read_marker_field
 
 
 @transaction.atomic
@@ -25,13 +22,13 @@ def send_message(
     job_id: UUID | None = None,
 ) -> tuple[Message, bool]:
     """Return the message and whether it is new. A repeated `client_msg_id` stores nothing."""
-    if not get_thread_workers(sender).filter(id=thread_worker_id).exists():
-        raise FieldValidationError(
-            "thread_worker_id", f"Worker {thread_worker_id} has no thread.", "does_not_exist"
-        )
+    # The role is not checked: a promoted worker keeps the thread and its queued messages.
+    worker = get_by_field_id(
+        get_visible_profiles(sender), thread_worker_id, field_name="thread_worker_id"
+    )
     # The row lock makes `sequence` gapless and equal to the commit order, so a read marker
     # never passes a message that is not yet visible.
-    thread, _ = Thread.objects.select_for_update().get_or_create(worker_id=thread_worker_id)
+    thread, _ = Thread.objects.select_for_update().get_or_create(worker=worker)
     message, is_created = Message.objects.get_or_create(
         sender=sender,
         client_msg_id=client_msg_id,
@@ -56,12 +53,9 @@ def send_message(
 
 def mark_thread_read(*, reader: Profile, thread_worker_id: UUID, message_id: UUID) -> None:
     """Advance the read marker of `reader`'s side to `message_id`. It never moves back."""
-    check_thread_access(profile=reader, thread_worker_id=thread_worker_id)
-    message = Message.objects.filter(id=message_id, thread_worker_id=thread_worker_id).first()
-    if message is None:
-        raise FieldValidationError(
-            "message_id", f"Message {message_id} is not in this thread.", "does_not_exist"
-        )
+    worker = get_by_id(get_visible_profiles(reader), thread_worker_id)
+    thread_messages = Message.objects.filter(thread_worker=worker)
+    message = get_by_field_id(thread_messages, message_id, field_name="message_id")
     marker_field = get_read_marker_field(reader)
     updated_count = Thread.objects.filter(
         worker_id=thread_worker_id, **{f"{marker_field}__lt": message.sequence}

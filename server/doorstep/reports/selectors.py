@@ -7,7 +7,8 @@ from uuid import UUID
 from django.db.models import Count, F, Q, QuerySet, Sum
 
 from doorstep.accounts.models import Profile
-from doorstep.core.errors import NotFoundError
+from doorstep.accounts.selectors import get_visible_profiles
+from doorstep.core.lookups import get_by_id
 from doorstep.visits.choices import VisitState
 from doorstep.visits.models import Visit
 
@@ -53,12 +54,10 @@ def get_timesheet_visit_rows(
     *, profile: Profile, worker_id: UUID, start: datetime, end: datetime
 ) -> QuerySet[Visit, Any]:
     """Return one worker's visits, oldest first, in the shape of `TimesheetVisitSerializer`."""
-    workers = Profile.objects.filter(org_id=profile.org_id, id=worker_id)
-    if worker_id != profile.id and not (profile.is_coordinator and workers.exists()):
-        raise NotFoundError(f"Worker {worker_id} does not exist.")
+    worker = get_by_id(get_visible_profiles(profile), worker_id)
     return (
         find_visits(profile, start, end)
-        .filter(_build_worker_filter(worker_id))
+        .filter(_build_worker_filter(worker.id))
         .order_by("job__scheduled_start", "id")
         .values(
             "job_id",

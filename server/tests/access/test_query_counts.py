@@ -10,7 +10,7 @@ from rest_framework.test import APIClient
 from doorstep.accounts.tests.api_clients import create_bearer_client
 from doorstep.accounts.tests.factories import SessionFactory, WorkerFactory
 from doorstep.clients.tests.factories import ClientFactory
-from doorstep.jobs.services.changes import audit_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes
 from doorstep.jobs.tests.factories import JobFactory, TaskFactory
 from doorstep.messaging.tests.factories import create_message
 from doorstep.visits.tests import factories as visit_factories
@@ -21,7 +21,9 @@ from tests.access.valid_requests import create_valid_body
 
 def add_job_records(job):
     TaskFactory(job=job)
-    audit_job_changes([job], {"worker_id": job.worker_id}, author=job.created_by, action="updated")
+    save_audited_job_changes(
+        [job], {"worker_id": job.worker_id}, author=job.created_by, action="updated"
+    )
 
 
 def add_visit_records(job):

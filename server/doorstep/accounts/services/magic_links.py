@@ -11,7 +11,7 @@ from doorstep.accounts.errors import (
     MagicLinkUsedError,
 )
 from doorstep.accounts.models import MagicLink, Profile, SignInMethod
-from doorstep.accounts.selectors import get_profile_for_update
+from doorstep.accounts.selectors import lock_profile
 from doorstep.accounts.services.sessions import start_session
 from doorstep.accounts.tasks import send_due_magic_links
 from doorstep.accounts.tokens import TokenPair
@@ -39,7 +39,7 @@ def sign_in_with_magic_link(code: str) -> TokenPair:
     link = MagicLink.objects.filter(code_hash=hash_code(code)).first()
     if link is None:
         raise MagicLinkInvalidError("`code` does not match a magic link.")
-    profile = get_profile_for_update(link.profile_id)
+    profile = lock_profile(link.profile_id)
     # A concurrent request may have used the link while this one waited for the lock.
     link.refresh_from_db()
 

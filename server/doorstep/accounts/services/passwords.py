@@ -7,7 +7,7 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import Token
 
 from doorstep.accounts.models import Profile, Session, SignInMethod
-from doorstep.accounts.selectors import get_profile_for_update
+from doorstep.accounts.selectors import lock_profile
 from doorstep.accounts.services.magic_links import expire_magic_links
 from doorstep.accounts.services.sessions import revoke_sessions
 from doorstep.accounts.tokens import TokenPair, get_valid_session, issue_token_pair
@@ -21,7 +21,7 @@ def change_password(
     *, profile: Profile, access_token: Token, new_password: str, current_password: str = ""
 ) -> TokenPair:
     """Set the password and revoke every earlier refresh token, the caller's included."""
-    profile = get_profile_for_update(profile.id)
+    profile = lock_profile(profile.id)
     session = get_valid_session(access_token)
     if profile.has_usable_password() and not _is_recent_magic_link_session(session):
         _verify_current_password(profile, current_password)

@@ -6,12 +6,12 @@ from django.db import IntegrityError, transaction
 
 from doorstep.accounts.errors import LastCoordinatorError
 from doorstep.accounts.models import Organisation, Profile, Role
-from doorstep.accounts.selectors import get_profile_for_update, get_worker
+from doorstep.accounts.selectors import lock_organisation, lock_profile, lock_worker
 from doorstep.accounts.services.magic_links import expire_magic_links, send_invitation
 from doorstep.accounts.services.sessions import revoke_sessions
 from doorstep.accounts.signals import profile_disabled
 from doorstep.audit.models import AuditAction
-from doorstep.audit.services import apply_changes, record_audit_entry
+from doorstep.audit.services import apply_changes, build_audit_entry
 from doorstep.core.errors import FieldValidationError, InvalidTransitionError
 from doorstep.live.publishing import publish_access_change, publish_change
 
@@ -45,8 +45,8 @@ def resend_invitation(worker: Profile) -> None:
 @transaction.atomic
 def update_worker(*, coordinator: Profile, worker_id: UUID, values: Mapping[str, Any]) -> Profile:
     # Without the organisation's lock, two coordinators could disable each other.
-    Organisation.objects.select_for_update(no_key=True).get(id=coordinator.org_id)
-    worker = get_worker(coordinator=coordinator, worker_id=worker_id, for_update=True)
+    lock_organisation(coordinator.org_id)
+    worker = lock_worker(coordinator=coordinator, worker_id=worker_id)
     old_values, new_values = apply_changes(worker, values)
     if not new_values:
         return worker
@@ -73,7 +73,7 @@ def update_worker(*, coordinator: Profile, worker_id: UUID, values: Mapping[str,
 
 @transaction.atomic
 def update_own_profile(*, profile: Profile, values: Mapping[str, Any]) -> Profile:
-    profile = get_profile_for_update(profile.id)
+    profile = lock_profile(profile.id)
     old_values, new_values = apply_changes(profile, values)
     if new_values:
         _save_profile(profile, profile, AuditAction.UPDATED, old_values, new_values)
@@ -91,14 +91,8 @@ def _save_profile(
         profile.save()
     except IntegrityError as error:
         raise FieldValidationError("email", "`email` already has an account.", "unique") from error
-    record_audit_entry(
-        org_id=profile.org_id,
-        author=author,
-        subject_id=profile.id,
-        action=action,
-        old_values=old_values,
-        new_values=new_values,
-    )
+    audit_entry = build_audit_entry(profile, action, old_values, new_values, author=author)
+    audit_entry.save()
     publish_change(topic="worker", ids=[profile.id], org_id=profile.org_id, worker_ids=[profile.id])
 
 

@@ -6,7 +6,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from doorstep.accounts.errors import AccountDisabledError, InvalidCredentialsError
 from doorstep.accounts.models import Profile, Session, SignInMethod
-from doorstep.accounts.selectors import get_profile_for_update
+from doorstep.accounts.selectors import lock_profile
 from doorstep.accounts.tokens import (
     REFRESH_VERSION_CLAIM,
     SESSION_ID_CLAIM,
@@ -25,7 +25,7 @@ def sign_in_with_password(*, email: str, password: str) -> TokenPair:
         raise InvalidCredentialsError
 
     with transaction.atomic():
-        profile = get_profile_for_update(authenticated_profile.id)
+        profile = lock_profile(authenticated_profile.id)
         # Hashing is slow and runs outside the lock, so the password may have changed meanwhile.
         if profile.password != authenticated_profile.password:
             raise InvalidCredentialsError

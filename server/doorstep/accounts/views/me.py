@@ -1,9 +1,6 @@
-from typing import cast
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework_simplejwt.tokens import Token
 
 from doorstep.accounts.serializers import (
     PasswordChangeSerializer,
@@ -44,9 +41,8 @@ class PasswordView(ApiView):
         magic link. Every earlier refresh token is revoked.
         """
         passwords = parse_body(request, PasswordChangeSerializer)
-        access_token = cast(Token, request.auth)
         # Keyed by id, so that failed sign-ins do not block the reset of a forgotten password.
         with throttle_password_attempt(request, str(self.profile.id)):
             return Response(
-                change_password(profile=self.profile, access_token=access_token, **passwords)
+                change_password(profile=self.profile, access_token=self.access_token, **passwords)
             )

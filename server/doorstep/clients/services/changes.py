@@ -6,8 +6,8 @@ from django.forms import model_to_dict
 from django.utils import timezone
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import apply_changes, record_audit_entries, record_audit_entry
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import apply_changes, build_audit_entry, record_audit_entries
 from doorstep.clients.models import Client, GeocodeStatus
 from doorstep.clients.signals import client_updated
 from doorstep.live.publishing import publish_change
@@ -25,12 +25,12 @@ def insert_clients(clients: Sequence[Client], *, org_id: UUID, author: Profile |
         _schedule_geocoding(client)
     Client.objects.bulk_create(clients)
     record_audit_entries(
-        AuditEntry(
-            org_id=org_id,
+        build_audit_entry(
+            client,
+            AuditAction.CREATED,
+            {},
+            model_to_dict(client, exclude=["org", "next_geocode_at"]),
             author=author,
-            subject_id=client.id,
-            action=AuditAction.CREATED,
-            new_values=model_to_dict(client, exclude=["org", "next_geocode_at"]),
         )
         for client in clients
     )
@@ -46,14 +46,10 @@ def save_client_changes(
         return
     _schedule_geocoding(client)
     client.save(update_fields=[*new_values, "next_geocode_at"])
-    record_audit_entry(
-        org_id=client.org_id,
-        author=author,
-        subject_id=client.id,
-        action=AuditAction.UPDATED,
-        old_values=old_values,
-        new_values=new_values,
+    audit_entry = build_audit_entry(
+        client, AuditAction.UPDATED, old_values, new_values, author=author
     )
+    audit_entry.save()
     client_updated.send(sender=Client, client=client)
     publish_change(topic="client", ids=[client.id], org_id=client.org_id)
 

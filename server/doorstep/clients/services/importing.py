@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from doorstep.accounts.models import Organisation
+from doorstep.accounts.selectors import lock_organisation
 from doorstep.audit.models import AuditAction, AuditEntry
 from doorstep.clients.importing.identity_index import IdentityIndex
 from doorstep.clients.models import Client
@@ -21,7 +21,7 @@ def import_clients(
     They are geocoded by the periodic sweep: one task each would delay mail behind them.
     """
     # The lock makes a concurrent import of the same file wait, and then find these clients.
-    Organisation.objects.select_for_update(no_key=True).get(id=org_id)
+    lock_organisation(org_id)
     existing_clients = _index_existing_clients(org_id)
     new_clients = [
         build_client(org_id=org_id, values=values)

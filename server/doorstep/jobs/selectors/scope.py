@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, Q
 
 from doorstep.accounts.models import Profile
-from doorstep.core.errors import NotFoundError
+from doorstep.core.lookups import get_by_id
 from doorstep.jobs.models import Job, JobQuerySet, build_intersection_filter
 from doorstep.visits.choices import AttendanceStatus
 from doorstep.visits.models import Visit
@@ -47,14 +47,8 @@ def get_open_visit_job_ids(*, org_id: UUID, worker_id: UUID | None = None) -> li
 
 
 def get_job(*, profile: Profile, job_id: UUID) -> Job:
-    return _get_single_job(list(get_visible_jobs(profile).filter(id=job_id)), job_id)
+    return get_by_id(get_visible_jobs(profile), job_id)
 
 
 def lock_job(*, coordinator: Profile, job_id: UUID) -> Job:
-    return _get_single_job(get_visible_jobs(coordinator).filter(id=job_id).lock_rows(), job_id)
-
-
-def _get_single_job(jobs: list[Job], job_id: UUID) -> Job:
-    if not jobs:
-        raise NotFoundError(f"Job {job_id} does not exist.")
-    return jobs[0]
+    return get_by_id(get_visible_jobs(coordinator).select_for_update(no_key=True), job_id)

@@ -8,9 +8,10 @@ from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from doorstep.accounts.models import Profile
+from doorstep.accounts.selectors import get_visible_profiles
 from doorstep.clients.models import Client
-from doorstep.core.errors import FieldValidationError
-from doorstep.jobs.models import Job, JobQuerySet, JobSeries, JobStatus
+from doorstep.core.lookups import get_by_field_id
+from doorstep.jobs.models import Job, JobQuerySet, JobSeries, JobStatus, build_running_series_filter
 from doorstep.jobs.selectors.summaries import build_summaries, get_summary_rows
 from doorstep.visits.choices import AttendanceStatus
 from doorstep.visits.models import Visit
@@ -25,8 +26,8 @@ def get_unfinished_jobs(
     participant_filter = build_participant_filter(coordinator, client_id, worker_id)
     future_jobs = get_future_jobs(participant_filter)
     unrecorded_jobs = _get_unrecorded_jobs(participant_filter) if worker_id else Job.objects.none()
-    active_series = JobSeries.objects.filter(
-        participant_filter, Q(end_date=None) | Q(end_date__gt=timezone.now().date())
+    running_series = JobSeries.objects.filter(
+        participant_filter, build_running_series_filter(timezone.localdate())
     )
     return {
         "future_count": future_jobs.count(),
@@ -35,7 +36,7 @@ def get_unfinished_jobs(
         "unrecorded_jobs": build_summaries(
             get_summary_rows(unrecorded_jobs)[:MAX_LISTED_JOB_COUNT]
         ),
-        "series_count": active_series.count(),
+        "series_count": running_series.count(),
     }
 
 
@@ -43,16 +44,13 @@ def build_participant_filter(
     coordinator: Profile, client_id: UUID | None, worker_id: UUID | None
 ) -> Q:
     """Match the jobs or series of whichever id is given, which must be in the organisation."""
-    if client_id:
-        if not Client.objects.filter(org_id=coordinator.org_id, id=client_id).exists():
-            raise FieldValidationError("client_id", "No client has this id.", "does_not_exist")
-        return Q(client_id=client_id)
-    if (
-        not worker_id
-        or not Profile.objects.filter(org_id=coordinator.org_id, id=worker_id).exists()
-    ):
-        raise FieldValidationError("worker_id", "No worker has this id.", "does_not_exist")
-    return Q(worker_id=worker_id)
+    if client_id is not None:
+        clients = Client.objects.filter(org_id=coordinator.org_id)
+        return Q(client=get_by_field_id(clients, client_id, field_name="client_id"))
+    if worker_id is not None:
+        workers = get_visible_profiles(coordinator)
+        return Q(worker=get_by_field_id(workers, worker_id, field_name="worker_id"))
+    raise ValueError("Either `client_id` or `worker_id` is required.")
 
 
 def get_future_jobs(participant_filter: Q) -> JobQuerySet:

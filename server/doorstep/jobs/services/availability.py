@@ -10,6 +10,7 @@ from django.db.models import F, QuerySet
 from doorstep.accounts.models import Profile, Role
 from doorstep.clients.models import Client
 from doorstep.core.errors import FieldValidationError
+from doorstep.core.lookups import get_by_field_id
 from doorstep.jobs.errors import JobOverlapError
 from doorstep.jobs.models import Job
 
@@ -17,9 +18,9 @@ Interval = tuple[datetime, datetime]
 
 
 def get_bookable_client(*, org_id: UUID, client_id: UUID) -> Client:
-    client = Client.objects.filter(org_id=org_id, id=client_id).first()
-    if client is None:
-        raise FieldValidationError("client_id", "No client has this id.", "does_not_exist")
+    client = get_by_field_id(
+        Client.objects.filter(org_id=org_id), client_id, field_name="client_id"
+    )
     if client.archived:
         raise FieldValidationError("client_id", "The client is archived.", "archived")
     return client
@@ -30,10 +31,8 @@ def lock_bookable_worker(*, org_id: UUID, worker_id: UUID) -> Profile:
 
     Without this lock, concurrent writers can deadlock on the overlap constraint.
     """
-    workers = Profile.objects.filter(org_id=org_id, role=Role.WORKER)
-    worker = workers.select_for_update(no_key=True).filter(id=worker_id).first()
-    if worker is None:
-        raise FieldValidationError("worker_id", "No worker has this id.", "does_not_exist")
+    workers = Profile.objects.filter(org_id=org_id, role=Role.WORKER).select_for_update(no_key=True)
+    worker = get_by_field_id(workers, worker_id, field_name="worker_id")
     if not worker.active:
         raise FieldValidationError("worker_id", "The worker is disabled.", "disabled")
     return worker

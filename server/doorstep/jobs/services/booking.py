@@ -9,8 +9,8 @@ from uuid import UUID
 from django.db import transaction
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import apply_changes, record_audit_entries, record_audit_entry
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import apply_changes, build_audit_entry, record_audit_entries
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.errors import JobOverlapError
 from doorstep.jobs.models import Job, JobStatus, Task
@@ -20,7 +20,11 @@ from doorstep.jobs.services.availability import (
     get_conflict_rows,
     reserve_intervals,
 )
-from doorstep.jobs.services.changes import audit_job_changes, publish_job_changes, save_job_changes
+from doorstep.jobs.services.changes import (
+    publish_job_changes,
+    save_audited_job_changes,
+    save_job_changes,
+)
 from doorstep.jobs.services.checklist import TaskInput, get_task_labels, replace_tasks
 from doorstep.jobs.services.stored_events import apply_stored_events
 from doorstep.jobs.validation import require_status, validate_job_duration
@@ -67,12 +71,12 @@ def create_jobs(jobs: Sequence[Job], *, task_labels: Sequence[str], author: Prof
         for position, label in enumerate(task_labels)
     )
     record_audit_entries(
-        AuditEntry(
-            org_id=job.org_id,
+        build_audit_entry(
+            job,
+            AuditAction.CREATED,
+            {},
+            {**_get_editable_values(job), "tasks": task_labels},
             author=author,
-            subject_id=job.id,
-            action=AuditAction.CREATED,
-            new_values={**_get_editable_values(job), "tasks": task_labels},
         )
         for job in jobs
     )
@@ -109,14 +113,10 @@ def update_job(
             old_values["tasks"], new_values["tasks"] = old_labels, new_labels
 
     if new_values:
-        record_audit_entry(
-            org_id=job.org_id,
-            author=coordinator,
-            subject_id=job.id,
-            action=AuditAction.UPDATED,
-            old_values=old_values,
-            new_values=new_values,
+        audit_entry = build_audit_entry(
+            job, AuditAction.UPDATED, old_values, new_values, author=coordinator
         )
+        audit_entry.save()
     save_job_changes([job], former_worker_ids=job.former_worker_ids, **_get_editable_values(job))
     if "worker_id" in new_values:
         apply_stored_events([job], author=coordinator)
@@ -134,8 +134,7 @@ def reassign_jobs(jobs: Sequence[Job], *, worker_id: UUID, coordinator: Profile)
         job.former_worker_ids = build_former_worker_ids(job, worker_id)
     Job.objects.bulk_update(moved_jobs, ["former_worker_ids"])
     new_values = {"worker_id": worker_id}
-    audit_job_changes(moved_jobs, new_values, author=coordinator, action=AuditAction.UPDATED)
-    save_job_changes(moved_jobs, **new_values)
+    save_audited_job_changes(moved_jobs, new_values, author=coordinator, action=AuditAction.UPDATED)
     apply_stored_events(moved_jobs, author=coordinator)
 
 

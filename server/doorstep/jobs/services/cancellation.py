@@ -10,7 +10,7 @@ from doorstep.core.errors import InvalidTransitionError
 from doorstep.jobs.models import BOOKED_STATUSES, Job, JobStatus
 from doorstep.jobs.selectors.scope import lock_job
 from doorstep.jobs.selectors.unfinished import build_participant_filter, get_future_jobs
-from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes
 from doorstep.jobs.validation import require_status
 from doorstep.visits.models import Visit
 
@@ -41,8 +41,7 @@ def cancel_jobs(jobs: Sequence[Job], *, coordinator: Profile, cancellation_reaso
     """Cancel the locked `jobs`."""
     require_status(jobs, BOOKED_STATUSES, operation="cancel")
     new_values = {"status": JobStatus.CANCELLED, "cancellation_reason": cancellation_reason}
-    audit_job_changes(jobs, new_values, author=coordinator, action=AuditAction.CANCELLED)
-    save_job_changes(jobs, **new_values)
+    save_audited_job_changes(jobs, new_values, author=coordinator, action=AuditAction.CANCELLED)
 
 
 @transaction.atomic
@@ -56,5 +55,4 @@ def delete_jobs(jobs: Sequence[Job], *, coordinator: Profile) -> None:
     if visit := Visit.objects.filter(job__in=jobs).first():
         raise InvalidTransitionError(f"Cannot delete job {visit.job_id}: it has a recorded visit.")
     new_values = {"deleted_at": timezone.now()}
-    audit_job_changes(jobs, new_values, author=coordinator, action=AuditAction.DELETED)
-    save_job_changes(jobs, **new_values)
+    save_audited_job_changes(jobs, new_values, author=coordinator, action=AuditAction.DELETED)

@@ -7,8 +7,8 @@ from typing import Any
 from django.utils import timezone
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import record_audit_entries
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import build_audit_entry, record_audit_entries
 from doorstep.jobs.models import Job
 from doorstep.live.publishing import batch_changes, publish_change
 
@@ -41,22 +41,17 @@ def publish_job_changes(jobs: Iterable[Job]) -> None:
         publish_change(topic="job", ids=[job.id], org_id=job.org_id, worker_ids=job.assignee_ids)
 
 
-def audit_job_changes(
+def save_audited_job_changes(
     jobs: Sequence[Job],
     new_values: Mapping[str, Any],
     *,
     author: Profile | None,
     action: AuditAction,
 ) -> None:
-    """Record that each of `jobs` takes `new_values`. Call it before `save_job_changes`."""
-    record_audit_entries(
-        AuditEntry(
-            org_id=job.org_id,
-            author=author,
-            subject_id=job.id,
-            action=action,
-            old_values={field_name: getattr(job, field_name) for field_name in new_values},
-            new_values=new_values,
-        )
-        for job in jobs
-    )
+    """Audit `new_values` for each of the locked `jobs`, and pass them to `save_job_changes`."""
+    audit_entries = []
+    for job in jobs:
+        old_values = {field_name: getattr(job, field_name) for field_name in new_values}
+        audit_entries.append(build_audit_entry(job, action, old_values, new_values, author=author))
+    record_audit_entries(audit_entries)
+    save_job_changes(jobs, **new_values)

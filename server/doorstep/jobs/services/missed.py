@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from doorstep.audit.models import AuditAction
 from doorstep.jobs.models import Job, JobStatus
-from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes
 
 MISSED_AFTER_END = timedelta(minutes=60)
 
@@ -21,5 +21,4 @@ def mark_missed_jobs() -> None:
             # PostgreSQL evaluates the filter again after waiting for a row lock, so a job whose
             # check-in commits in the meantime is left out.
             jobs = overdue_jobs.filter(org_id=org_id).lock_rows()
-            audit_job_changes(jobs, new_values, author=None, action=AuditAction.MISSED)
-            save_job_changes(jobs, **new_values)
+            save_audited_job_changes(jobs, new_values, author=None, action=AuditAction.MISSED)

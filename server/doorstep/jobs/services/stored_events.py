@@ -6,7 +6,7 @@ from django.db.models import F
 from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction
 from doorstep.jobs.models import Job
-from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes
 from doorstep.visits.attendance import derive_job_status
 from doorstep.visits.models import VisitEvent
 
@@ -25,5 +25,6 @@ def apply_stored_events(jobs: Sequence[Job], *, author: Profile) -> None:
     for job in jobs:
         status = derive_job_status(job.status, kinds_by_job_id[job.id])
         if status != job.status:
-            audit_job_changes([job], {"status": status}, author=author, action=AuditAction.UPDATED)
-            save_job_changes([job], status=status)
+            save_audited_job_changes(
+                [job], {"status": status}, author=author, action=AuditAction.UPDATED
+            )

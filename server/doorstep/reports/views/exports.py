@@ -1,6 +1,5 @@
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
-from typing import cast
 
 from django.http import HttpResponse, HttpResponseBase, StreamingHttpResponse
 from django.urls import reverse
@@ -9,7 +8,6 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework_simplejwt.tokens import Token
 
 from doorstep.core.errors import NotAuthenticatedError, PermissionDeniedError
 from doorstep.core.permissions import IsCoordinator
@@ -40,7 +38,7 @@ class ExportListView(ApiView):
         """Returns a short-lived URL of a CSV file with one row for each visit in the range."""
         data = parse_body(request, ExportWriteSerializer)
         token = issue_export_token(
-            access_token=cast(Token, request.auth),
+            access_token=self.access_token,
             start=data["from"],
             end=data["to"],
             time_zone=data["time_zone"],

@@ -3,31 +3,26 @@ from uuid import UUID
 
 from django.db.models import F, QuerySet
 
-from doorstep.accounts.models import Organisation, Profile
-from doorstep.core.errors import NotFoundError
+from doorstep.accounts.models import Profile
+from doorstep.accounts.selectors import lock_organisation
+from doorstep.core.lookups import get_by_id
 from doorstep.jobs.models import JobSeries
 from doorstep.roster.models import SeriesConflict
 
 
 def get_series(*, coordinator: Profile, series_id: UUID) -> JobSeries:
-    try:
-        return JobSeries.objects.get(org_id=coordinator.org_id, id=series_id)
-    except JobSeries.DoesNotExist as error:
-        raise NotFoundError(f"Series {series_id} does not exist.") from error
+    return get_by_id(JobSeries.objects.filter(org_id=coordinator.org_id), series_id)
 
 
 def lock_series(*, org_id: UUID, series_id: UUID) -> JobSeries:
     # A series writer locks the worker after the series, and `update_worker` does the reverse.
     # Both lock the organisation first, so they cannot deadlock.
-    Organisation.objects.select_for_update(no_key=True).get(id=org_id)
+    lock_organisation(org_id)
     return JobSeries.objects.select_for_update(no_key=True).get(org_id=org_id, id=series_id)
 
 
 def get_series_conflict(*, coordinator: Profile, conflict_id: UUID) -> SeriesConflict:
-    try:
-        return SeriesConflict.objects.get(org_id=coordinator.org_id, id=conflict_id)
-    except SeriesConflict.DoesNotExist as error:
-        raise NotFoundError(f"Series conflict {conflict_id} does not exist.") from error
+    return get_by_id(SeriesConflict.objects.filter(org_id=coordinator.org_id), conflict_id)
 
 
 def get_unresolved_conflict_rows(coordinator: Profile) -> QuerySet[SeriesConflict, Any]:

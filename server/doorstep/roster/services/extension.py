@@ -4,10 +4,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import DatabaseError, transaction
-from django.db.models import F, Q
+from django.db.models import F
 
 from doorstep.core.errors import FieldValidationError
-from doorstep.jobs.models import JobSeries
+from doorstep.jobs.models import JobSeries, build_running_series_filter
 from doorstep.roster.recurrence import (
     Occurrence,
     get_current_date,
@@ -23,9 +23,7 @@ logger = logging.getLogger(__name__)
 
 def extend_all_series() -> None:
     """Book each running series up to its horizon. A repeated or concurrent run adds nothing."""
-    running_series = JobSeries.objects.filter(
-        Q(end_date=None) | Q(end_date__gt=F("generated_until"))
-    )
+    running_series = JobSeries.objects.filter(build_running_series_filter(F("generated_until")))
     for org_id, series_id in running_series.values_list("org_id", "id"):
         try:
             _extend_series(org_id, series_id)

@@ -12,7 +12,7 @@ from django.db import transaction
 
 from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction
-from doorstep.audit.services import apply_changes, record_audit_entry
+from doorstep.audit.services import apply_changes, build_audit_entry
 from doorstep.core.errors import InvalidTransitionError
 from doorstep.jobs.models import Job, JobSeries
 from doorstep.jobs.services.cancellation import cancel_jobs, delete_jobs
@@ -59,14 +59,10 @@ def update_following_jobs(
         series.conflicts.filter(occurrence_date__gte=min(tail.first_date, series.start_date))
     )
     if new_values:
-        record_audit_entry(
-            org_id=series.org_id,
-            author=coordinator,
-            subject_id=series.id,
-            action=AuditAction.UPDATED,
-            old_values=old_values,
-            new_values=new_values,
+        audit_entry = build_audit_entry(
+            series, AuditAction.UPDATED, old_values, new_values, author=coordinator
         )
+        audit_entry.save()
         publish_change(topic="series", ids=[series.id], org_id=series.org_id)
     return series
 
@@ -128,14 +124,22 @@ def _list_edited_occurrences(tail: SeriesTail, definition: SeriesDefinition) -> 
         moved_occurrences = [
             Occurrence(tail.first_date, definition.scheduled_start, definition.scheduled_end)
         ]
-    return moved_occurrences + [item for item in occurrences if item.date not in used_dates]
+    return moved_occurrences + [
+        occurrence for occurrence in occurrences if occurrence.date not in used_dates
+    ]
 
 
 def _replace_jobs(tail: SeriesTail, occurrences: list[Occurrence], coordinator: Profile) -> None:
     jobs_by_date = {job.occurrence_date: job for job in tail.jobs}
-    kept_jobs = {jobs_by_date[item.date]: item for item in occurrences if item.date in jobs_by_date}
+    kept_jobs = {
+        jobs_by_date[occurrence.date]: occurrence
+        for occurrence in occurrences
+        if occurrence.date in jobs_by_date
+    }
     removed_jobs = [job for job in tail.jobs if job not in kept_jobs]
-    new_occurrences = [item for item in occurrences if item.date not in jobs_by_date]
+    new_occurrences = [
+        occurrence for occurrence in occurrences if occurrence.date not in jobs_by_date
+    ]
 
     delete_jobs(removed_jobs, coordinator=coordinator)
     # These dates left the pattern, so a later edit that restores their weekday may book them.

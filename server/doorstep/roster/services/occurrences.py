@@ -5,8 +5,8 @@ from typing import Any
 from uuid import UUID
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import apply_changes, record_audit_entries
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import apply_changes, build_audit_entry, record_audit_entries
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import Job, JobSeries
 from doorstep.jobs.services.availability import (
@@ -16,9 +16,9 @@ from doorstep.jobs.services.availability import (
 )
 from doorstep.jobs.services.booking import EDITABLE_FIELDS, build_former_worker_ids, create_jobs
 from doorstep.jobs.services.changes import save_job_changes
+from doorstep.jobs.services.checklist import replace_task_labels
 from doorstep.roster.errors import SeriesOverlapError
 from doorstep.roster.recurrence import Occurrence
-from doorstep.roster.services.checklists import replace_checklists
 
 
 def find_overlaps(
@@ -32,10 +32,16 @@ def find_overlaps(
     lock_bookable_worker(org_id=series.org_id, worker_id=series.worker_id)
     conflicting_jobs = find_conflicting_jobs(
         worker_id=series.worker_id,
-        intervals=[(item.scheduled_start, item.scheduled_end) for item in occurrences],
+        intervals=[
+            (occurrence.scheduled_start, occurrence.scheduled_end) for occurrence in occurrences
+        ],
         excluded_job_ids=excluded_job_ids,
     )
-    return {item: job for item, job in zip(occurrences, conflicting_jobs, strict=True) if job}
+    return {
+        occurrence: job
+        for occurrence, job in zip(occurrences, conflicting_jobs, strict=True)
+        if job
+    }
 
 
 def reserve_occurrences(
@@ -44,7 +50,10 @@ def reserve_occurrences(
     """Ensure that all `occurrences` can be booked, and stay so until the transaction ends."""
     if overlaps := find_overlaps(series, occurrences, excluded_job_ids):
         raise SeriesOverlapError(
-            [{"date": item.date, "conflicting_job": job} for item, job in overlaps.items()]
+            [
+                {"date": occurrence.date, "conflicting_job": job}
+                for occurrence, job in overlaps.items()
+            ]
         )
     if not occurrences:
         message = "weekdays, end_date and skipped_dates leave no date to book."
@@ -75,7 +84,7 @@ def update_occurrence_jobs(
 
     Jobs and tasks keep their ids, which a phone without signal may still refer to.
     """
-    old_labels = replace_checklists(occurrences_by_job.keys(), series.task_labels)
+    old_labels = replace_task_labels(occurrences_by_job.keys(), series.task_labels)
     audit_entries = {}
     for job, occurrence in occurrences_by_job.items():
         job.former_worker_ids = build_former_worker_ids(job, series.worker_id)
@@ -83,13 +92,8 @@ def update_occurrence_jobs(
         if job in old_labels:
             old_values["tasks"], new_values["tasks"] = old_labels[job], series.task_labels
         if new_values:
-            audit_entries[job] = AuditEntry(
-                org_id=job.org_id,
-                author=coordinator,
-                subject_id=job.id,
-                action=AuditAction.UPDATED,
-                old_values=old_values,
-                new_values=new_values,
+            audit_entries[job] = build_audit_entry(
+                job, AuditAction.UPDATED, old_values, new_values, author=coordinator
             )
     changed_jobs = list(audit_entries)
     Job.objects.bulk_update(changed_jobs, [*EDITABLE_FIELDS, "former_worker_ids"])

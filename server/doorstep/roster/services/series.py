@@ -2,12 +2,12 @@ from datetime import date
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import record_audit_entries, record_audit_entry
-from doorstep.jobs.models import JobSeries
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import build_audit_entry, record_audit_entries
+from doorstep.jobs.models import JobSeries, build_running_series_filter
 from doorstep.live.publishing import publish_change
 from doorstep.roster.definition import SeriesDefinition, build_series_values
 from doorstep.roster.recurrence import get_current_date, get_horizon_date, list_occurrences
@@ -31,33 +31,30 @@ def create_series(
 
     series.save(force_insert=True)
     create_occurrence_jobs(series, occurrences, author=coordinator)
-    record_audit_entry(
-        org_id=series.org_id,
-        author=coordinator,
-        subject_id=series.id,
-        action=AuditAction.CREATED,
-        old_values={},
-        new_values=field_values,
+    audit_entry = build_audit_entry(
+        series, AuditAction.CREATED, {}, field_values, author=coordinator
     )
+    audit_entry.save()
     return series
 
 
 def end_series(candidates: QuerySet[JobSeries], *, end_date: date, coordinator: Profile) -> None:
     """Set `end_date` on those of `candidates` that would run longer. No job changes."""
-    running_series = candidates.filter(Q(end_date=None) | Q(end_date__gt=end_date))
-    old_end_dates = dict(
-        running_series.select_for_update(no_key=True).order_by("id").values_list("id", "end_date")
+    running_series = list(
+        candidates.filter(build_running_series_filter(end_date))
+        .select_for_update(no_key=True)
+        .order_by("id")
     )
-    JobSeries.objects.filter(id__in=old_end_dates).update(end_date=end_date)
     record_audit_entries(
-        AuditEntry(
-            org_id=coordinator.org_id,
+        build_audit_entry(
+            series,
+            AuditAction.UPDATED,
+            {"end_date": series.end_date},
+            {"end_date": end_date},
             author=coordinator,
-            subject_id=series_id,
-            action=AuditAction.UPDATED,
-            old_values={"end_date": old_end_date},
-            new_values={"end_date": end_date},
         )
-        for series_id, old_end_date in old_end_dates.items()
+        for series in running_series
     )
-    publish_change(topic="series", ids=old_end_dates, org_id=coordinator.org_id)
+    series_ids = [series.id for series in running_series]
+    JobSeries.objects.filter(id__in=series_ids).update(end_date=end_date)
+    publish_change(topic="series", ids=series_ids, org_id=coordinator.org_id)

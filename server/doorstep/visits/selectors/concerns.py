@@ -4,15 +4,12 @@ from uuid import UUID
 from django.db.models import Exists, F, OuterRef, QuerySet
 
 from doorstep.accounts.models import Profile
-from doorstep.core.errors import NotFoundError
+from doorstep.core.lookups import get_by_id
 from doorstep.visits.models import VisitNote
 
 
 def get_concern(*, coordinator: Profile, concern_id: UUID) -> VisitNote:
-    concern = _get_concerns(coordinator).filter(id=concern_id).first()
-    if concern is None:
-        raise NotFoundError(f"Concern {concern_id} does not exist.")
-    return concern
+    return get_by_id(_get_concerns(coordinator), concern_id)
 
 
 def get_open_concern_rows(coordinator: Profile) -> QuerySet[VisitNote, Any]:

@@ -5,8 +5,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from doorstep.accounts.models import Profile
-from doorstep.audit.models import AuditAction, AuditEntry
-from doorstep.audit.services import record_audit_entries
+from doorstep.audit.models import AuditAction
+from doorstep.audit.services import build_audit_entry, record_audit_entries
 from doorstep.core.errors import FieldValidationError, InvalidTransitionError, NotFoundError
 from doorstep.jobs.models import Job
 from doorstep.jobs.services.changes import save_job_changes
@@ -78,13 +78,12 @@ def _save_reviews(
     new_values = {"review": review, "review_comment": review_comment}
     VisitEvent.objects.filter(id__in=event_ids).update(**new_values)
     record_audit_entries(
-        AuditEntry(
-            org_id=event.org_id,
+        build_audit_entry(
+            event.job,
+            AuditAction.REVIEWED,
+            {"review": event.review, "review_comment": event.review_comment},
+            {"event_id": event.id, "event_kind": event.kind, **new_values},
             author=coordinator,
-            subject_id=event.job_id,
-            action=AuditAction.REVIEWED,
-            old_values={"review": event.review, "review_comment": event.review_comment},
-            new_values={"event_id": event.id, "event_kind": event.kind, **new_values},
         )
         for event in events
     )

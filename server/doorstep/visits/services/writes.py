@@ -13,7 +13,7 @@ from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import Job, JobStatus
-from doorstep.jobs.services.changes import audit_job_changes, save_job_changes
+from doorstep.jobs.services.changes import save_audited_job_changes, save_job_changes
 from doorstep.live.publishing import publish_change
 from doorstep.visits.errors import UnassignedJobError
 
@@ -32,24 +32,26 @@ def lock_job_for_visit_write(
     An error names the request field `field_name`.
     """
     jobs = Job.objects.filter(id=job_id, org_id=sender.org_id).select_related("client").lock_rows()
-    if jobs and (
-        sender.id in jobs[0].assignee_ids or (allow_coordinator and sender.is_coordinator)
-    ):
-        return jobs[0]
-    raise UnassignedJobError(field_name)
+    is_assignee = any(sender.id in job.assignee_ids for job in jobs)
+    is_allowed_coordinator = allow_coordinator and sender.is_coordinator
+    if not jobs or not (is_assignee or is_allowed_coordinator):
+        raise UnassignedJobError(field_name)
+    return jobs[0]
 
 
 def find_replay(
     records: Manager[Any], *, record_id: UUID, sender: Profile, sender_column: str = "author_id"
 ) -> WriteResult | None:
     """Call this under the job's lock, so that concurrent requests with one id insert once."""
-    for job_id, sender_id in records.filter(id=record_id).values_list("job_id", sender_column):
-        if sender_id != sender.id:
-            raise FieldValidationError("id", "Another sender has used this id.", "unique")
-        # The process that stored the record may have died before it could publish the change.
-        publish_change(topic="job", ids=[job_id], org_id=sender.org_id)
-        return WriteResult(job_id, is_replay=True)
-    return None
+    stored_row = records.filter(id=record_id).values_list("job_id", sender_column).first()
+    if stored_row is None:
+        return None
+    job_id, sender_id = stored_row
+    if sender_id != sender.id:
+        raise FieldValidationError("id", "Another sender has used this id.", "unique")
+    # The process that stored the record may have died before it could publish the change.
+    publish_change(topic="job", ids=[job_id], org_id=sender.org_id)
+    return WriteResult(job_id, is_replay=True)
 
 
 def finish_visit_write(job: Job, *, sender: Profile, **field_values: Any) -> WriteResult:
@@ -59,6 +61,7 @@ def finish_visit_write(job: Job, *, sender: Profile, **field_values: Any) -> Wri
         field_values = {"deleted_at": None, "status": JobStatus.CANCELLED}
     if field_values:
         action = AuditAction.RESTORED if job.deleted_at else AuditAction.UPDATED
-        audit_job_changes([job], field_values, author=sender, action=action)
-    save_job_changes([job], **field_values)
+        save_audited_job_changes([job], field_values, author=sender, action=action)
+    else:
+        save_job_changes([job])
     return WriteResult(job.id, is_replay=False)
