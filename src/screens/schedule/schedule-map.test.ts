@@ -3,18 +3,33 @@ import { buildScheduleMap } from './schedule-map';
 
 const unlocatedJob = buildJob({ client: buildClient({ has_confirmed_location: false }) });
 
-it('numbers a pin by its position in a list with cancelled and unlocated jobs', () => {
+it('counts unlocated jobs, but not cancelled ones, in the number of a pin', () => {
   const jobs = [buildJob({ status: 'cancelled' }), unlocatedJob, buildJob()];
 
   expect(buildScheduleMap(jobs, jobs)?.markers).toMatchObject([
-    { label: '3', variant: 'upcoming' },
+    { label: '2', variant: 'upcoming' },
   ]);
 });
 
-it('shows only the next job of several at one home', () => {
+it('shows the jobs at one home side by side, in list order', () => {
   const jobs = [buildJob({ status: 'completed' }), buildJob(), buildJob()];
 
-  expect(buildScheduleMap(jobs, jobs)?.markers).toMatchObject([{ label: '2' }]);
+  const markers = buildScheduleMap(jobs, jobs)?.markers ?? [];
+
+  expect(markers.map(({ label }) => label)).toEqual(['1', '2', '3']);
+  expect(new Set(markers.map(({ coordinates }) => coordinates.lng)).size).toBe(3);
+});
+
+it('keeps the coordinates of pins that do not cover each other', () => {
+  const coordinates = [
+    { lat: -37.77, lng: 144.96 },
+    { lat: -37.77, lng: 145.03 },
+  ];
+  const jobs = coordinates.map(fields => buildJob({ client: buildClient(fields) }));
+
+  const markers = buildScheduleMap(jobs, jobs)?.markers;
+
+  expect(markers?.map(marker => marker.coordinates)).toEqual(coordinates);
 });
 
 it("centres an empty day on another day's job", () => {
