@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { ReduceMotionContext } from './motion';
 import { createTheme, type ThemePreference } from './theme';
@@ -15,7 +15,11 @@ export function ThemeProvider({ preference, isLarge, children }: ThemeProviderPr
   const systemScheme = useColorScheme();
   const isMotionReduced = useSystemReduceMotion();
   const isDark = (preference === 'system' ? systemScheme : preference) !== 'light';
-  const theme = useMemo(() => createTheme({ isDark, isLarge }), [isDark, isLarge]);
+  const dimensions = useWindowDimensions();
+  const theme = useMemo(
+    () => createTheme({ isDark, isLarge }, dimensions),
+    [dimensions, isDark, isLarge],
+  );
 
   return (
     <ThemeContext value={theme}>

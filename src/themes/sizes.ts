@@ -1,4 +1,6 @@
 export const LARGE_CONTROLS_SCALE = 1.3;
+/** Above this scale an icon would not fit its button or circle. */
+const MAX_ICON_SCALE = 1.5;
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, page: 16 };
 
@@ -23,22 +25,31 @@ export interface Sizes {
   avatar: Record<AvatarSize, number>;
 }
 
-export const regularSizes: Sizes = {
+const regularSizes: Omit<Sizes, 'icon'> = {
   tapTarget: 48,
   control: 56,
   row: 52,
   actionButton: 72,
   divider: 1,
   outline: 1.5,
-  icon: { xs: 14, sm: 18, md: 20, lg: 24, xl: 48 },
   avatar: { sm: 40, md: 48, lg: 72 },
 };
 
-export const largeSizes: Sizes = {
+const largeSizes: Omit<Sizes, 'icon'> = {
   ...regularSizes,
   tapTarget: 56,
   control: 64,
   row: 64,
-  icon: { xs: 18, sm: 23, md: 26, lg: 31, xl: 62 },
   avatar: { sm: 48, md: 56, lg: 80 },
 };
+
+/** `textScale` is the product of the large controls scale and the system font scale. */
+export function createSizes(isLarge: boolean, textScale: number): Sizes {
+  const iconScale = Math.min(Math.max(textScale, 1), MAX_ICON_SCALE);
+  const scaleIcon = (size: number): number => Math.round(size * iconScale);
+
+  return {
+    ...(isLarge ? largeSizes : regularSizes),
+    icon: { xs: scaleIcon(14), sm: scaleIcon(18), md: scaleIcon(20), lg: scaleIcon(24), xl: 48 },
+  };
+}

@@ -1,9 +1,11 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { createTheme, type Theme } from './theme';
 
-export const ThemeContext = createContext<Theme>(createTheme({ isDark: true, isLarge: false }));
+export const ThemeContext = createContext<Theme>(
+  createTheme({ isDark: true, isLarge: false }, Dimensions.get('window')),
+);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -1,14 +1,13 @@
+import type { ScaledSize } from 'react-native';
+
 import { type Colors, darkColors, lightColors } from './colors';
 import { darkMapColors, lightMapColors, type MapColors } from './map-colors';
-import {
-  LARGE_CONTROLS_SCALE,
-  largeSizes,
-  radii,
-  regularSizes,
-  type Sizes,
-  spacing,
-} from './sizes';
+import { createSizes, LARGE_CONTROLS_SCALE, radii, type Sizes, spacing } from './sizes';
 import { createTypeScale, type TypeScale } from './typography';
+
+// Window dimensions in points, divided by the scale of the text.
+const NARROW_WINDOW_WIDTH = 260;
+const SHORT_WINDOW_HEIGHT = 600;
 
 export type ThemePreference = 'system' | 'dark' | 'light';
 
@@ -17,6 +16,12 @@ export interface Theme {
   isLarge: boolean;
   /** Multiplier for type and icons, applied on top of the system font scale. */
   scale: number;
+  /** The system font scale. */
+  fontScale: number;
+  /** A line holds so few words that decorative icons give their space to the text. */
+  isNarrow: boolean;
+  /** The window holds so few lines that illustrations and spacing shrink. */
+  isShort: boolean;
   colors: Colors;
   mapColors: MapColors;
   typography: TypeScale;
@@ -25,16 +30,23 @@ export interface Theme {
   radii: typeof radii;
 }
 
-export function createTheme({ isDark, isLarge }: Pick<Theme, 'isDark' | 'isLarge'>): Theme {
+export function createTheme(
+  { isDark, isLarge }: Pick<Theme, 'isDark' | 'isLarge'>,
+  { width, height, fontScale }: ScaledSize,
+): Theme {
   const scale = isLarge ? LARGE_CONTROLS_SCALE : 1;
+  const textScale = scale * fontScale;
   return {
     isDark,
     isLarge,
     scale,
+    fontScale,
+    isNarrow: width / textScale < NARROW_WINDOW_WIDTH,
+    isShort: height / textScale < SHORT_WINDOW_HEIGHT,
     colors: isDark ? darkColors : lightColors,
     mapColors: isDark ? darkMapColors : lightMapColors,
     typography: createTypeScale(scale),
-    sizes: isLarge ? largeSizes : regularSizes,
+    sizes: createSizes(isLarge, textScale),
     spacing,
     radii,
   };

@@ -45,7 +45,7 @@ export function PillButton({
   'aria-label': accessibleName = label,
   style,
 }: PillButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const styles = useStyles();
   const { background, foreground } = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
 
@@ -68,7 +68,7 @@ export function PillButton({
         ]}
       >
         {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-        {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+        {!isBusy && !isNarrow && icon && <Icon icon={icon} color={foreground} />}
         <Typography
           variant={isCompact ? 'body' : 'button'}
           weight="bold"

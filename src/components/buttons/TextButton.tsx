@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
 import { radii, spacing } from '../../themes/sizes';
+import { useTheme } from '../../themes/theme-context';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Typography } from '../texts/Typography';
 import { BasePressable, type BasePressableProps } from './BasePressable';
@@ -27,6 +28,7 @@ export function TextButton({
   'aria-label': accessibleName = label,
   style,
 }: TextButtonProps): ReactElement {
+  const { isNarrow } = useTheme();
   const labelColor = isDisabled ? 'textSecondary' : color;
 
   return (
@@ -36,7 +38,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      {icon && <Icon icon={icon} size={isCompact ? 'sm' : 'md'} color={labelColor} />}
+      {!isNarrow && icon && <Icon icon={icon} size={isCompact ? 'sm' : 'md'} color={labelColor} />}
       <Typography
         variant={isCompact ? 'label' : 'body'}
         weight="bold"

@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: 0,
-    paddingStart: spacing.md + spacing.xxs,
-    paddingEnd: spacing.xs,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.xxs,
     paddingVertical: spacing.sm + spacing.xxs,
   },
 });

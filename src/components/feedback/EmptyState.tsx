@@ -1,13 +1,16 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../themes/sizes';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import type { Tone } from '../../themes/tones';
 import { PillButton } from '../buttons/PillButton';
 import type { IconComponent } from '../icons/Icon';
 import { IconCircle } from '../icons/IconCircle';
 import { Column } from '../layout/Column';
 import { Typography } from '../texts/Typography';
+
+/** At the default text size. Centred lines that are longer tend to leave one word on the last. */
+const MAX_TEXT_WIDTH = 280;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -27,10 +30,13 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useTheme();
+  const styles = useStyles();
+
   return (
     <View style={styles.container}>
-      <Column align="center" gap="lg" style={styles.summary}>
-        <IconCircle icon={icon} tone={tone} size="xl" />
+      <Column align="center" gap={isShort ? 'md' : 'xl'}>
+        <IconCircle icon={icon} tone={tone} size={isShort ? 'md' : 'xl'} />
         <View style={styles.text}>
           <Typography role="heading" variant="title" align="center">
             {title}
@@ -48,13 +54,12 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ fontScale, isShort, scale, spacing }) => ({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xxl,
-    paddingVertical: spacing.xl,
+    gap: isShort ? spacing.lg : spacing.xxl,
+    paddingVertical: isShort ? spacing.sm : spacing.xl,
   },
-  summary: { paddingHorizontal: spacing.lg },
-  text: { alignSelf: 'stretch', gap: spacing.xs },
-});
+  text: { width: '100%', maxWidth: MAX_TEXT_WIDTH * scale * fontScale, gap: spacing.xs },
+}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useTheme } from '../../themes/theme-context';
 import type { Tone } from '../../themes/tones';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import type { IconComponent } from '../icons/Icon';
@@ -17,13 +18,14 @@ interface PanelHeadingProps {
 
 /** Announces `title` to screen readers whenever it changes. */
 export function PanelHeading({ icon, tone, title, message }: PanelHeadingProps): ReactElement {
+  const { isNarrow, isShort } = useTheme();
   useAnnouncement(title);
 
   return (
     <Row gap="md" align="flex-start">
-      <IconCircle icon={icon} tone={tone} />
+      {!isNarrow && <IconCircle icon={icon} tone={tone} />}
       <Column isFlexible>
-        <Typography role="heading" variant="title">
+        <Typography role="heading" variant={isShort ? 'heading' : 'title'}>
           {title}
         </Typography>
         <Typography variant="label" color="textSecondary">

@@ -143,6 +143,7 @@ export function DropdownList<Value extends string>({
       activeColor={colors.surface}
       backgroundColor={colors.backdrop}
       style={styles.trigger}
+      itemContainerStyle={styles.item}
       selectedTextProps={{ style: styles.triggerText }}
       // A searchable list has a fixed height, which keeps its first results above the keyboard.
       containerStyle={[
@@ -155,7 +156,8 @@ export function DropdownList<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  item: { borderTopWidth: sizes.divider, borderColor: colors.divider },
   trigger: { height: 0 },
   triggerText: { display: 'none' },
   panel: { position: 'absolute', left: 0, bottom: 0, width: '100%', paddingTop: spacing.md },

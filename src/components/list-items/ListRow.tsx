@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
@@ -48,12 +48,15 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { scale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, scale } = useTheme();
   const styles = useStyles();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={iconColor} />}
+      {icon && (
+        <View style={children ? styles.titleLine : undefined}>
+          <Icon icon={icon} color={iconColor} />
+        </View>
+      )}
       {leading}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * scale * fontScale }]}>
@@ -90,7 +93,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ fontScale, sizes, spacing, typography }) => ({
   row: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -104,8 +107,12 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
+  },
+  titleLine: {
+    minHeight: typography.body.lineHeight * fontScale,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
   },
   text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -37,7 +37,7 @@ export function TimelineRow({
         <IconCircle icon={icon} tone={tone} size="sm" />
         {!isLast && <View style={styles.connector} />}
       </Column>
-      <Column isFlexible gap="sm" style={!isLast && styles.spaced}>
+      <Column isFlexible style={!isLast && styles.spaced}>
         <View style={styles.heading}>
           <Row isWrapping justify="space-between">
             <Typography weight="bold">{title}</Typography>
@@ -48,12 +48,12 @@ export function TimelineRow({
             )}
           </Row>
           {subtitle !== undefined && (
-            <Typography variant="label" color="textSecondary">
+            <Typography variant="label" color="textSecondary" style={styles.subtitle}>
               {subtitle}
             </Typography>
           )}
         </View>
-        {children}
+        <Column gap="sm">{children}</Column>
       </Column>
     </Row>
   );
@@ -62,5 +62,6 @@ export function TimelineRow({
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   connector: { flex: 1, width: spacing.xxs, backgroundColor: colors.divider },
   heading: { minHeight: sizes.avatar.sm, justifyContent: 'center' },
+  subtitle: { marginBottom: spacing.xs },
   spaced: { paddingBottom: spacing.lg },
 }));

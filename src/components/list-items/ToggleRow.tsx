@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(({ colors, radii, scale }) => ({
     width: THUMB_DIAMETER * scale + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radii.full,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.toggleTrack,
   },
   checkedTrack: { backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },

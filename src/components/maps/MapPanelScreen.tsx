@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import type { MapViewProps } from '../../device/map-view';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
@@ -39,7 +39,7 @@ export function MapPanelScreen({
   const bottomInset = radii.sheet + (mapAction ? sizes.control : 0);
   const [mapHeight, setMapHeight] = useState(Number.POSITIVE_INFINITY);
   // In less space, the pins would be drawn under the header's text.
-  const isMapHidden = mapHeight - headerHeight - bottomInset < MIN_VISIBLE_MAP_HEIGHT;
+  const hasSpaceForPins = mapHeight - headerHeight - bottomInset >= MIN_VISIBLE_MAP_HEIGHT;
 
   return (
     <KeyboardAvoidingView
@@ -55,12 +55,10 @@ export function MapPanelScreen({
         style={[styles.map, { minHeight: headerHeight + bottomInset }]}
         onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
       >
-        <View
-          aria-hidden={isMapHidden}
-          style={[StyleSheet.absoluteFill, isMapHidden && styles.hidden]}
-        >
-          <MapSurface {...map} insets={{ top: headerHeight, bottom: bottomInset }} />
-        </View>
+        <MapSurface
+          {...(hasSpaceForPins ? map : removeMapContent(map))}
+          insets={{ top: headerHeight, bottom: bottomInset }}
+        />
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
       <BottomPanel footer={footer} scrollRef={scrollRef}>
@@ -70,10 +68,23 @@ export function MapPanelScreen({
   );
 }
 
+/** Returns the streets around the first marker, with nothing drawn on them. */
+function removeMapContent({
+  accessibilityLabel,
+  markers,
+  fallbackCenter,
+}: MapViewProps): MapViewProps {
+  return {
+    accessibilityLabel,
+    markers: [],
+    fitKey: 'empty',
+    fallbackCenter: markers[0]?.coordinates ?? fallbackCenter,
+  };
+}
+
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // The map continues behind the panel's rounded corners.
   map: { flexGrow: 1, marginBottom: -radii.sheet },
-  hidden: { opacity: 0 },
   mapAction: { position: 'absolute', right: spacing.page, bottom: radii.sheet + spacing.md },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
 import { spacing } from '../../themes/sizes';
+import { useTheme } from '../../themes/theme-context';
 import type { FontWeight } from '../../themes/typography';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Typography } from './Typography';
@@ -28,9 +29,13 @@ export function IconText({
   style,
   ...viewProps
 }: IconTextProps): ReactElement {
+  const { fontScale, typography } = useTheme();
+
   return (
     <View {...viewProps} style={[styles.row, isCentered && styles.centered, style]}>
-      <Icon icon={icon} size={ICON_SIZES[variant]} color={color} />
+      <View style={[styles.firstLine, { minHeight: typography[variant].lineHeight * fontScale }]}>
+        <Icon icon={icon} size={ICON_SIZES[variant]} color={color} />
+      </View>
       <Typography variant={variant} color={color} weight={weight}>
         {text}
       </Typography>
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
   },
+  firstLine: { alignSelf: 'flex-start', justifyContent: 'center' },
   centered: { justifyContent: 'center' },
 });

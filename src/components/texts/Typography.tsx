@@ -21,10 +21,14 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps): ReactElement {
-  const { colors, typography } = useTheme();
+  const { colors, fontScale, typography } = useTheme();
+  // As in the system's own text styles, a title grows by the same number of points as body text.
+  const bodyRatio = typography.body.fontSize / typography[variant].fontSize;
+  const maxFontScale = fontScale > 1 && bodyRatio < 1 ? 1 + (fontScale - 1) * bodyRatio : undefined;
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles.text,

@@ -48,6 +48,7 @@ export function NotchedTabBar({
 
   return (
     <View style={styles.container}>
+      <View style={styles.ring} />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <TabBarBackground />
         {items.slice(0, notchIndex)}
@@ -59,12 +60,23 @@ export function NotchedTabBar({
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   // The container overlaps the screen, so that the whole action button is inside its bounds.
   container: {
     marginTop: -sizes.actionButton / 2,
     paddingTop: sizes.actionButton / 2,
     pointerEvents: 'box-none',
+  },
+  // Separates the action button from content of the same colour that scrolls beneath it.
+  ring: {
+    position: 'absolute',
+    top: -spacing.xs,
+    alignSelf: 'center',
+    width: sizes.actionButton + 2 * spacing.xs,
+    height: sizes.actionButton + 2 * spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
   },
   bar: { flexDirection: 'row' },
   notchSpace: { width: sizes.actionButton + spacing.lg },

@@ -12,10 +12,12 @@ import { changeProfileSettings } from '../../redux/session/profile-thunks';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { SignInForm } from './SignInForm';
 
+const SMALL_LOGO_SIZE = 56;
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const dispatch = useAppDispatch();
-  const { isLarge, sizes, spacing } = useTheme();
+  const { isLarge, isShort, sizes, spacing } = useTheme();
   const styles = useStyles();
   // Keeps the password field and the submit button above the keyboard.
   const inputClearance = 2 * sizes.control + 3 * spacing.lg;
@@ -24,7 +26,7 @@ export function SignInScreen(): ReactElement {
     <ScrollScreen contentStyle={styles.content} inputClearance={inputClearance}>
       <View style={styles.main}>
         <View style={styles.brand}>
-          <Logo />
+          <Logo size={isShort ? SMALL_LOGO_SIZE : undefined} />
           <Typography role="heading" variant="display" align="center" style={styles.title}>
             {t('common:appName')}
           </Typography>
@@ -45,9 +47,14 @@ export function SignInScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ isLarge, spacing }) => ({
-  content: { paddingHorizontal: isLarge ? 0 : spacing.lg },
-  main: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl, paddingTop: spacing.xl },
+const useStyles = createThemedStyles(({ isLarge, isShort, spacing }) => ({
+  content: { paddingHorizontal: isLarge || isShort ? 0 : spacing.lg },
+  main: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: isShort ? spacing.lg : spacing.xxl,
+    paddingTop: spacing.lg,
+  },
   brand: { alignItems: 'center' },
-  title: { marginTop: spacing.xl },
+  title: { marginTop: isShort ? spacing.sm : spacing.xl },
 }));

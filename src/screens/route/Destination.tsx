@@ -9,16 +9,18 @@ import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { Job } from '../../services/api/generated/types.gen';
+import { useTheme } from '../../themes/theme-context';
 import { describeTime } from '../schedule/schedule-wording';
 
 export function Destination({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('route');
+  const { isNarrow } = useTheme();
   const { today } = useSchedule();
   const time = describeTime(job.scheduled_start, today, useFormatters());
 
   return (
     <Row gap="md">
-      <IconCircle icon={House} />
+      {!isNarrow && <IconCircle icon={House} />}
       <Column isFlexible>
         <Typography weight="bold">{t('destination', { name: job.client.name, time })}</Typography>
         <Typography selectable variant="label" color="textSecondary">

@@ -6,6 +6,7 @@ import { FloatingHeader } from '../../components/headers/FloatingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { MapSurface } from '../../components/maps/MapSurface';
 import { useDevice } from '../../device/device-context';
+import { useSchedule } from '../../hooks/useSchedule';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { SyncBanner } from '../shared/SyncBanner';
 import type { ScheduleMap } from './schedule-map';
@@ -29,13 +30,15 @@ export function ScheduleLayout({
 }: ScheduleLayoutProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { MapView } = useDevice();
-  const { isLarge, radii } = useTheme();
-  const { fontScale, height } = useWindowDimensions();
+  const { isLoading } = useSchedule();
+  const { fontScale, isLarge, radii } = useTheme();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
   const [headerHeight, setHeaderHeight] = useState(0);
   const hasSpaceForMap = !isLarge && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_MAP;
 
-  if (map === null || MapView === null || !hasSpaceForMap) {
+  // The map's space is reserved while loading, so that the list does not move when the jobs arrive.
+  if ((map === null && !isLoading) || MapView === null || !hasSpaceForMap) {
     return (
       <Screen header={header} banner={<SyncBanner />}>
         {children}
@@ -53,19 +56,23 @@ export function ScheduleLayout({
         </FloatingHeader>
       }
     >
-      <MapSurface
-        {...map}
-        accessibilityLabel={t('mapLabel')}
-        height={headerHeight + VISIBLE_MAP_HEIGHT + radii.sheet}
-        insets={{ top: headerHeight, bottom: radii.sheet }}
-        onMarkerPress={onMarkerPress}
-      />
+      <View style={[styles.map, { height: headerHeight + VISIBLE_MAP_HEIGHT + radii.sheet }]}>
+        {map && (
+          <MapSurface
+            {...map}
+            accessibilityLabel={t('mapLabel')}
+            insets={{ top: headerHeight, bottom: radii.sheet }}
+            onMarkerPress={onMarkerPress}
+          />
+        )}
+      </View>
       <View style={styles.sheet}>{children}</View>
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, mapColors, radii, spacing }) => ({
+  map: { backgroundColor: mapColors.land },
   sheet: {
     flex: 1,
     marginTop: -radii.sheet,

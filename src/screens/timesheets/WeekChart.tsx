@@ -64,6 +64,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surfaceElevated,
   },
-  unresolved: { backgroundColor: colors.warning },
+  unresolved: { backgroundColor: colors.warningFill },
   verified: { backgroundColor: colors.primary },
 }));
