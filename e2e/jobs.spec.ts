@@ -38,7 +38,7 @@ test(
     await fillNewJob(phone, '09:30');
 
     await expect(phone.page.getByRole('alert')).toHaveText(
-      /Maya already has a job then\s*Margaret Hale, 9:00 – 10:00\sam/,
+      /Maya already has a job then\s*Margaret Hale, 9:00\s– 10:00\sam/,
     );
     await expect(phone.page.getByRole('button', { name: 'Save job' })).toBeDisabled();
 
@@ -236,7 +236,7 @@ for (const { timezoneId, utcOffset, time, label } of LOCAL_DAY_CASES) {
       await expect(phone.page.getByRole('button', { name: `Start, ${label}` })).toBeVisible();
       const { page: workerPage } = await openPhone(worker, { time: noon });
       await expect(workerPage.getByRole('tab', { name: 'has jobs' })).toHaveAccessibleName(
-        /Wednesday 10 February/,
+        /Wednesday 10\sFebruary/,
       );
     });
   });

@@ -32,7 +32,7 @@ test('an invitation offers a password once, and Settings offers it afterwards', 
 }) => {
   const { link } = await inviteWorker(coordinator, 'Noor Haddad');
   const phone = await openPhone(null, { link });
-  await expectHeading(phone, 'Welcome, Noor Haddad');
+  await expectHeading(phone, 'Welcome, Noor');
 
   await phone.pressButton('Not now');
   await phone.suspendApp();

@@ -27,8 +27,8 @@ function expectReminderTimes(phone: Phone, times: (Date | number)[]) {
 function expectShownTexts(phone: Phone, texts: string[]) {
   return expect
     .poll(async () =>
-      (await phone.getDeviceState()).shownNotifications.map(
-        ({ title, body }) => `${title}: ${body}`,
+      (await phone.getDeviceState()).shownNotifications.map(({ title, body }) =>
+        `${title}: ${body}`.replace(/\s/g, ' '),
       ),
     )
     .toEqual(texts);

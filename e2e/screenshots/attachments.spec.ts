@@ -63,7 +63,7 @@ test('signing, and unsent attachments', async ({ coordinator, worker, openPhone 
   await expect(phone.page.getByText('Photo added')).toBeHidden();
   await captureState(phone, 'signature-empty');
   await phone.pressButton('Save signature');
-  await expectText(phone, 'Please sign in the box.');
+  await expectText(phone, 'Please sign inside the box.');
   await captureState(phone, 'signature-invalid');
   await drawSignature(phone);
   await captureState(phone, 'signature');

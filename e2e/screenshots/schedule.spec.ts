@@ -213,3 +213,16 @@ test('missed, cancelled and late jobs', async ({ coordinator, worker, openPhone 
   await openJobDetail(phone, missedJob);
   await captureWithText(phone, 'This job was marked as missed', 'job-detail-missed');
 });
+
+test('job outside the cached days', async ({ coordinator, worker, openPhone }) => {
+  const job = await createJob(coordinator, { worker, start: getLocalTime('09:00', 20) });
+  const phone = await openPhone(worker);
+  await phone.failRequests('/jobs');
+  const releaseRequests = await phone.stallRequests('/jobs');
+  await phone.openLink(`doorstep://jobs/${job.id}`);
+  await phone.page.getByRole('heading', { name: 'Job', exact: true }).waitFor();
+  await captureState(phone, 'job-detail-loading');
+
+  await releaseRequests();
+  await captureWithText(phone, 'Try again', 'job-detail-error');
+});

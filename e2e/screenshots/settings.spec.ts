@@ -26,7 +26,7 @@ test('settings', async ({ worker, openPhone }) => {
   await toggleSetting(phone, 'App lock');
   await expectHeading(phone, 'Set a screen lock first');
   await captureState(phone, 'settings-no-screen-lock');
-  await phone.pressButton('Done');
+  await phone.pressButton('OK');
 
   await phone.pressButton('Change password');
   await captureState(phone, 'password-change');

@@ -55,7 +55,7 @@ test('sign-in', async ({ worker, openPhone }) => {
     current_password: worker.password,
     new_password: randomUUID(),
   });
-  await expectText(phone, 'You have been signed out.');
+  await expectText(phone, "You've been signed out.");
   await captureState(phone, 'sign-in-session-expired');
 });
 

@@ -138,5 +138,5 @@ test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
   await phone.pressButton("I'm still here");
   await phone.pressButton(/Tuan Pham/);
   await phone.pressButton('Check in');
-  await captureText(phone, 'check-in-other-visit-open', 'Finish that visit before');
+  await captureText(phone, 'check-in-other-visit-open', 'Check out first');
 });

@@ -36,9 +36,7 @@ export function CameraFailureSheet({ failure, onClose }: CameraFailureSheetProps
         isVisible={failure === 'failed'}
         title={t('cameraFailed.title')}
         message={t('cameraFailed.message')}
-        footer={
-          <PillButton variant="secondary" label={t('cameraFailed.dismiss')} onPress={onClose} />
-        }
+        footer={<PillButton variant="secondary" label={t('common:actions.ok')} onPress={onClose} />}
         onClose={onClose}
       />
     </>

@@ -97,6 +97,7 @@ export function PhotoReview({ draft, onRetake }: PhotoReviewProps): ReactElement
         title={t('discardPhoto.title')}
         message={t('discardPhoto.message')}
         confirmLabel={t('discardPhoto.confirm')}
+        cancelLabel={t('discardPhoto.cancel')}
         onConfirm={discardPhoto}
       />
     </Screen>

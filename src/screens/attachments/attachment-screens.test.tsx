@@ -113,6 +113,6 @@ it('requires a drawing and a name for a signature', async () => {
 
   await pressControl('Save signature');
 
-  expect(screen.getByText('Please sign in the box.')).toBeOnTheScreen();
+  expect(screen.getByText('Please sign inside the box.')).toBeOnTheScreen();
   expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { changePassword } from '../../redux/session/session-thunks';
 import { getFieldErrors, showSubmitError } from '../../services/api/form-errors';
 import type { PasswordChangeRequest } from '../../services/api/generated/types.gen';
 import { zPasswordChangeRequest } from '../../services/api/generated/zod.gen';
+import { getFirstName } from '../../services/format/names';
 import type { ScreenProps } from '../../types/navigation';
 import { FormFooter } from '../shared/FormFooter';
 import { FormIntroduction } from './FormIntroduction';
@@ -79,7 +80,7 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>): 
       >
         {isOffer && !has_password ? (
           <FormIntroduction
-            title={t('password.welcome', { name: display_name })}
+            title={t('password.welcome', { name: getFirstName(display_name) })}
             message={t('password.welcomeMessage', { organisation: organisation_name })}
           />
         ) : (

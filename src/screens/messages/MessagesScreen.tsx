@@ -9,5 +9,10 @@ export function MessagesScreen(): ReactElement {
   const { t } = useTranslation('messages');
   const profile = useProfile();
 
-  return <Conversation workerId={profile.id} header={<TabHeader title={t('office')} />} />;
+  return (
+    <Conversation
+      workerId={profile.id}
+      header={<TabHeader title={t('office')} subtitle={profile.organisation_name} />}
+    />
+  );
 }

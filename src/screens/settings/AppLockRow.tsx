@@ -49,7 +49,13 @@ export function AppLockRow(): ReactElement {
         isVisible={status === 'unavailable'}
         title={t('appLock.unavailableTitle')}
         message={t('appLock.unavailableMessage')}
-        footer={<PillButton label={t('common:actions.done')} onPress={() => setStatus('idle')} />}
+        footer={
+          <PillButton
+            variant="secondary"
+            label={t('common:actions.ok')}
+            onPress={() => setStatus('idle')}
+          />
+        }
         onClose={() => setStatus('idle')}
       />
     </>

@@ -34,7 +34,7 @@ export function LocationActions({
     return (
       <>
         <PillButton {...retryAction} />
-        <TextButton label={t(`${kind}.confirmPoorGps`)} color="text" onPress={onConfirm} />
+        <PillButton label={t(`${kind}.confirmPoorGps`)} variant="secondary" onPress={onConfirm} />
       </>
     );
   }

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { SectionHeader } from '../../components/headers/SectionHeader';
 import { ListGroup } from '../../components/list-items/ListGroup';
 import { applyDraftResults } from '../../domain/completion-draft';
-import { isTaskLocked } from '../../domain/visit-actions';
+import { countPendingTasks, isTaskLocked } from '../../domain/visit-actions';
 import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import type { Job, Task } from '../../services/api/generated/types.gen';
 import { NotDoneReasonSheet } from './NotDoneReasonSheet';
@@ -10,16 +12,23 @@ import { TaskResultRow } from './TaskResultRow';
 
 /** Edits the task results of the job's completion draft. */
 export function TaskResultList({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation(['visit', 'schedule']);
   const { draft, setTaskResult } = useCompletionDraft(job.id);
   const [taskNeedingReason, setTaskNeedingReason] = useState<Task | null>(null);
+  const tasks = applyDraftResults(job.tasks, draft);
+  const markedCount = tasks.length - countPendingTasks(tasks);
 
-  if (job.tasks.length === 0) {
+  if (tasks.length === 0) {
     return null;
   }
   return (
     <>
+      <SectionHeader
+        title={t('schedule:tasks.title')}
+        detail={t('tasks.progress', { markedCount, taskCount: tasks.length })}
+      />
       <ListGroup>
-        {applyDraftResults(job.tasks, draft).map(task => (
+        {tasks.map(task => (
           <TaskResultRow
             key={task.id}
             task={task}

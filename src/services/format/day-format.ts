@@ -4,11 +4,11 @@ import { i18n } from '../../i18n/i18n';
 import { addDays, type DateInput, toCalendarDate } from './calendar';
 
 const DAY_FORMATS = {
-  long: 'dddd D MMMM',
-  medium: 'ddd D MMMM',
-  short: 'ddd D MMM',
-  withYear: 'D MMM YYYY',
-  dayAndMonth: 'D MMM',
+  long: 'dddd D\u00a0MMMM',
+  medium: 'ddd D\u00a0MMMM',
+  short: 'ddd D\u00a0MMM',
+  withYear: 'D\u00a0MMM YYYY',
+  dayAndMonth: 'D\u00a0MMM',
   weekday: 'ddd',
   dayOfMonth: 'D',
   month: 'MMM',

@@ -12,6 +12,7 @@ import {
 } from './day-format';
 import { formatDuration, formatImperialDistance, formatMetricDistance } from './quantity-format';
 
+/** A no-break space joins each number to its unit, month or meridiem. */
 export interface Formatters {
   formatDate: typeof formatDate;
   formatDay: typeof formatDay;
@@ -35,7 +36,7 @@ export interface Formatters {
 /** `localeSettings` is read on every call, because the user can change it while the app runs. */
 export function createFormatters(localeSettings: LocaleSettings): Formatters {
   function formatTime(date: DateInput): string {
-    return moment(date).format(localeSettings.uses24HourClock() ? 'HH:mm' : 'h:mm a');
+    return moment(date).format(localeSettings.uses24HourClock() ? 'HH:mm' : 'h:mm\u00a0a');
   }
 
   function formatTimeRange(start: DateInput, end: DateInput): string {
