@@ -3,13 +3,13 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../themes/theme-context';
 
-const LOGO_SIZE = 96;
+const DEFAULT_SIZE = 96;
 
-export function Logo(): ReactElement {
+export function Logo({ size = DEFAULT_SIZE }: { size?: number }): ReactElement {
   const { primary, onPrimary } = useTheme().colors;
 
   return (
-    <Svg aria-hidden width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 96 96">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
       <Rect width={96} height={96} rx={26} fill={primary} />
       <Path
         d="M48 21 19 46h8v27h42V46h8z"
