@@ -9,6 +9,7 @@ from rest_framework.test import APIClient
 
 from doorstep.accounts.tests.api_clients import create_api_client
 from doorstep.accounts.tests.factories import CoordinatorFactory, OrganisationFactory, WorkerFactory
+from doorstep.jobs.tests.factories import JobFactory
 from doorstep.live.groups import get_subscribed_groups
 
 
@@ -32,6 +33,16 @@ def coordinator(organisation):
 @pytest.fixture
 def worker(organisation):
     return WorkerFactory(org=organisation)
+
+
+@pytest.fixture
+def other_worker(organisation):
+    return WorkerFactory(org=organisation)
+
+
+@pytest.fixture
+def job(worker, coordinator):
+    return JobFactory(worker=worker, created_by=coordinator, client__access_notes="Key safe 4821")
 
 
 @pytest.fixture

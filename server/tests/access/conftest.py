@@ -1,6 +1,5 @@
 import pytest
 from django.db import transaction
-from rest_framework.test import APIClient
 
 from doorstep.accounts.tests.api_clients import create_bearer_client, create_token_pair
 from doorstep.accounts.tests.factories import CoordinatorFactory, WorkerFactory
@@ -31,8 +30,7 @@ def send_request(records, access_tokens):
     bodies = build_bodies(records)
 
     def send_and_roll_back(rule, caller):
-        token = access_tokens[caller]
-        api_client = create_bearer_client(token) if token else APIClient()
+        api_client = create_bearer_client(access_tokens[caller])
         body = bodies[rule.body_name] if rule.body_name else None
         with transaction.atomic():
             response = getattr(api_client, rule.method.lower())(rule.build_url(records), body)

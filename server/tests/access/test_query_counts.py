@@ -5,7 +5,6 @@ from datetime import timedelta
 import pytest
 from django.db import connection, transaction
 from django.test.utils import CaptureQueriesContext
-from rest_framework.test import APIClient
 
 from doorstep.accounts.tests.api_clients import create_bearer_client
 from doorstep.accounts.tests.factories import SessionFactory, WorkerFactory
@@ -43,11 +42,11 @@ def add_rows_of_every_kind(records, week_offset):
     )
     earlier_start = records.started_job.scheduled_start - timedelta(hours=week_offset)
     earlier_job = JobFactory(**booking, status="in_progress", scheduled_start=earlier_start)
-    colleague_job = JobFactory(worker=new_worker, client=new_client, status="in_progress")
+    other_worker_job = JobFactory(worker=new_worker, client=new_client, status="in_progress")
 
     for job in (records.job, occurrence):
         add_job_records(job)
-    for job in (records.started_job, earlier_job, colleague_job):
+    for job in (records.started_job, earlier_job, other_worker_job):
         add_visit_records(job)
     for worker in (records.worker, new_worker):
         create_message(worker)
@@ -58,8 +57,7 @@ def add_rows_of_every_kind(records, week_offset):
 @pytest.fixture
 def count_queries_by_route(records, access_tokens):
     def count_queries(rule, caller):
-        token = access_tokens[caller]
-        api_client = create_bearer_client(token) if token else APIClient()
+        api_client = create_bearer_client(access_tokens[caller])
         with transaction.atomic():
             body, expected_status = create_valid_body(rule, caller, records)
             with CaptureQueriesContext(connection) as queries:

@@ -9,6 +9,9 @@ def create_token_pair(profile, **session_fields):
 
 
 def create_bearer_client(access_token):
+    """The client is signed out if `access_token` is None."""
+    if access_token is None:
+        return APIClient()
     return APIClient(headers={"Authorization": f"Bearer {access_token}"})
 
 

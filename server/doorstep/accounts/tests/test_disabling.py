@@ -36,14 +36,22 @@ def test_magic_link_reports_disabled_account(worker, set_active):
     assert get_error(post_code(code)) == (403, "account_disabled")
 
 
-def test_enabling_does_not_restore_tokens_or_links(worker, set_active):
-    token_pair, code = create_token_pair(worker), request_code(worker)
-    set_active(worker, False)
+def test_enabling_does_not_restore_tokens(worker, set_active):
+    token_pair = create_token_pair(worker)
 
+    set_active(worker, False)
     set_active(worker, True)
 
     assert post_refresh(token_pair).status_code == 401
-    assert post_code(code).status_code == 400
+
+
+def test_enabling_does_not_restore_magic_links(worker, set_active):
+    code = request_code(worker)
+
+    set_active(worker, False)
+    set_active(worker, True)
+
+    assert get_error(post_code(code)) == (400, "magic_link_expired")
 
 
 def test_enabled_worker_can_sign_in_again(password_worker, password, set_active):

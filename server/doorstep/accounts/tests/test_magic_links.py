@@ -85,12 +85,19 @@ def test_using_a_link_expires_the_others(worker):
     assert get_error(post_code(earlier_code)) == (400, "magic_link_expired")
 
 
-def test_only_the_first_post_consumes_a_scanned_link(worker, client):
+def test_opening_the_page_does_not_consume_the_code(worker, client):
     code = request_code(worker)
-    for _ in range(2):
-        client.get("/magic-link", {"code": code})
+
+    client.get("/magic-link", {"code": code})
 
     assert post_code(code).status_code == 200
+
+
+def test_code_cannot_be_used_twice(worker):
+    code = request_code(worker)
+
+    post_code(code)
+
     assert get_error(post_code(code)) == (400, "magic_link_used")
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from doorstep.accounts.tests.api_clients import create_api_client
-from doorstep.accounts.tests.factories import CoordinatorFactory, WorkerFactory
+from doorstep.accounts.tests.factories import CoordinatorFactory
 from doorstep.attachments.tests.builders import (
     build_photo_payload,
     build_signature_payload,
@@ -47,8 +47,8 @@ def test_signed_out_caller_is_refused(api_client, attachment_url):
     assert api_client.get(attachment_url).status_code == 401
 
 
-def test_other_worker_gets_not_found(organisation, attachment_url):
-    assert create_api_client(WorkerFactory(org=organisation)).get(attachment_url).status_code == 404
+def test_other_worker_gets_not_found(other_worker, attachment_url):
+    assert create_api_client(other_worker).get(attachment_url).status_code == 404
 
 
 def test_other_organisation_gets_not_found(attachment_url):

@@ -5,10 +5,15 @@ BLACK = 0
 WHITE = 255
 
 
+def test_signature_is_a_png_of_fixed_size():
+    image = decode_image(render_signature([[{"x": 0.5, "y": 0.5}]]))
+
+    assert (image.format, image.size) == ("PNG", (1000, 500))
+
+
 def test_stroke_is_drawn_at_its_position_on_the_pad():
     image = decode_image(render_signature([[{"x": 0.1, "y": 0.2}, {"x": 0.9, "y": 0.2}]]))
 
-    assert (image.format, image.size) == ("PNG", (1000, 500))
     assert (image.getpixel((500, 100)), image.getpixel((500, 400))) == (BLACK, WHITE)
 
 

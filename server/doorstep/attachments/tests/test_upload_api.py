@@ -14,11 +14,7 @@ from doorstep.jobs.models import JobStatus
 from doorstep.jobs.tests.factories import JobFactory
 from doorstep.visits.tests.factories import AttachmentFactory
 from tests.concurrency import run_concurrently
-
-
-@pytest.fixture
-def job(worker):
-    return JobFactory(worker=worker)
+from tests.responses import get_error, get_field_error_codes, get_invalid_fields
 
 
 def test_photo_is_listed_in_the_returned_job(worker_api_client, job):
@@ -66,7 +62,7 @@ def test_photo_from_an_unassigned_worker_writes_no_file(job, settings, tmp_path)
 
     response = api_client.post("/photos", build_photo_payload(job))
 
-    assert (response.status_code, list(response.json()["details"])) == (400, ["job_id"])
+    assert get_invalid_fields(response) == ["job_id"]
     assert list(tmp_path.iterdir()) == []
 
 
@@ -75,8 +71,7 @@ def test_fifth_photo_is_refused(worker_api_client, job):
 
     response = worker_api_client.post("/photos", build_photo_payload(job))
 
-    assert response.status_code == 400
-    assert response.json()["details"]["job_id"][0]["code"] == "too_many_photos"
+    assert get_field_error_codes(response) == {"job_id": "too_many_photos"}
 
 
 def test_photo_limit_ignores_signatures_and_other_authors(worker_api_client, job):
@@ -133,7 +128,9 @@ def test_concurrent_uploads_of_one_id_store_one_photo(worker, job):
         (2 * MAX_PHOTO_BYTES, 413, "payload_too_large"),
     ],
 )
-def test_byte_limit(worker_api_client, job, byte_count, expected_status, expected_code):
+def test_photo_is_refused_only_above_the_byte_limit(
+    worker_api_client, job, byte_count, expected_status, expected_code
+):
     payload = build_photo_payload(job, encode_image().ljust(byte_count))
 
     response = worker_api_client.post("/photos", payload)
@@ -144,7 +141,7 @@ def test_byte_limit(worker_api_client, job, byte_count, expected_status, expecte
 def test_content_that_is_not_an_image_is_refused(worker_api_client, job):
     response = worker_api_client.post("/photos", build_photo_payload(job, b"%PDF-1.7"))
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_image")
+    assert get_error(response) == (400, "invalid_image")
     assert not job.attachments.exists()
 
 
@@ -152,7 +149,7 @@ def test_content_that_is_not_an_image_is_refused(worker_api_client, job):
 def test_malformed_base64_names_the_field(worker_api_client, job, content_base64):
     payload = build_photo_payload(job, content_base64=content_base64)
 
-    assert list(worker_api_client.post("/photos", payload).json()["details"]) == ["content_base64"]
+    assert get_invalid_fields(worker_api_client.post("/photos", payload)) == ["content_base64"]
 
 
 @pytest.mark.parametrize(
@@ -167,7 +164,7 @@ def test_malformed_base64_names_the_field(worker_api_client, job, content_base64
 def test_malformed_signature_names_the_field(worker_api_client, job, fields, expected_field):
     response = worker_api_client.post("/signatures", build_signature_payload(job, **fields))
 
-    assert list(response.json()["details"]) == [expected_field]
+    assert get_invalid_fields(response) == [expected_field]
 
 
 def test_database_refuses_to_replace_a_file(job):

@@ -142,7 +142,17 @@ def test_repeated_failure_is_audited_once(geocode_address):
     assert (geocode_address.call_count, AuditEntry.objects.count()) == (2, 1)
 
 
-def test_sweep_stops_at_the_failure_limit_and_rotates_addresses(geocode_address):
+def test_sweep_stops_at_the_failure_limit(geocode_address):
+    for _ in range(MAX_SWEEP_FAILURE_COUNT + 1):
+        create_pending_client()
+    geocode_address.side_effect = GeocoderError
+
+    geocode_pending_clients()
+
+    assert geocode_address.call_count == MAX_SWEEP_FAILURE_COUNT
+
+
+def test_failing_addresses_are_retried_in_rotation(geocode_address):
     addresses = [create_pending_client().address for _ in range(2 * MAX_SWEEP_FAILURE_COUNT)]
     geocode_address.side_effect = GeocoderError
 

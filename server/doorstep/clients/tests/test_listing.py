@@ -1,6 +1,4 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from doorstep.clients.models import Client
 from doorstep.clients.tests.factories import ClientFactory
@@ -19,7 +17,9 @@ def test_list_is_ordered_by_name_ignoring_case(coordinator_api_client, organisat
 
 
 @pytest.mark.parametrize(("query", "expected"), [({}, "Current"), ({"archived": "true"}, "Former")])
-def test_archived_clients_are_listed_apart(coordinator_api_client, organisation, query, expected):
+def test_archived_clients_are_listed_separately(
+    coordinator_api_client, organisation, query, expected
+):
     ClientFactory(org=organisation, name="Current")
     ClientFactory(org=organisation, name="Former", archived=True)
 
@@ -47,12 +47,15 @@ def test_search_ignores_accents_and_apostrophe_style(coordinator_api_client, org
     assert fetch_names(coordinator_api_client, search=search) == ["Zoë O'Rourke"]
 
 
-def test_ids_include_archived_clients_but_no_foreign_ones(coordinator_api_client, organisation):
+def test_ids_filter_includes_archived_clients(coordinator_api_client, organisation):
     ClientFactory(org=organisation)
     archived_client = ClientFactory(org=organisation, archived=True)
-    ids = f"{archived_client.id},{ClientFactory().id}"
 
-    assert fetch_names(coordinator_api_client, ids=ids) == [archived_client.name]
+    assert fetch_names(coordinator_api_client, ids=archived_client.id) == [archived_client.name]
+
+
+def test_ids_filter_excludes_other_organisations(coordinator_api_client):
+    assert fetch_names(coordinator_api_client, ids=ClientFactory().id) == []
 
 
 def test_pages_cover_clients_with_equal_names_once(coordinator_api_client, organisation):
@@ -64,16 +67,6 @@ def test_pages_cover_clients_with_equal_names_once(coordinator_api_client, organ
 
     assert len({row["id"] for row in first_page["results"] + last_page["results"]}) == client_count
     assert last_page["next"] is None
-
-
-def test_query_count_is_constant(coordinator_api_client, organisation, django_assert_num_queries):
-    with CaptureQueriesContext(connection) as empty_list_queries:
-        coordinator_api_client.get("/clients")
-    query_count = len(empty_list_queries)
-    ClientFactory.create_batch(5, org=organisation)
-
-    with django_assert_num_queries(query_count):
-        coordinator_api_client.get("/clients")
 
 
 @pytest.mark.parametrize("method", ["get", "patch"])

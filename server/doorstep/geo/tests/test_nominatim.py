@@ -40,6 +40,15 @@ def test_house_is_a_building_match(search_request):
     assert result == GeocodeResult(Coordinates(-37.7712, 144.9998), "Northcote", True)
 
 
+def test_request_identifies_the_application(search_request, httpserver):
+    search_request.respond_with_json([])
+
+    NominatimGeocoder().geocode_address(ADDRESS)
+
+    request, _ = httpserver.log[-1]
+    assert request.headers["User-Agent"] == "Doorstep"
+
+
 def test_address_is_sent_as_one_query_parameter(search_request, httpserver):
     search_request.respond_with_json([])
     address = "4/12 Ōrākei Rd #2&format=xml"
@@ -47,7 +56,6 @@ def test_address_is_sent_as_one_query_parameter(search_request, httpserver):
     NominatimGeocoder().geocode_address(address)
 
     request, _ = httpserver.log[-1]
-    assert request.headers["User-Agent"] == "Doorstep"
     assert request.args.to_dict() == {
         "q": address,
         "format": "jsonv2",

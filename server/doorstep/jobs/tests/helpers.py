@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import UUID
 
 from doorstep.jobs.services.booking import update_job
 from doorstep.jobs.tests.factories import JobFactory
@@ -36,19 +35,6 @@ def reassign_job(job, worker):
 def update_row(instance, **field_values):
     type(instance).objects.filter(id=instance.id).update(**field_values)
     instance.refresh_from_db()
-
-
-def get_result_ids(response):
-    return [UUID(row["id"]) for row in response.json()["results"]]
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 400, response.json()
-    return list(response.json()["details"])
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def build_range_query(start, end):

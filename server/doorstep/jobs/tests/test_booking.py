@@ -9,10 +9,9 @@ from doorstep.jobs.tests.helpers import (
     MINUTE,
     build_job_payload,
     create_offset_job,
-    get_error,
-    get_invalid_fields,
     update_row,
 )
+from tests.responses import get_error, get_invalid_fields
 
 
 def test_created_job_has_its_tasks_in_order(coordinator_api_client, job):

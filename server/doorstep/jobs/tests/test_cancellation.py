@@ -1,7 +1,8 @@
 import pytest
 
-from doorstep.jobs.tests.helpers import get_error, get_invalid_fields, update_row
+from doorstep.jobs.tests.helpers import update_row
 from doorstep.visits.tests.factories import VisitEventFactory
+from tests.responses import get_error, get_invalid_fields
 
 CANCELLATION = {"cancellation_reason": "In hospital"}
 
@@ -42,16 +43,14 @@ def test_deleted_job_is_hidden_but_stored(coordinator_api_client, job):
 def test_only_a_scheduled_job_can_be_deleted(coordinator_api_client, job, status):
     update_row(job, status=status)
 
-    assert get_error(coordinator_api_client.delete(f"/jobs/{job.id}")) == (
-        409,
-        "invalid_transition",
-    )
+    response = coordinator_api_client.delete(f"/jobs/{job.id}")
+
+    assert get_error(response) == (409, "invalid_transition")
 
 
 def test_scheduled_job_with_an_event_cannot_be_deleted(coordinator_api_client, job):
     VisitEventFactory(job=job, kind="check_out")
 
-    assert get_error(coordinator_api_client.delete(f"/jobs/{job.id}")) == (
-        409,
-        "invalid_transition",
-    )
+    response = coordinator_api_client.delete(f"/jobs/{job.id}")
+
+    assert get_error(response) == (409, "invalid_transition")

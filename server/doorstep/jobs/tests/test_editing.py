@@ -11,11 +11,10 @@ from doorstep.jobs.tests.helpers import (
     SECOND,
     build_job_payload,
     create_offset_job,
-    get_error,
-    get_invalid_fields,
     reassign_job,
     update_row,
 )
+from tests.responses import get_error, get_invalid_fields
 
 
 @pytest.fixture
@@ -35,7 +34,7 @@ def test_moving_onto_another_job_is_an_overlap(patch_job, job):
     assert get_error(patch_job(scheduled_end=job.scheduled_end + MINUTE)) == (409, "job_overlap")
 
 
-def test_one_time_is_validated_against_the_stored_other(patch_job, job):
+def test_new_start_is_validated_against_the_stored_end(patch_job, job):
     assert get_invalid_fields(patch_job(scheduled_start=job.scheduled_end)) == ["scheduled_end"]
 
 

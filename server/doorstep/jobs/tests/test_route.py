@@ -2,7 +2,8 @@ import pytest
 
 from doorstep.geo.router import Route, RouterError
 from doorstep.jobs.tests.factories import JobFactory
-from doorstep.jobs.tests.helpers import get_error, update_row
+from doorstep.jobs.tests.helpers import update_row
+from tests.responses import get_error
 
 ORIGIN = {"lat": -37.8, "lng": 144.9}
 

@@ -9,12 +9,11 @@ from doorstep.jobs.tests.helpers import (
     HOUR,
     build_range_query,
     create_offset_job,
-    get_invalid_fields,
-    get_result_ids,
     reassign_job,
     update_row,
 )
 from doorstep.visits.tests.factories import VisitEventFactory
+from tests.responses import get_invalid_fields, get_result_ids
 
 MIDNIGHT = datetime(2027, 3, 2, tzinfo=UTC)
 

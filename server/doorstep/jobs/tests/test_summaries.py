@@ -3,14 +3,9 @@ from datetime import datetime
 import pytest
 
 from doorstep.jobs.tests.factories import JobFactory
-from doorstep.jobs.tests.helpers import (
-    DAY,
-    build_range_query,
-    create_offset_job,
-    get_result_ids,
-    reassign_job,
-)
+from doorstep.jobs.tests.helpers import DAY, build_range_query, create_offset_job, reassign_job
 from doorstep.visits.tests.factories import VisitEventFactory
+from tests.responses import get_result_ids
 
 
 @pytest.fixture

@@ -2,8 +2,9 @@ import pytest
 
 from doorstep.jobs.models import Job
 from doorstep.jobs.tests.factories import JobFactory, JobSeriesFactory
-from doorstep.jobs.tests.helpers import DAY, create_offset_job, get_invalid_fields
+from doorstep.jobs.tests.helpers import DAY, create_offset_job
 from doorstep.visits.tests.factories import VisitEventFactory
+from tests.responses import get_invalid_fields
 
 parametrize_id_field = pytest.mark.parametrize("field", ["client_id", "worker_id"])
 

@@ -9,6 +9,7 @@ from doorstep.accounts.tests.factories import WorkerFactory
 from doorstep.messaging.models import Message
 from doorstep.messaging.selectors import MESSAGE_PAGE_SIZE
 from doorstep.messaging.tests.factories import build_message_payload, create_message
+from tests.responses import get_invalid_fields
 
 
 def get_bodies(page):
@@ -61,7 +62,7 @@ def test_worker_cannot_write_to_another_thread(worker_api_client, organisation):
 
     response = worker_api_client.post("/messages", payload)
 
-    assert (response.status_code, list(response.json()["details"])) == (400, ["thread_worker_id"])
+    assert get_invalid_fields(response) == ["thread_worker_id"]
 
 
 def test_coordinator_cannot_write_to_another_organisation(coordinator_api_client):

@@ -10,6 +10,7 @@ from doorstep.accounts.tests.api_clients import create_bearer_client, create_tok
 from doorstep.accounts.tests.factories import WorkerFactory
 from doorstep.reports import export_records
 from doorstep.reports.tests.builders import RANGE, create_completed_job, parse_csv
+from tests.responses import get_invalid_fields
 
 # The stream releases its database connection, which would end an enclosing test transaction.
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -36,10 +37,13 @@ def test_url_serves_the_organisations_visits_without_a_bearer_token(api_client, 
     assert [row["job_id"] for row in rows] == [str(job.id)]
 
 
+def test_content_type_is_utf8_csv(api_client, export):
+    assert api_client.get(export["url"])["Content-Type"] == "text/csv; charset=utf-8"
+
+
 def test_file_is_named_after_its_first_and_last_day(api_client, export):
     response = api_client.get(export["url"])
 
-    assert response["Content-Type"] == "text/csv; charset=utf-8"
     assert (
         response["Content-Disposition"]
         == 'attachment; filename="doorstep-visits-2027-03-01-to-2027-04-29.csv"'
@@ -121,4 +125,4 @@ def test_worker_cannot_export(worker_api_client):
 def test_unknown_time_zone_names_the_field(coordinator_api_client, time_zone):
     response = coordinator_api_client.post("/exports", {**RANGE, "time_zone": time_zone})
 
-    assert list(response.json()["details"]) == ["time_zone"]
+    assert get_invalid_fields(response) == ["time_zone"]

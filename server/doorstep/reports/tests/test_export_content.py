@@ -30,7 +30,7 @@ def get_cells(coordinator, *column_names):
     ]
 
 
-def test_row_says_who_did_what_for_whom_where_and_when(coordinator, worker):
+def test_row_has_the_values_of_its_visit(coordinator, worker):
     create_completed_job(
         worker,
         scheduled_start=RANGE_START + timedelta(hours=22),
@@ -81,19 +81,28 @@ def test_empty_export_has_a_byte_order_mark_and_a_header(coordinator):
     assert line.startswith(BOM_UTF8 + b'"date","service_type",')
 
 
-def test_formula_stays_text_and_latitude_stays_a_number(coordinator, worker):
-    create_completed_job(worker, client__name="=1+1", check_in={"lat": -33.86})
+def test_formula_in_a_name_stays_text(coordinator, worker):
+    create_completed_job(worker, client__name="=1+1")
 
-    content = generate_csv(coordinator)
-
-    assert b',"\'=1+1",' in content
-    assert b",-33.86," in content
+    assert get_cells(coordinator, "client_name") == [("'=1+1",)]
 
 
-def test_missing_fix_is_empty_and_zero_is_a_coordinate(coordinator, worker):
-    create_completed_job(worker, check_in={"lat": None, "lng": None}, check_out={"lat": 0})
+def test_negative_latitude_stays_a_number(coordinator, worker):
+    create_completed_job(worker, check_in={"lat": -33.86})
 
-    assert get_cells(coordinator, "check_in_latitude", "check_out_latitude") == [("", "0.0")]
+    assert b",-33.86," in generate_csv(coordinator)
+
+
+def test_missing_fix_is_empty(coordinator, worker):
+    create_completed_job(worker, check_in={"lat": None, "lng": None})
+
+    assert get_cells(coordinator, "check_in_latitude") == [("",)]
+
+
+def test_zero_is_a_coordinate(coordinator, worker):
+    create_completed_job(worker, check_out={"lat": 0})
+
+    assert get_cells(coordinator, "check_out_latitude") == [("0.0",)]
 
 
 def test_address_is_the_one_recorded_at_the_visit(coordinator, worker):

@@ -85,8 +85,11 @@ def test_concurrent_runs_book_each_date_once(post_series, move_to_day, coordinat
     assert list_conflicts(coordinator_api_client) == []
 
 
-def test_overlapping_date_is_listed_and_later_dates_are_booked(conflict):
+def test_conflict_has_the_start_of_its_occurrence(conflict):
     assert conflict["scheduled_start"] == "2027-06-20T23:00:00Z"
+
+
+def test_dates_after_a_conflict_are_booked(conflict):
     assert get_booked_day_indexes()[-2:] == [77, 91]
 
 
@@ -154,9 +157,12 @@ def test_archiving_the_client_resolves_the_conflict(conflict, coordinator_api_cl
 
 
 def test_conflict_is_hidden_from_another_organisation(conflict):
+    assert list_conflicts(create_api_client(CoordinatorFactory())) == []
+
+
+def test_conflict_cannot_be_dismissed_by_another_organisation(conflict):
     api_client = create_api_client(CoordinatorFactory())
 
-    assert list_conflicts(api_client) == []
     assert api_client.post(f"/series-conflicts/{conflict['id']}/dismiss").status_code == 404
 
 

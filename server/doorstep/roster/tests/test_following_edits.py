@@ -1,8 +1,5 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
-from doorstep.accounts.tests.factories import WorkerFactory
 from doorstep.audit.models import AuditEntry
 from doorstep.jobs.models import Job, JobStatus
 from doorstep.jobs.tests.factories import JobFactory
@@ -14,6 +11,7 @@ from doorstep.roster.tests.builders import (
     get_occurrence_job,
 )
 from doorstep.visits.tests.factories import VisitEventFactory
+from tests.queries import count_queries
 
 
 def test_edit_changes_this_job_and_the_later_ones(post_series, edit_following):
@@ -56,13 +54,14 @@ def test_edit_audits_only_the_changed_fields(post_series, edit_following):
     )
 
 
-def test_change_of_worker_keeps_the_assignment_history(post_series, edit_following, worker):
+def test_change_of_worker_keeps_the_assignment_history(
+    post_series, edit_following, worker, other_worker
+):
     post_series()
-    colleague = WorkerFactory(org=worker.org)
 
-    edit_following(7, worker_id=colleague.id)
+    edit_following(7, worker_id=other_worker.id)
 
-    assert get_occurrence_job(14).assignee_ids == [worker.id, colleague.id]
+    assert get_occurrence_job(14).assignee_ids == [worker.id, other_worker.id]
 
 
 def test_edit_reaches_the_worker_as_one_frame(post_series, edit_following, worker, capture_frames):
@@ -118,16 +117,10 @@ def test_new_times_may_overlap_the_old_times_of_neighbouring_jobs(post_series, e
     assert edit_following(7, weekdays=EVERY_WEEKDAY, **overnight_fields).status_code == 200
 
 
-def test_query_count_is_constant(post_series, edit_following):
+def test_query_count_is_independent_of_job_count(post_series, edit_following):
     post_series(weekdays=[0, 1])
 
-    def count_queries(job_day_index, added_weekday):
-        with CaptureQueriesContext(connection) as queries:
-            edit_following(
-                job_day_index,
-                weekdays=[0, added_weekday],
-                tasks=[{"label": f"Task {added_weekday}"}],
-            )
-        return len(queries)
+    last_week_count = count_queries(edit_following, 77, weekdays=[0, 2], tasks=[{"label": "Tea"}])
+    all_weeks_count = count_queries(edit_following, 0, weekdays=[0, 3], tasks=[{"label": "Walk"}])
 
-    assert count_queries(77, added_weekday=2) == count_queries(0, added_weekday=3)
+    assert all_weeks_count == last_week_count

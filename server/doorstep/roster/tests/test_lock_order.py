@@ -1,34 +1,16 @@
-import time
 from threading import Event
 
 import pytest
-from django.db import connection
 
 from doorstep.jobs.models import JobSeries
 from doorstep.jobs.services.availability import lock_bookable_worker
 from doorstep.roster.services import occurrences
 from doorstep.roster.tasks import extend_series
 from doorstep.roster.tests.builders import get_booked_day_indexes
-from tests.concurrency import run_concurrently
+from tests.concurrency import run_concurrently, wait_for_blocked_transaction
+from tests.polling import TIMEOUT_S
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-TIMEOUT_S = 30
-POLL_INTERVAL_S = 0.01
-
-
-def wait_until_blocking_another_transaction():
-    deadline = time.monotonic() + TIMEOUT_S
-    with connection.cursor() as cursor:
-        while time.monotonic() < deadline:
-            cursor.execute(
-                "SELECT 1 FROM pg_locks"
-                " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-            )
-            if cursor.fetchone():
-                return
-            time.sleep(POLL_INTERVAL_S)
-    raise TimeoutError(f"No transaction waited for this one within {TIMEOUT_S} s.")
 
 
 @pytest.fixture
@@ -39,7 +21,7 @@ def disable_worker_mid_write(post_series, coordinator_api_client, worker, monkey
 
     def lock_worker_after_delay(**kwargs):
         series_locked.set()
-        wait_until_blocking_another_transaction()
+        wait_for_blocked_transaction()
         return lock_bookable_worker(**kwargs)
 
     def disable_worker():

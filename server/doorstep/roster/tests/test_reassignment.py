@@ -5,11 +5,8 @@ from doorstep.jobs.models import JobStatus
 from doorstep.jobs.tests.factories import JobFactory
 from doorstep.roster.tests.builders import get_local_time
 from doorstep.visits.tests.factories import VisitEventFactory, build_event_payload
-
-
-@pytest.fixture
-def colleague(organisation):
-    return WorkerFactory(org=organisation)
+from tests.queries import count_queries
+from tests.responses import get_invalid_fields
 
 
 @pytest.fixture
@@ -18,9 +15,9 @@ def jobs(worker):
 
 
 @pytest.fixture
-def reassign_to_colleague(coordinator_api_client, colleague):
+def post_reassignment(coordinator_api_client, other_worker):
     def post_request(jobs):
-        payload = {"job_ids": [job.id for job in jobs], "worker_id": colleague.id}
+        payload = {"job_ids": [job.id for job in jobs], "worker_id": other_worker.id}
         return coordinator_api_client.post("/reassignments", payload)
 
     return post_request
@@ -39,47 +36,45 @@ def request_candidates(api_client, jobs):
     )
 
 
-def test_reassignment_returns_the_moved_jobs(reassign_to_colleague, jobs, colleague):
-    rows = reassign_to_colleague(jobs).json()["results"]
+def test_reassignment_returns_the_moved_jobs(post_reassignment, jobs, other_worker):
+    rows = post_reassignment(jobs).json()["results"]
 
     assert [(row["id"], row["worker_id"]) for row in rows] == [
-        (str(job.id), str(colleague.id)) for job in jobs
+        (str(job.id), str(other_worker.id)) for job in jobs
     ]
 
 
-def test_one_overlap_moves_no_job(reassign_to_colleague, jobs, worker, colleague):
-    [conflicting_job] = create_jobs(colleague, hours=[11])
+def test_one_overlap_moves_no_job(post_reassignment, jobs, worker, other_worker):
+    [conflicting_job] = create_jobs(other_worker, hours=[11])
 
-    response = reassign_to_colleague(jobs)
+    response = post_reassignment(jobs)
 
     assert response.json()["details"]["conflicting_job"]["id"] == str(conflicting_job.id)
     assert worker.jobs.count() == 2
 
 
-def test_one_started_job_moves_no_job(reassign_to_colleague, jobs, worker):
+def test_one_started_job_moves_no_job(post_reassignment, jobs, worker):
     started_jobs = create_jobs(worker, hours=[6], status=JobStatus.IN_PROGRESS)
 
-    assert reassign_to_colleague(jobs + started_jobs).json()["code"] == "invalid_transition"
+    assert post_reassignment(jobs + started_jobs).json()["code"] == "invalid_transition"
     assert worker.jobs.count() == 3
 
 
-def test_one_job_of_another_organisation_moves_no_job(reassign_to_colleague, jobs, worker):
-    assert list(reassign_to_colleague([*jobs, JobFactory()]).json()["details"]) == ["job_ids"]
+def test_one_job_of_another_organisation_moves_no_job(post_reassignment, jobs, worker):
+    assert get_invalid_fields(post_reassignment([*jobs, JobFactory()])) == ["job_ids"]
     assert worker.jobs.count() == 2
 
 
-@pytest.mark.parametrize("recipient", ["worker", "colleague"])
-def test_both_workers_get_one_frame(
-    reassign_to_colleague, jobs, capture_frames, request, recipient
-):
+@pytest.mark.parametrize("recipient", ["worker", "other_worker"])
+def test_both_workers_get_one_frame(post_reassignment, jobs, capture_frames, request, recipient):
     with capture_frames(request.getfixturevalue(recipient)) as frames:
-        reassign_to_colleague(jobs)
+        post_reassignment(jobs)
 
     assert [set(frame["ids"]) for frame in frames] == [{str(job.id) for job in jobs}]
 
 
-def test_former_worker_can_still_upload_a_check_in(reassign_to_colleague, jobs, worker_api_client):
-    reassign_to_colleague(jobs)
+def test_former_worker_can_still_upload_a_check_in(post_reassignment, jobs, worker_api_client):
+    post_reassignment(jobs)
 
     worker_api_client.post("/events", build_event_payload(jobs[0]))
 
@@ -87,16 +82,16 @@ def test_former_worker_can_still_upload_a_check_in(reassign_to_colleague, jobs, 
 
 
 def test_history_names_both_workers(
-    reassign_to_colleague, jobs, coordinator_api_client, worker, colleague
+    post_reassignment, jobs, coordinator_api_client, worker, other_worker
 ):
-    reassign_to_colleague(jobs)
+    post_reassignment(jobs)
 
     [entry] = coordinator_api_client.get(f"/jobs/{jobs[0].id}/history").json()["results"]
 
     [change] = entry["changes"]
     assert (change["old_value"], change["new_value"]) == (
         worker.display_name,
-        colleague.display_name,
+        other_worker.display_name,
     )
 
 
@@ -136,14 +131,14 @@ def test_candidates_for_jobs_of_another_organisation_are_refused(coordinator_api
     assert request_candidates(coordinator_api_client, [JobFactory()]).status_code == 400
 
 
-@pytest.mark.parametrize("row_count", [1, 6])
-def test_query_counts_are_constant(
-    reassign_to_colleague, coordinator_api_client, worker, django_assert_num_queries, row_count
-):
-    jobs = create_jobs(worker, hours=range(row_count))
-    WorkerFactory.create_batch(row_count, org=worker.org)
+def test_candidate_query_count_is_independent_of_job_count(coordinator_api_client, jobs):
+    expected_count = count_queries(request_candidates, coordinator_api_client, jobs[:1])
 
-    with django_assert_num_queries(5):
-        request_candidates(coordinator_api_client, jobs)
-    with django_assert_num_queries(11):
-        reassign_to_colleague(jobs)
+    assert count_queries(request_candidates, coordinator_api_client, jobs) == expected_count
+
+
+def test_reassignment_query_count_is_independent_of_job_count(post_reassignment, worker):
+    first_job, *other_jobs = create_jobs(worker, hours=range(6))
+    expected_count = count_queries(post_reassignment, [first_job])
+
+    assert count_queries(post_reassignment, other_jobs) == expected_count

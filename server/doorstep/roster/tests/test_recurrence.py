@@ -42,7 +42,7 @@ def test_wall_clock_time_survives_a_daylight_saving_change(time_zone, start_date
         pytest.param(date(2027, 10, 3), "2027-10-02T16:30Z", id="skipped 02:30 is 03:30"),
     ],
 )
-def test_start_within_the_changed_hour(start_date, expected_start):
+def test_repeated_or_skipped_start_time_follows_rfc_5545(start_date, expected_start):
     occurrences = list_weekly_occurrences(start_date, start_time=time(2, 30), end_time=time(5))
 
     assert format_starts(occurrences)[0] == expected_start
@@ -57,7 +57,9 @@ def test_start_within_the_changed_hour(start_date, expected_start):
         pytest.param(date(2027, 10, 3), 2, 3, 1, id="would be empty"),
     ],
 )
-def test_duration_across_a_daylight_saving_change(start_date, start_hour, end_hour, expected_hours):
+def test_duration_stays_valid_across_a_daylight_saving_change(
+    start_date, start_hour, end_hour, expected_hours
+):
     occurrence, _ = list_weekly_occurrences(
         start_date, start_time=time(start_hour), end_time=time(end_hour)
     )

@@ -14,6 +14,7 @@ from doorstep.roster.tests.builders import (
     get_occurrence_job,
 )
 from tests.concurrency import run_concurrently
+from tests.responses import get_error, get_invalid_fields
 
 
 def test_weekly_series_books_twelve_weeks_at_its_wall_clock_time(post_series):
@@ -54,7 +55,7 @@ def test_overlaps_are_listed_and_nothing_is_saved(post_series, worker):
 
     response = post_series()
 
-    assert (response.status_code, response.json()["code"]) == (409, "series_overlap")
+    assert get_error(response) == (409, "series_overlap")
     conflicts = response.json()["details"]["conflicts"]
     assert [(item["date"], item["conflicting_job"]["client_name"]) for item in conflicts] == [
         ("2027-04-05", jobs[0].client.name),
@@ -121,21 +122,28 @@ def test_concurrent_identical_series_are_booked_once(post_series):
 def test_invalid_input_names_the_field(post_series, fields, expected_field):
     response = post_series(**fields)
 
-    assert (response.status_code, list(response.json()["details"])) == (400, [expected_field])
+    assert get_invalid_fields(response) == [expected_field]
 
 
 @pytest.mark.parametrize(
     ("field", "factory"), [("client_id", ClientFactory), ("worker_id", WorkerFactory)]
 )
 def test_id_from_another_organisation_is_refused(post_series, field, factory):
-    assert list(post_series(**{field: factory().id}).json()["details"]) == [field]
+    assert get_invalid_fields(post_series(**{field: factory().id})) == [field]
 
 
 def test_series_can_be_read_back(post_series, coordinator_api_client):
-    series = post_series(weekdays=[3, 0, 3]).json()
+    series = post_series().json()
 
     assert coordinator_api_client.get(f"/series/{series['id']}").json() == series
-    assert (series["weekdays"], series["start_time"]) == ([0, 3], "09:00:00")
+
+
+def test_start_time_is_a_wall_clock_time(post_series):
+    assert post_series().json()["start_time"] == "09:00:00"
+
+
+def test_weekdays_are_stored_as_a_sorted_set(post_series):
+    assert post_series(weekdays=[3, 0, 3]).json()["weekdays"] == [0, 3]
 
 
 def test_series_of_another_organisation_is_not_found(coordinator_api_client):

@@ -1,12 +1,11 @@
 import pytest
 
-from doorstep.jobs.tests.conftest import job, other_worker  # noqa: F401
 from doorstep.visits.models import VisitEvent
 from doorstep.visits.tests.factories import build_event_payload
 
 
 @pytest.fixture
-def _move_to_job_end(job, time_machine):  # noqa: F811
+def _move_to_job_end(job, time_machine):
     time_machine.move_to(job.scheduled_end)
 
 

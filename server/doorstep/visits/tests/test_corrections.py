@@ -1,15 +1,8 @@
 import pytest
 
-from doorstep.jobs.tests.helpers import (
-    DAY,
-    HOUR,
-    MINUTE,
-    create_offset_job,
-    get_error,
-    get_invalid_fields,
-    reassign_job,
-)
+from doorstep.jobs.tests.helpers import DAY, HOUR, MINUTE, create_offset_job, reassign_job
 from doorstep.visits.tests.factories import build_correction_payload
+from tests.responses import get_error, get_invalid_fields
 
 pytestmark = pytest.mark.usefixtures("_move_to_job_end")
 
@@ -32,16 +25,23 @@ def get_visit_totals(job):
     return job.visits.values_list("state", "minutes").get()
 
 
-def test_correction_closes_attendance_and_changes_no_event_or_status(
-    post_correction, post_event, coordinator_api_client, job
-):
+def test_correction_closes_the_attendance(post_correction, post_event, job):
+    post_event(job)
+
+    assert post_correction().data["attendance_status"] == "checked_out"
+
+
+def test_correction_keeps_the_job_status(post_correction, post_event, job):
+    post_event(job)
+
+    assert post_correction().data["status"] == "in_progress"
+
+
+def test_correction_changes_no_event(post_correction, post_event, coordinator_api_client, job):
     post_event(job)
     expected_events = coordinator_api_client.get(f"/jobs/{job.id}").data["events"]
 
-    reply = post_correction().data
-
-    assert (reply["attendance_status"], reply["status"]) == ("checked_out", "in_progress")
-    assert reply["events"] == expected_events
+    assert post_correction().data["events"] == expected_events
 
 
 def test_latest_correction_sets_the_minutes(post_correction, job):

@@ -10,11 +10,11 @@ from doorstep.jobs.tests.helpers import (
     MINUTE,
     SECOND,
     create_offset_job,
-    get_invalid_fields,
     reassign_job,
     update_row,
 )
 from doorstep.visits.tests.factories import build_event_payload
+from tests.responses import get_invalid_fields
 
 
 def test_first_stored_check_in_counts(post_event, job):

@@ -3,15 +3,9 @@ from uuid import uuid4
 import pytest
 
 from doorstep.jobs.tests.factories import JobFactory
-from doorstep.jobs.tests.helpers import (
-    DAY,
-    HOUR,
-    create_offset_job,
-    get_invalid_fields,
-    get_result_ids,
-    update_row,
-)
+from doorstep.jobs.tests.helpers import DAY, HOUR, create_offset_job, update_row
 from doorstep.visits.tests.factories import VisitNoteFactory, build_note_payload
+from tests.responses import get_invalid_fields, get_result_ids
 
 
 @pytest.fixture

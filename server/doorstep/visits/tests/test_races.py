@@ -1,38 +1,16 @@
 """Concurrent requests on separate PostgreSQL connections. Either order must give a valid record."""
 
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from django.db import connection, transaction
 
 from doorstep.accounts.tests.api_clients import create_api_client
 from doorstep.jobs.tasks import mark_missed_jobs
 from doorstep.jobs.tests.helpers import DAY, MINUTE, build_job_payload, create_offset_job
 from doorstep.visits.tests.factories import build_event_payload
-from tests.concurrency import run_concurrently
-from tests.polling import wait_until
+from tests.concurrency import run_concurrently, run_interleaved
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-def run_interleaved(first, second):
-    """Run `first`, and commit it only once `second` is blocked on one of its locks."""
-    with ThreadPoolExecutor(1) as executor:
-        with transaction.atomic():
-            first_result = first()
-            future = executor.submit(run_concurrently, second)
-            wait_until(is_blocking_another_transaction, "`second` waits for a lock of `first`")
-        return first_result, future.result()[0]
-
-
-def is_blocking_another_transaction():
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT 1 FROM pg_locks"
-            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        )
-        return cursor.fetchone() is not None
 
 
 def prepare_event_request(job, **fields):
@@ -50,7 +28,7 @@ def test_second_of_two_overlapping_saves_is_rejected(coordinator, job):
     payloads = [build_job_payload(job, DAY), build_job_payload(job, DAY + 30 * MINUTE)]
 
     responses = run_interleaved(
-        *(partial(create_api_client(coordinator).post, "/jobs", row) for row in payloads)
+        *(partial(create_api_client(coordinator).post, "/jobs", payload) for payload in payloads)
     )
 
     assert [response.status_code for response in responses] == [201, 409]
@@ -60,7 +38,7 @@ def test_one_of_many_simultaneous_saves_succeeds(coordinator, job):
     payloads = [build_job_payload(job, DAY + index * MINUTE) for index in range(6)]
 
     responses = run_concurrently(
-        *(partial(create_api_client(coordinator).post, "/jobs", row) for row in payloads)
+        *(partial(create_api_client(coordinator).post, "/jobs", payload) for payload in payloads)
     )
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 5
@@ -111,7 +89,10 @@ def test_check_in_survives_a_concurrent_job_change(
     }[operation]
     check_in = prepare_event_request(past_job, occurred_at=past_job.scheduled_start)
 
-    run_interleaved(*((check_in, change_job) if is_check_in_first else (change_job, check_in)))
+    if is_check_in_first:
+        run_interleaved(check_in, change_job)
+    else:
+        run_interleaved(change_job, check_in)
 
     assert get_outcome(past_job) == expected_outcome
     assert (past_job.worker == other_worker) is ("job_reassigned" in expected_outcome[1])

@@ -1,18 +1,10 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
-from doorstep.jobs.tests.helpers import (
-    DAY,
-    HOUR,
-    build_range_query,
-    create_offset_job,
-    get_error,
-    get_invalid_fields,
-    get_result_ids,
-)
+from doorstep.jobs.tests.helpers import DAY, HOUR, build_range_query, create_offset_job
 from doorstep.messaging.models import Message
 from doorstep.visits.tests.factories import VisitEventFactory, build_note_payload
+from tests.queries import count_queries
+from tests.responses import get_error, get_invalid_fields, get_result_ids
 
 
 @pytest.fixture
@@ -148,13 +140,8 @@ def test_bulk_acceptance_with_a_foreign_id_accepts_nothing(accept_events, job, e
     assert (get_invalid_fields(response), job.events.get().review) == (["ids"], "pending")
 
 
-def test_bulk_acceptance_has_a_constant_query_count(
-    accept_events, job, event, django_assert_num_queries
-):
-    jobs = [create_offset_job(job, index * HOUR) for index in range(1, 6)]
-    events = [VisitEventFactory(job=row, review="pending") for row in jobs]
-    with CaptureQueriesContext(connection) as queries:
-        accept_events(event)
+def test_bulk_acceptance_query_count_is_independent_of_event_count(accept_events, job, event):
+    later_jobs = [create_offset_job(job, index * HOUR) for index in range(1, 6)]
+    events = [VisitEventFactory(job=later_job, review="pending") for later_job in later_jobs]
 
-    with django_assert_num_queries(len(queries)):
-        accept_events(*events)
+    assert count_queries(accept_events, event) == count_queries(accept_events, *events)

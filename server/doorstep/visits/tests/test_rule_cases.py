@@ -11,7 +11,7 @@ RULE_CASES = json.loads(Path(__file__).with_name("rule_cases.json").read_text())
 
 
 @pytest.mark.parametrize("case", RULE_CASES["geofence"], ids=lambda case: case["name"])
-def test_geofence(post_event, job, case):
+def test_geofence_result_matches_the_shared_case(post_event, job, case):
     update_row(job.client, **case["client"])
 
     event = post_event(job, **case["fix"])
@@ -22,7 +22,7 @@ def test_geofence(post_event, job, case):
 
 
 @pytest.mark.parametrize("case", RULE_CASES["status_transitions"], ids=lambda case: case["name"])
-def test_status_transition(post_event, worker_api_client, job, case):
+def test_status_matches_the_shared_case(post_event, worker_api_client, job, case):
     update_row(job, status=case["status"])
 
     for kind in case["event_kinds"]:

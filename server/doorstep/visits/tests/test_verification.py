@@ -77,7 +77,9 @@ def test_event_is_unchanged_after_the_client_moves(post_event, worker_api_client
         ("occurred_at", -3 * HOUR, []),
     ],
 )
-def test_clock_skew(post_event, job, time_machine, field, offset, expected_flags):
+def test_clock_skew_over_5_minutes_is_flagged(
+    post_event, job, time_machine, field, offset, expected_flags
+):
     time_machine.move_to(job.scheduled_start + 3 * HOUR, tick=False)
     device_time = timezone.now() + offset
 
@@ -90,14 +92,14 @@ def test_clock_skew(post_event, job, time_machine, field, offset, expected_flags
     ("offset", "expected_flags"),
     [(30 * MINUTE, []), (30 * MINUTE + SECOND, ["outside_time_window"])],
 )
-def test_early_check_in(post_event, job, offset, expected_flags):
+def test_check_in_over_30_minutes_early_is_flagged(post_event, job, offset, expected_flags):
     assert post_event(job, occurred_at=job.scheduled_start - offset).review_flags == expected_flags
 
 
 @pytest.mark.parametrize(
     ("offset", "expected_flags"), [(HOUR, []), (HOUR + SECOND, ["outside_time_window"])]
 )
-def test_late_check_out(post_event, job, offset, expected_flags):
+def test_check_out_over_an_hour_late_is_flagged(post_event, job, offset, expected_flags):
     past_job = create_offset_job(job, -5 * HOUR)
     post_event(past_job, occurred_at=past_job.scheduled_start)
 

@@ -6,13 +6,14 @@ import pytest
 
 from doorstep.accounts.tests.api_clients import create_api_client
 from doorstep.jobs.tests.factories import JobFactory, TaskFactory
-from doorstep.jobs.tests.helpers import get_invalid_fields, reassign_job, update_row
+from doorstep.jobs.tests.helpers import reassign_job, update_row
 from doorstep.visits.models import TaskResult, VisitEvent, VisitNote
 from doorstep.visits.tests.factories import (
     build_event_payload,
     build_note_payload,
     build_task_result_payload,
 )
+from tests.responses import get_invalid_fields
 
 MODELS_BY_PATH = {"/events": VisitEvent, "/task-results": TaskResult, "/notes": VisitNote}
 
