@@ -4,11 +4,15 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from doorstep.accounts.errors import AccountDisabledError
-from doorstep.accounts.models import Session
+from doorstep.accounts.models import Profile, Session
+from doorstep.core.compiled_query import CompiledQuery, build_instance, list_columns
 from doorstep.core.errors import NotAuthenticatedError
 
 SESSION_ID_CLAIM = "sid"
 REFRESH_VERSION_CLAIM = "ver"
+SESSIONS_BY_ID = CompiledQuery(
+    Session.objects.values(*list_columns(Session), *list_columns(Profile, "profile__")), "id"
+)
 
 TokenType = TypeVar("TokenType", bound=Token)
 
@@ -35,10 +39,11 @@ def decode_token(token_class: type[TokenType], encoded_token: str) -> TokenType:
 
 def get_valid_session(token: Token) -> Session:
     """Return the session of a decoded `token`, with its profile loaded."""
-    try:
-        session = Session.objects.select_related("profile").get(id=token.get(SESSION_ID_CLAIM))
-    except Session.DoesNotExist as error:
-        raise NotAuthenticatedError("The token's session does not exist.") from error
+    rows = SESSIONS_BY_ID.fetch_rows([token.get(SESSION_ID_CLAIM)])
+    if not rows:
+        raise NotAuthenticatedError("The token's session does not exist.")
+    session = build_instance(Session, rows[0])
+    session.profile = build_instance(Profile, rows[0], "profile__")
     if not session.profile.active:
         raise AccountDisabledError
     if session.revoked_at is not None:

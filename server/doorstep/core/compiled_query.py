@@ -1,13 +1,15 @@
 from collections.abc import Iterable
 from functools import cached_property
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from django.db.models.expressions import RawSQL
 
 IDS_PLACEHOLDER = object()
+
+ModelType = TypeVar("ModelType", bound=Model)
 
 
 class CompiledQuery:
@@ -32,3 +34,13 @@ class CompiledQuery:
             cursor.execute(sql, bound_params)
             columns = [column.name for column in cursor.description]
             return [dict(zip(columns, row, strict=True)) for row in cursor.fetchall()]
+
+
+def list_columns(model: type[Model], prefix: str = "") -> list[str]:
+    return [prefix + field.attname for field in model._meta.concrete_fields]
+
+
+def build_instance(model: type[ModelType], row: dict[str, Any], prefix: str = "") -> ModelType:
+    """Return a stored instance from a `row` that holds `list_columns(model, prefix)`."""
+    values = [row[column] for column in list_columns(model, prefix)]
+    return model.from_db(connection.alias, list_columns(model), values)

@@ -4,6 +4,7 @@ Each write runs in one transaction: lock the job, look for a replay, insert, and
 """
 
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from django.db.models import Manager
 
 from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction
+from doorstep.core.compiled_query import CompiledQuery
 from doorstep.core.errors import FieldValidationError
 from doorstep.jobs.models import Job, JobStatus
 from doorstep.jobs.services.changes import save_audited_job_changes, save_job_changes
@@ -43,10 +45,10 @@ def find_replay(
     records: Manager[Any], *, record_id: UUID, sender: Profile, sender_column: str = "author_id"
 ) -> WriteResult | None:
     """Call this under the job's lock, so that concurrent requests with one id insert once."""
-    stored_row = records.filter(id=record_id).values_list("job_id", sender_column).first()
-    if stored_row is None:
+    stored_rows = _compile_replay_query(records, sender_column).fetch_rows([record_id])
+    if not stored_rows:
         return None
-    job_id, sender_id = stored_row
+    job_id, sender_id = stored_rows[0]["job_id"], stored_rows[0][sender_column]
     if sender_id != sender.id:
         raise FieldValidationError("id", "Another sender has used this id.", "unique")
     # The process that stored the record may have died before it could publish the change.
@@ -65,3 +67,8 @@ def finish_visit_write(job: Job, *, sender: Profile, **field_values: Any) -> Wri
     else:
         save_job_changes([job])
     return WriteResult(job.id, is_replay=False)
+
+
+@cache
+def _compile_replay_query(records: Manager[Any], sender_column: str) -> CompiledQuery:
+    return CompiledQuery(records.values("job_id", sender_column), "id")
