@@ -5,7 +5,7 @@ from django.utils import timezone
 from doorstep.core.models import DomainModel
 
 NAME_MAX_LENGTH = 120
-PHONE_MAX_LENGTH = 30
+MAX_PHONE_LENGTH = 30
 
 
 class Role(models.TextChoices):
@@ -30,7 +30,7 @@ class Profile(DomainModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
     role = models.CharField(max_length=20, choices=Role.choices)
     display_name = models.CharField(max_length=NAME_MAX_LENGTH)
-    phone = models.CharField(max_length=PHONE_MAX_LENGTH, null=True)
+    phone = models.CharField(max_length=MAX_PHONE_LENGTH, null=True)
     active = models.BooleanField(default=True)
     large_ui = models.BooleanField(default=False)
     app_lock = models.BooleanField(default=False)

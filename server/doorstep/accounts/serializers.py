@@ -3,17 +3,18 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from doorstep.accounts.models import NAME_MAX_LENGTH, PHONE_MAX_LENGTH, Role
+from doorstep.accounts.models import MAX_PHONE_LENGTH, NAME_MAX_LENGTH, Role
+from doorstep.core.fields import OptionalTextField
 
-EMAIL_MAX_LENGTH = 254
-PASSWORD_MIN_LENGTH = 8
-PASSWORD_MAX_LENGTH = 128
-TOKEN_MAX_LENGTH = 1024
+MAX_EMAIL_LENGTH = 254
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 128
+MAX_TOKEN_LENGTH = 1024
 
 
 class LowerCaseEmailField(serializers.EmailField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=EMAIL_MAX_LENGTH, **kwargs)
+        super().__init__(max_length=MAX_EMAIL_LENGTH, **kwargs)
 
     def to_internal_value(self, data: str) -> str:
         return super().to_internal_value(data).lower()
@@ -21,7 +22,7 @@ class LowerCaseEmailField(serializers.EmailField):
 
 class PasswordField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=PASSWORD_MAX_LENGTH, trim_whitespace=False, **kwargs)
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, **kwargs)
 
 
 class LoginSerializer(serializers.Serializer[Any]):
@@ -39,7 +40,7 @@ class AccessTokenSerializer(serializers.Serializer[Any]):
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):
-    refresh = serializers.CharField(max_length=TOKEN_MAX_LENGTH)
+    refresh = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
 
 
 class MagicLinkSerializer(serializers.Serializer[Any]):
@@ -47,25 +48,23 @@ class MagicLinkSerializer(serializers.Serializer[Any]):
 
 
 class MagicLinkCodeSerializer(serializers.Serializer[Any]):
-    code = serializers.CharField(max_length=TOKEN_MAX_LENGTH)
+    code = serializers.CharField(max_length=MAX_TOKEN_LENGTH)
 
 
 class PasswordChangeSerializer(serializers.Serializer[Any]):
-    new_password = PasswordField(min_length=PASSWORD_MIN_LENGTH)
+    new_password = PasswordField(min_length=MIN_PASSWORD_LENGTH)
     current_password = PasswordField(required=False, allow_blank=True)
 
 
 class ContactSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
     display_name = serializers.CharField(max_length=NAME_MAX_LENGTH)
-    phone = serializers.CharField(
-        max_length=PHONE_MAX_LENGTH, required=False, allow_blank=True, allow_null=True
-    )
+    phone = OptionalTextField(max_length=MAX_PHONE_LENGTH)
 
     def validate_phone(self, phone: str | None) -> str | None:
         if phone and not any(character.isdigit() for character in phone):
             raise serializers.ValidationError("`phone` must contain a digit.")
-        return phone or None
+        return phone
 
 
 class ProfileSerializer(ContactSerializer):
@@ -94,7 +93,7 @@ class WorkerWriteSerializer(WorkerSerializer):
 
 
 class WorkerQuerySerializer(serializers.Serializer[Any]):
-    search = serializers.CharField(max_length=EMAIL_MAX_LENGTH, required=False, allow_blank=True)
+    search = serializers.CharField(max_length=MAX_EMAIL_LENGTH, required=False, allow_blank=True)
     active = serializers.BooleanField(required=False)
     role = serializers.ChoiceField(Role.choices, required=False)
 

@@ -13,7 +13,7 @@ from rest_framework.throttling import BaseThrottle
 from doorstep.accounts.models import ThrottleEntry
 from doorstep.core.errors import ThrottledError
 
-WINDOW = timedelta(minutes=15)
+THROTTLE_WINDOW = timedelta(minutes=15)
 MAX_PASSWORD_FAILURES_PER_ACCOUNT = 10
 MAX_MAILS_PER_ACCOUNT = 5
 # A whole agency can share one IP address.
@@ -51,7 +51,8 @@ def _count_request(limits_by_key: dict[str, int]) -> list[int]:
     ThrottleEntry.objects.filter(expires_at__lte=now).delete()
     # Inserting before counting keeps concurrent requests from exceeding a limit together.
     entries = ThrottleEntry.objects.bulk_create(
-        ThrottleEntry(key_hash=_hash_key(key), expires_at=now + WINDOW) for key in limits_by_key
+        ThrottleEntry(key_hash=_hash_key(key), expires_at=now + THROTTLE_WINDOW)
+        for key in limits_by_key
     )
     entry_ids = [entry.id for entry in entries]
 

@@ -6,10 +6,10 @@ from doorstep.accounts.models import NAME_MAX_LENGTH, Organisation
 from doorstep.core.models import DomainModel
 from doorstep.geo.coordinates import Coordinates
 
-ADDRESS_MAX_LENGTH = 300
-SUBURB_MAX_LENGTH = 120
-NOTES_MAX_LENGTH = 2000
-EXTERNAL_ID_MAX_LENGTH = 64
+MAX_ADDRESS_LENGTH = 300
+MAX_SUBURB_LENGTH = 120
+MAX_CLIENT_NOTES_LENGTH = 2000
+MAX_EXTERNAL_ID_LENGTH = 64
 MIN_GEOFENCE_M = 50
 MAX_GEOFENCE_M = 1000
 DEFAULT_GEOFENCE_M = 150
@@ -32,15 +32,15 @@ LOCATED_GEOCODE_STATUSES = (*CONFIRMED_GEOCODE_STATUSES, GeocodeStatus.NEEDS_CON
 class Client(DomainModel):
     org = models.ForeignKey(Organisation, models.PROTECT, related_name="clients", db_index=False)
     name = models.CharField(max_length=NAME_MAX_LENGTH)
-    address = models.CharField(max_length=ADDRESS_MAX_LENGTH)
-    suburb = models.CharField(max_length=SUBURB_MAX_LENGTH, blank=True)
+    address = models.CharField(max_length=MAX_ADDRESS_LENGTH)
+    suburb = models.CharField(max_length=MAX_SUBURB_LENGTH, blank=True)
     lat = models.FloatField(null=True)
     lng = models.FloatField(null=True)
     geofence_m = models.PositiveSmallIntegerField(default=DEFAULT_GEOFENCE_M)
-    access_notes = models.CharField(max_length=NOTES_MAX_LENGTH, blank=True)
-    care_notes = models.CharField(max_length=NOTES_MAX_LENGTH, blank=True)
+    access_notes = models.CharField(max_length=MAX_CLIENT_NOTES_LENGTH, blank=True)
+    care_notes = models.CharField(max_length=MAX_CLIENT_NOTES_LENGTH, blank=True)
     archived = models.BooleanField(default=False)
-    external_id = models.CharField(max_length=EXTERNAL_ID_MAX_LENGTH, blank=True)
+    external_id = models.CharField(max_length=MAX_EXTERNAL_ID_LENGTH, blank=True)
     geocode_status = models.CharField(choices=GeocodeStatus, default=GeocodeStatus.PENDING)
     # Null unless `address` still needs a lookup. It outlives a task that the broker lost.
     next_geocode_at = models.DateTimeField(null=True)

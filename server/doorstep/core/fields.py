@@ -1,8 +1,10 @@
 """Request fields. DRF's CharField rejects NUL and lone surrogates, and its FloatField NaN."""
 
 from datetime import date, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import available_timezones
 
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
@@ -12,6 +14,9 @@ from rest_framework import serializers
 MIN_YEAR = 1969
 MAX_YEAR = 2199
 MAX_ID_COUNT = 200
+
+# `available_timezones` reads the file system on every call.
+get_time_zone_names = cache(available_timezones)
 
 
 def validate_year(value: date) -> None:
@@ -37,6 +42,29 @@ class BoundedDateField(serializers.DateField):
     default_validators = [validate_year]
 
 
+class TimeZoneField(serializers.CharField):
+    default_error_messages = {"unknown_time_zone": "Expected an IANA time zone name."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(help_text="An IANA name, such as Australia/Sydney.", **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        name = super().to_internal_value(data)
+        if name not in get_time_zone_names():
+            self.fail("unknown_time_zone")
+        return name
+
+
+class OptionalTextField(serializers.CharField):
+    """Text that is null when it is blank."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_blank=True, allow_null=True, required=False, **kwargs)
+
+    def run_validation(self, *args: Any, **kwargs: Any) -> Any:
+        return super().run_validation(*args, **kwargs) or None
+
+
 class LatitudeField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-90, max_value=90, **kwargs)
@@ -45,6 +73,13 @@ class LatitudeField(serializers.FloatField):
 class LongitudeField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-180, max_value=180, **kwargs)
+
+
+class IdListField(serializers.ListField):
+    child = serializers.UUIDField()
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_length=1, max_length=MAX_ID_COUNT, **kwargs)
 
 
 @extend_schema_field(

@@ -14,12 +14,12 @@ from doorstep.core.validation import parse_query
 
 DEFAULT_PAGE_SIZE = 100
 
-Row = TypeVar("Row")
+Item = TypeVar("Item")
 
 
 def paginate_queryset(
-    request: Request, queryset: QuerySet[Any, Row], page_size: int = DEFAULT_PAGE_SIZE
-) -> tuple[list[Row], str | None]:
+    request: Request, queryset: QuerySet[Any, Item], page_size: int = DEFAULT_PAGE_SIZE
+) -> tuple[list[Item], str | None]:
     """Return the rows at `?offset` and the next page's URL. `queryset` needs a total order."""
     offset = parse_query(request, PageQuerySerializer)["offset"]
     next_offset = offset + page_size

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from doorstep.core.errors import ErrorCode
 from doorstep.core.fields import CommaSeparatedIdsField, OffsetDateTimeField
+from doorstep.core.validation import require_both_or_neither, require_exactly_one
 
 MAX_RANGE_DAYS = 93
 # A range of local days is an hour longer when daylight saving ends within it.
@@ -36,12 +37,9 @@ class RangeSerializer(serializers.Serializer[Any]):
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if "from" not in attrs and "to" not in attrs:
+        require_both_or_neither(attrs, "from", "to")
+        if "from" not in attrs:
             return attrs
-        for field in ("from", "to"):
-            if field not in attrs:
-                message = "`from` and `to` must be given together."
-                raise serializers.ValidationError({field: message}, code="required")
         if attrs["to"] <= attrs["from"]:
             message = "`to` must be after `from`."
             raise serializers.ValidationError({"to": message}, code="invalid_range")
@@ -60,6 +58,5 @@ class RangeOrIdsSerializer(OptionalRangeSerializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         attrs = super().validate(attrs)
-        if ("ids" in attrs) == ("from" in attrs):
-            raise serializers.ValidationError({"from": "Give either `from` and `to`, or `ids`."})
+        require_exactly_one(attrs, "from", "ids")
         return attrs

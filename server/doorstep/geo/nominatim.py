@@ -1,11 +1,11 @@
 from dataclasses import replace
 from typing import Any
 
-import httpx
 from django.conf import settings
 
 from doorstep.geo.coordinates import Coordinates, calculate_distance_m
 from doorstep.geo.geocoder import GeocoderError, GeocodeResult
+from doorstep.geo.http import fetch_response
 
 # Nominatim ranks streets 26 and 27, and house numbers and points of interest 28 to 30.
 MIN_BUILDING_RANK = 28
@@ -21,18 +21,12 @@ class NominatimGeocoder:
         self.timeout_s = timeout_s
 
     def geocode_address(self, address: str) -> GeocodeResult | None:
-        # `from None` keeps the request URL, which holds the address, out of tracebacks.
-        try:
-            response = httpx.get(
-                f"{settings.NOMINATIM_URL.rstrip('/')}/search",
-                params={"q": address, "format": "jsonv2", "addressdetails": 1, "limit": 2},
-                headers={"User-Agent": "Doorstep"},
-                timeout=self.timeout_s,
-            )
-        except httpx.RequestError as error:
-            raise GeocoderError(f"The Nominatim request raised {type(error).__name__}.") from None
-        if not response.is_success:
-            raise GeocoderError(f"Nominatim returned HTTP {response.status_code}.")
+        response = fetch_response(
+            f"{settings.NOMINATIM_URL.rstrip('/')}/search",
+            {"q": address, "format": "jsonv2", "addressdetails": 1, "limit": 2},
+            timeout_s=self.timeout_s,
+            error_class=GeocoderError,
+        )
         try:
             results = [_parse_place(place) for place in response.json()]
         except (ValueError, KeyError, TypeError):

@@ -1,9 +1,9 @@
 from typing import Any
 
-import httpx
 from django.conf import settings
 
 from doorstep.geo.coordinates import Coordinates
+from doorstep.geo.http import fetch_response
 from doorstep.geo.router import Route, RouterError
 
 # By default OSRM snaps a point to the nearest road of its map, however distant.
@@ -18,22 +18,14 @@ class OsrmRouter:
 
     def find_route(self, origin: Coordinates, destination: Coordinates) -> Route:
         waypoints = ";".join(f"{point.lng:.6f},{point.lat:.6f}" for point in (origin, destination))
-        # `from None` keeps the request URL, which holds both positions, out of tracebacks.
-        try:
-            response = httpx.get(
-                f"{settings.OSRM_URL.rstrip('/')}/route/v1/driving/{waypoints}",
-                params={
-                    "geometries": "geojson",
-                    "overview": "full",
-                    "radiuses": f"{MAX_SNAP_DISTANCE_M};{MAX_SNAP_DISTANCE_M}",
-                },
-                timeout=self.timeout_s,
-            )
-        except httpx.RequestError as error:
-            raise RouterError(f"The OSRM request raised {type(error).__name__}.") from None
+        radiuses = f"{MAX_SNAP_DISTANCE_M};{MAX_SNAP_DISTANCE_M}"
         # The codes NoRoute and NoSegment arrive with HTTP 400.
-        if not response.is_success:
-            raise RouterError(f"OSRM returned HTTP {response.status_code}.")
+        response = fetch_response(
+            f"{settings.OSRM_URL.rstrip('/')}/route/v1/driving/{waypoints}",
+            {"geometries": "geojson", "overview": "full", "radiuses": radiuses},
+            timeout_s=self.timeout_s,
+            error_class=RouterError,
+        )
         try:
             return _parse_route(response.json()["routes"][0])
         except (ValueError, LookupError, TypeError):

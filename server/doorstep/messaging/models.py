@@ -5,7 +5,7 @@ from django.utils import timezone
 from doorstep.accounts.models import Organisation
 from doorstep.core.models import AppendOnlyModel, DomainModel
 
-BODY_MAX_LENGTH = 1000
+MAX_MESSAGE_LENGTH = 1000
 
 
 class Message(AppendOnlyModel):
@@ -19,7 +19,7 @@ class Message(AppendOnlyModel):
         settings.AUTH_USER_MODEL, models.PROTECT, related_name="+", db_index=False
     )
     sequence = models.PositiveIntegerField()
-    body = models.CharField(max_length=BODY_MAX_LENGTH)
+    body = models.CharField(max_length=MAX_MESSAGE_LENGTH)
     sent_at = models.DateTimeField()
     recorded_at = models.DateTimeField(default=timezone.now)
     client_msg_id = models.UUIDField()

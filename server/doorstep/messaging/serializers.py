@@ -5,7 +5,8 @@ from rest_framework import serializers
 from doorstep.accounts.models import NAME_MAX_LENGTH
 from doorstep.core.fields import CommaSeparatedIdsField, OffsetDateTimeField
 from doorstep.core.serializers import PageQuerySerializer
-from doorstep.messaging.models import BODY_MAX_LENGTH
+from doorstep.core.validation import require_exactly_one
+from doorstep.messaging.models import MAX_MESSAGE_LENGTH
 
 MAX_CURSOR = 2**31 - 1
 
@@ -26,7 +27,7 @@ class MessageSerializer(serializers.Serializer[Any]):
 class MessageWriteSerializer(serializers.Serializer[Any]):
     client_msg_id = serializers.UUIDField()
     thread_worker_id = serializers.UUIDField()
-    body = serializers.CharField(max_length=BODY_MAX_LENGTH)
+    body = serializers.CharField(max_length=MAX_MESSAGE_LENGTH)
     sent_at = OffsetDateTimeField()
 
 
@@ -36,9 +37,7 @@ class MessageQuerySerializer(serializers.Serializer[Any]):
     cursor = serializers.IntegerField(required=False, min_value=1, max_value=MAX_CURSOR)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if ("thread_worker_id" in attrs) == ("ids" in attrs):
-            message = "Give either `thread_worker_id` or `ids`."
-            raise serializers.ValidationError({"thread_worker_id": message})
+        require_exactly_one(attrs, "thread_worker_id", "ids")
         return attrs
 
 

@@ -2,9 +2,9 @@ from collections.abc import Iterable
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from doorstep.core.rows import ReadOnlyRow
 from doorstep.reports.csv_format import Cell
 from doorstep.reports.export_records import VisitRecord
-from doorstep.visits.attendance import Row
 from doorstep.visits.choices import EventKind, Review
 
 EVENT_COLUMN_SUFFIXES = ("time", "latitude", "longitude", "distance_m", "method")
@@ -77,7 +77,9 @@ def _build_visit_cells(record: VisitRecord, time_zone: ZoneInfo) -> dict[str, Ce
     }
 
 
-def _build_event_cells(events: list[Row], kind: str, time_zone: ZoneInfo) -> dict[str, Cell]:
+def _build_event_cells(
+    events: list[ReadOnlyRow], kind: str, time_zone: ZoneInfo
+) -> dict[str, Cell]:
     event = next((event for event in events if event["kind"] == kind), None)
     if event is None:
         return {}
@@ -90,7 +92,7 @@ def _build_event_cells(events: list[Row], kind: str, time_zone: ZoneInfo) -> dic
     }
 
 
-def _build_review_cells(events: list[Row]) -> dict[str, Cell]:
+def _build_review_cells(events: list[ReadOnlyRow]) -> dict[str, Cell]:
     return {
         "flags": _join_distinct(flag for event in events for flag in event["review_flags"]),
         "exception_reasons": _join_distinct(event["exception_reason"] for event in events),
@@ -102,7 +104,7 @@ def _build_review_cells(events: list[Row]) -> dict[str, Cell]:
     }
 
 
-def _build_correction_cells(corrections: list[Row], time_zone: ZoneInfo) -> dict[str, Cell]:
+def _build_correction_cells(corrections: list[ReadOnlyRow], time_zone: ZoneInfo) -> dict[str, Cell]:
     if not corrections:
         return {}
     latest_correction = corrections[-1]

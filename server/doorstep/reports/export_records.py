@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from django.db.models import F, QuerySet
 
-from doorstep.visits.attendance import Row
+from doorstep.core.rows import ReadOnlyRow
 from doorstep.visits.models import Visit, VisitEvent, VisitNote
 
 BATCH_SIZE = 500
@@ -15,9 +15,9 @@ BATCH_SIZE = 500
 class VisitRecord:
     """A visit with its worker's events and corrections, each in the order they were stored."""
 
-    visit: Row
-    events: list[Row] = field(default_factory=list)
-    corrections: list[Row] = field(default_factory=list)
+    visit: ReadOnlyRow
+    events: list[ReadOnlyRow] = field(default_factory=list)
+    corrections: list[ReadOnlyRow] = field(default_factory=list)
 
 
 def iterate_record_batches(visits: QuerySet[Visit]) -> Iterator[list[VisitRecord]]:
@@ -50,7 +50,7 @@ def iterate_record_batches(visits: QuerySet[Visit]) -> Iterator[list[VisitRecord
         )
 
 
-def _load_records(visits: Sequence[Row]) -> list[VisitRecord]:
+def _load_records(visits: Sequence[ReadOnlyRow]) -> list[VisitRecord]:
     records = {(visit["job_id"], visit["worker_id"]): VisitRecord(visit) for visit in visits}
     job_ids = [visit["job_id"] for visit in visits]
 

@@ -9,6 +9,7 @@ from django.db.models import Count, F, Q, QuerySet, Sum
 from doorstep.accounts.models import Profile
 from doorstep.accounts.selectors import get_visible_profiles
 from doorstep.core.lookups import get_by_id
+from doorstep.core.rows import Row
 from doorstep.visits.choices import VisitState
 from doorstep.visits.models import Visit
 
@@ -27,7 +28,7 @@ def find_visits(profile: Profile, start: datetime, end: datetime) -> QuerySet[Vi
     return visits if profile.is_coordinator else visits.filter(_build_worker_filter(profile.id))
 
 
-def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> list[dict[str, Any]]:
+def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> list[Row]:
     """Return the totals of each worker who has a visit, in the shape of `TimesheetSerializer`."""
     is_verified = Q(state=VisitState.VERIFIED)
     is_unresolved = Q(state__in=UNRESOLVED_STATES)
@@ -44,9 +45,7 @@ def get_timesheet_rows(*, profile: Profile, start: datetime, end: datetime) -> l
     # With names in the same query, PostgreSQL sorts every visit by name before it aggregates.
     workers = Profile.objects.filter(id__in=[row["worker_id"] for row in totals])
     worker_names = dict(workers.values_list("id", "display_name"))
-    rows: list[dict[str, Any]] = [
-        {**row, "worker_name": worker_names[row["worker_id"]]} for row in totals
-    ]
+    rows: list[Row] = [{**row, "worker_name": worker_names[row["worker_id"]]} for row in totals]
     return sorted(rows, key=lambda row: (row["worker_name"].casefold(), row["worker_id"]))
 
 

@@ -2,8 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from doorstep.core.fields import TimeZoneField
 from doorstep.core.serializers import RangeSerializer
-from doorstep.core.time_zones import TimeZoneField
 from doorstep.visits.choices import VisitState
 
 

@@ -4,8 +4,12 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from doorstep.core.fields import MAX_ID_COUNT, BoundedDateField, CommaSeparatedIdsField
-from doorstep.core.time_zones import TimeZoneField
+from doorstep.core.fields import (
+    BoundedDateField,
+    CommaSeparatedIdsField,
+    IdListField,
+    TimeZoneField,
+)
 from doorstep.jobs.serializers.requests import JobWriteSerializer
 
 MAX_SKIPPED_DATE_COUNT = 1000
@@ -86,7 +90,5 @@ class ReassignmentCandidateSerializer(serializers.Serializer[Any]):
 
 
 class ReassignmentSerializer(serializers.Serializer[Any]):
-    job_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_ID_COUNT
-    )
+    job_ids = IdListField()
     worker_id = serializers.UUIDField()

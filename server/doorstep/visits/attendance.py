@@ -1,11 +1,11 @@
 """Pure rules that turn one worker's events and corrections into attendance and job status."""
 
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
+from doorstep.core.rows import ReadOnlyRow
 from doorstep.jobs.models import FINAL_STATUSES, JobStatus
 from doorstep.visits.choices import (
     AttendanceStatus,
@@ -15,19 +15,17 @@ from doorstep.visits.choices import (
     VisitState,
 )
 
-Row = Mapping[str, Any]
-
 MAX_VISIT_DURATION = timedelta(hours=24)
 
 # The columns that `derive_attendance` reads.
 EVENT_COLUMNS = ("worker_id", "kind", "occurred_at", "recorded_at", "review")
-NOTE_COLUMNS = (
+CORRECTION_COLUMNS = (
     "corrected_worker_id",
     "corrected_start",
     "corrected_end",
     "correction_reason",
-    "created_at",
 )
+NOTE_COLUMNS = (*CORRECTION_COLUMNS, "created_at")
 
 
 @dataclass(frozen=True)
@@ -41,7 +39,7 @@ class Attendance:
 
 
 def derive_attendance(
-    *, worker_id: UUID, events: Iterable[Row], notes: Iterable[Row]
+    *, worker_id: UUID, events: Iterable[ReadOnlyRow], notes: Iterable[ReadOnlyRow]
 ) -> Attendance:
     """Derive the attendance of `worker_id` from all the event and note rows of one job.
 
@@ -79,7 +77,7 @@ def derive_job_status(status: str, event_kinds: Collection[str]) -> str:
     return JobStatus.COMPLETED if EventKind.CHECK_OUT in event_kinds else JobStatus.IN_PROGRESS
 
 
-def _get_first_event_time(events: list[Row], kind: EventKind) -> datetime | None:
+def _get_first_event_time(events: list[ReadOnlyRow], kind: EventKind) -> datetime | None:
     times = [(row["recorded_at"], row["occurred_at"]) for row in events if row["kind"] == kind]
     return min(times)[1] if times else None
 
@@ -91,7 +89,9 @@ def _compute_elapsed_minutes(started_at: datetime | None, ended_at: datetime | N
     return (ended_at - started_at + timedelta(seconds=30)) // timedelta(minutes=1)
 
 
-def _derive_state(events: list[Row], correction: Row | None, *, has_duration: bool) -> VisitState:
+def _derive_state(
+    events: list[ReadOnlyRow], correction: ReadOnlyRow | None, *, has_duration: bool
+) -> VisitState:
     if correction and correction["correction_reason"] == CorrectionReason.VISIT_DID_NOT_HAPPEN:
         return VisitState.VOIDED
     if not has_duration:

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from doorstep.clients.models import Client
+from doorstep.core.rows import ReadOnlyRow
 from doorstep.geo.coordinates import Coordinates, calculate_distance_m
 from doorstep.jobs.models import Job, JobStatus
-from doorstep.visits.attendance import Row
 from doorstep.visits.choices import EventKind, Review, ReviewFlag
 from doorstep.visits.geofence import is_poor_accuracy, is_within_fence
 from doorstep.visits.models import VisitEvent
@@ -18,7 +18,7 @@ CHECK_OUT_WINDOW_AFTER_END = timedelta(minutes=60)
 FLAGGED_STATUSES = (JobStatus.MISSED, JobStatus.CANCELLED)
 
 
-def verify_event(event: VisitEvent, *, job: Job, stored_events: Sequence[Row]) -> None:
+def verify_event(event: VisitEvent, *, job: Job, stored_events: Sequence[ReadOnlyRow]) -> None:
     """Set the verification fields of the unsaved `event`.
 
     `job` is as it was when the event arrived. `stored_events` are the sender's events on it.
@@ -71,7 +71,7 @@ def _is_outside_time_window(event: VisitEvent, job: Job) -> bool:
     return event.occurred_at - job.scheduled_end > CHECK_OUT_WINDOW_AFTER_END
 
 
-def _is_out_of_sequence(event: VisitEvent, stored_events: Sequence[Row]) -> bool:
+def _is_out_of_sequence(event: VisitEvent, stored_events: Sequence[ReadOnlyRow]) -> bool:
     if any(stored["kind"] == event.kind for stored in stored_events):
         return True
     has_earlier_check_in = any(

@@ -12,7 +12,7 @@ from doorstep.accounts.throttling import (
     MAX_MAILS_PER_ACCOUNT,
     MAX_PASSWORD_FAILURES_PER_ACCOUNT,
     MAX_REQUESTS_PER_IP_ADDRESS,
-    WINDOW,
+    THROTTLE_WINDOW,
 )
 from tests.concurrency import run_concurrently
 from tests.responses import get_error
@@ -30,7 +30,7 @@ def test_account_is_throttled_across_ip_addresses(password_worker, password):
     response = post_login(password_worker.email, password)
 
     assert get_error(response) == (429, "throttled")
-    assert 0 < int(response["Retry-After"]) <= WINDOW.total_seconds()
+    assert 0 < int(response["Retry-After"]) <= THROTTLE_WINDOW.total_seconds()
 
 
 def test_unknown_email_is_throttled_like_an_account(db):
@@ -42,7 +42,7 @@ def test_unknown_email_is_throttled_like_an_account(db):
 def test_throttle_ends_with_the_window(password_worker, password, time_machine):
     fail_logins(password_worker.email)
 
-    time_machine.move_to(timezone.now() + WINDOW)
+    time_machine.move_to(timezone.now() + THROTTLE_WINDOW)
 
     assert post_login(password_worker.email, password).status_code == 200
 

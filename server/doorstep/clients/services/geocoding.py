@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from doorstep.clients.models import SUBURB_MAX_LENGTH, Client, GeocodeStatus
+from doorstep.clients.models import MAX_SUBURB_LENGTH, Client, GeocodeStatus
 from doorstep.clients.services.changes import save_client_changes
 from doorstep.geo.geocoder import GeocoderError, get_geocoder
 
@@ -75,7 +75,7 @@ def _look_up_location(address: str) -> dict[str, Any]:
     return {
         "lat": result.coordinates.lat,
         "lng": result.coordinates.lng,
-        "suburb": result.suburb[:SUBURB_MAX_LENGTH],
+        "suburb": result.suburb[:MAX_SUBURB_LENGTH],
         "geocode_status": (
             GeocodeStatus.MATCHED if result.is_building_match else GeocodeStatus.NEEDS_CONFIRMATION
         ),

@@ -15,6 +15,7 @@ from django.db.models import F, OuterRef, QuerySet
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import CONFIRMED_GEOCODE_STATUSES
 from doorstep.core.errors import NotFoundError
+from doorstep.core.rows import Row
 from doorstep.jobs.disclosure import can_read_restricted_notes, redact_event
 from doorstep.jobs.models import Job
 from doorstep.jobs.selectors.scope import get_visible_jobs
@@ -22,8 +23,6 @@ from doorstep.visits.attendance import derive_attendance
 from doorstep.visits.choices import VisitState
 from doorstep.visits.models import VisitNote
 from doorstep.visits.selectors import records
-
-Row = dict[str, Any]
 
 HANDOVER_NOTE_COUNT = 3
 JOB_COLUMNS = (

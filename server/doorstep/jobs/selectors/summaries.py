@@ -4,6 +4,7 @@ from typing import Any
 from django.contrib.postgres.fields import ArrayField
 from django.db.models import Exists, F, Func, OuterRef, QuerySet, Subquery, TextField
 
+from doorstep.core.rows import Row
 from doorstep.jobs.models import Job
 from doorstep.visits.choices import UNRESOLVED_REVIEWS, AttendanceStatus, VisitState
 from doorstep.visits.models import Visit, VisitEvent
@@ -59,7 +60,7 @@ def get_summary_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
     )
 
 
-def build_summaries(rows: Iterable[dict[str, Any]]) -> list[dict[str, Any]]:
+def build_summaries(rows: Iterable[Row]) -> list[Row]:
     """Complete `rows` in place, in the shape of `JobSummarySerializer`. Times are strings."""
     summaries = list(rows)
     for summary in summaries:

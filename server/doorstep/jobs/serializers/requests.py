@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from doorstep.core.fields import OffsetDateTimeField
 from doorstep.core.serializers import RangeOrIdsSerializer
+from doorstep.core.validation import require_exactly_one
 from doorstep.jobs.models import (
     MAX_REASON_LENGTH,
     MAX_SERVICE_TYPE_LENGTH,
@@ -56,9 +57,7 @@ class ParticipantSerializer(serializers.Serializer[Any]):
     worker_id = serializers.UUIDField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if ("client_id" in attrs) == ("worker_id" in attrs):
-            message = "Give either `client_id` or `worker_id`."
-            raise serializers.ValidationError({"client_id": message})
+        require_exactly_one(attrs, "client_id", "worker_id")
         return attrs
 
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from django.db.models import F, QuerySet
@@ -11,6 +10,7 @@ from doorstep.accounts.models import Profile, Role
 from doorstep.clients.models import Client
 from doorstep.core.errors import FieldValidationError
 from doorstep.core.lookups import get_by_field_id
+from doorstep.core.rows import Row
 from doorstep.jobs.errors import JobOverlapError
 from doorstep.jobs.models import Job
 
@@ -38,7 +38,7 @@ def lock_bookable_worker(*, org_id: UUID, worker_id: UUID) -> Profile:
     return worker
 
 
-def get_conflict_rows(jobs: QuerySet[Job]) -> list[dict[str, Any]]:
+def get_conflict_rows(jobs: QuerySet[Job]) -> list[Row]:
     """Return `jobs` in start order, in the shape of an overlap error's `conflicting_job`."""
     rows = jobs.order_by("scheduled_start").values(
         "id", "scheduled_start", "scheduled_end", client_name=F("client__name")
@@ -48,7 +48,7 @@ def get_conflict_rows(jobs: QuerySet[Job]) -> list[dict[str, Any]]:
 
 def find_conflicting_jobs(
     *, worker_id: UUID, intervals: Sequence[Interval], excluded_job_ids: Collection[UUID] = ()
-) -> list[dict[str, Any] | None]:
+) -> list[Row | None]:
     """Return, for each interval, the worker's earliest booked job that overlaps it, or None."""
     if not intervals:
         return []
@@ -60,7 +60,7 @@ def find_conflicting_jobs(
         .exclude(id__in=excluded_job_ids)
     )
 
-    def find_conflicting_job(start: datetime, end: datetime) -> dict[str, Any] | None:
+    def find_conflicting_job(start: datetime, end: datetime) -> Row | None:
         for job in booked_jobs:
             if job["scheduled_start"] < end and job["scheduled_end"] > start:
                 return job

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -7,11 +7,10 @@ from django.db.models import Count, F, Q, QuerySet
 
 from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction, AuditEntry
+from doorstep.core.rows import Row
 from doorstep.visits.choices import UNRESOLVED_REVIEWS, Review
 from doorstep.visits.models import VisitEvent, VisitNote
 from doorstep.visits.selectors.records import EVENT_ROWS
-
-Row = dict[str, Any]
 
 
 def get_flagged_event_rows(coordinator: Profile) -> QuerySet[VisitEvent, Any]:
@@ -46,13 +45,17 @@ def build_flagged_events(event_rows: Sequence[Row]) -> list[Row]:
     return [{**event, "latest_reply": find_latest_reply(event)} for event in event_rows]
 
 
-def count_exceptions(
-    coordinator: Profile, time_range: tuple[datetime, datetime] | None
-) -> dict[str, int]:
-    events = VisitEvent.objects.filter(org_id=coordinator.org_id, review__in=UNRESOLVED_REVIEWS)
-    if time_range is not None:
-        start, end = time_range
-        events = events.filter(occurred_at__gte=start, occurred_at__lt=end)
+def build_event_time_filter(query: Mapping[str, Any]) -> Q:
+    """Match the events in the range of `query`, or all events if it has no `from` and `to`."""
+    if "from" not in query:
+        return Q()
+    return Q(occurred_at__gte=query["from"], occurred_at__lt=query["to"])
+
+
+def count_exceptions(coordinator: Profile, query: Mapping[str, Any]) -> dict[str, int]:
+    events = VisitEvent.objects.filter(
+        build_event_time_filter(query), org_id=coordinator.org_id, review__in=UNRESOLVED_REVIEWS
+    )
     return events.aggregate(
         pending=Count("id", filter=Q(review=Review.PENDING)),
         queried=Count("id", filter=Q(review=Review.QUERIED)),

@@ -6,7 +6,9 @@ from django.db.models import F, QuerySet
 from django.db.models.lookups import IsNull
 
 from doorstep.core.compiled_query import CompiledQuery
+from doorstep.core.rows import Row
 from doorstep.jobs.models import Task
+from doorstep.visits.attendance import CORRECTION_COLUMNS
 from doorstep.visits.models import Attachment, VisitEvent, VisitNote
 
 EVENT_REPLY_COLUMNS = (
@@ -43,12 +45,6 @@ NOTE_REPLY_COLUMNS = (
     "concern",
     "resolves_note_id",
 )
-CORRECTION_COLUMNS = (
-    "corrected_worker_id",
-    "corrected_start",
-    "corrected_end",
-    "correction_reason",
-)
 
 EVENT_ROWS: QuerySet[VisitEvent, Any] = VisitEvent.objects.values(
     *EVENT_REPLY_COLUMNS, worker_name=F("worker__display_name")
@@ -84,7 +80,7 @@ TASKS_BY_JOB = CompiledQuery(
 )
 
 
-def build_visit_note(row: dict[str, Any]) -> dict[str, Any]:
+def build_visit_note(row: Row) -> Row:
     note = {column: row[column] for column in (*NOTE_REPLY_COLUMNS, "author_name")}
     correction = {
         "worker_id": row["corrected_worker_id"],

@@ -6,8 +6,15 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from doorstep.core.fields import MAX_ID_COUNT, LatitudeField, LongitudeField, OffsetDateTimeField
+from doorstep.core.fields import (
+    IdListField,
+    LatitudeField,
+    LongitudeField,
+    OffsetDateTimeField,
+    OptionalTextField,
+)
 from doorstep.core.serializers import OptionalRangeSerializer
+from doorstep.core.validation import require_both_or_neither, require_fields
 from doorstep.jobs.models import MAX_REASON_LENGTH, TaskOutcome
 from doorstep.visits.attendance import MAX_VISIT_DURATION
 from doorstep.visits.choices import (
@@ -20,22 +27,6 @@ from doorstep.visits.choices import (
 )
 from doorstep.visits.models import MAX_NOTE_LENGTH, MAX_REVIEW_COMMENT_LENGTH
 from doorstep.visits.verification import MAX_CLOCK_SKEW
-
-
-class OptionalTextField(serializers.CharField):
-    """Text that is null when it is absent or blank."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(allow_blank=True, allow_null=True, required=False, **kwargs)
-
-    def run_validation(self, *args: Any, **kwargs: Any) -> Any:
-        return super().run_validation(*args, **kwargs) or None
-
-
-def require_fields(attrs: dict[str, Any], field_names: tuple[str, ...], message: str) -> None:
-    missing_fields = [name for name in field_names if attrs.get(name) is None]
-    if missing_fields:
-        raise serializers.ValidationError(dict.fromkeys(missing_fields, message), code="required")
 
 
 class EventWriteSerializer(serializers.Serializer[Any]):
@@ -56,8 +47,7 @@ class EventWriteSerializer(serializers.Serializer[Any]):
     device_sent_at = OffsetDateTimeField(allow_null=True, required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs.get("lat") is not None or attrs.get("lng") is not None:
-            require_fields(attrs, ("lat", "lng"), "`lat` and `lng` must be given together.")
+        require_both_or_neither(attrs, "lat", "lng")
         return attrs
 
 
@@ -91,7 +81,7 @@ class CorrectionWriteSerializer(NoteTextSerializer):
         if attrs["reason"] == CorrectionReason.VISIT_DID_NOT_HAPPEN:
             return {**attrs, "corrected_start": None, "corrected_end": None}
         message = "Required unless `reason` is visit_did_not_happen."
-        require_fields(attrs, ("corrected_start", "corrected_end"), message)
+        require_fields(attrs, "corrected_start", "corrected_end", message=message)
         duration = attrs["corrected_end"] - attrs["corrected_start"]
         if not timedelta(0) < duration <= MAX_VISIT_DURATION:
             message = "Must be after `corrected_start`, by at most 24 hours."
@@ -108,14 +98,12 @@ class EventReviewSerializer(serializers.Serializer[Any]):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["review"] == ReviewDecision.QUERIED:
-            require_fields(attrs, ("review_comment",), "Required when `review` is queried.")
+            require_fields(attrs, "review_comment", message="Required when `review` is queried.")
         return attrs
 
 
 class AcceptanceSerializer(serializers.Serializer[Any]):
-    ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_ID_COUNT
-    )
+    ids = IdListField()
 
 
 class ExceptionQuerySerializer(OptionalRangeSerializer):

@@ -5,9 +5,10 @@ from uuid import UUID
 from django.db import transaction
 
 from doorstep.accounts.models import Profile
+from doorstep.core.rows import ReadOnlyRow
 from doorstep.jobs.models import Job
 from doorstep.live.publishing import publish_change
-from doorstep.visits.attendance import Row, derive_job_status
+from doorstep.visits.attendance import derive_job_status
 from doorstep.visits.choices import EventKind, Review
 from doorstep.visits.models import VisitEvent
 from doorstep.visits.services.projection import ATTENDANCE_EVENTS_BY_JOB, refresh_visits
@@ -53,7 +54,7 @@ def record_visit_event(
 
 
 def _derive_job_changes(
-    job: Job, event: VisitEvent, stored_events: Sequence[Row], chained_from: UUID | None
+    job: Job, event: VisitEvent, stored_events: Sequence[ReadOnlyRow], chained_from: UUID | None
 ) -> dict[str, Any]:
     if event.worker_id != job.worker_id:
         return {}

@@ -15,6 +15,7 @@ from doorstep.core.validation import parse_body, parse_query
 from doorstep.core.views import ApiView
 from doorstep.visits.choices import UNRESOLVED_REVIEWS
 from doorstep.visits.selectors.exceptions import (
+    build_event_time_filter,
     build_flagged_events,
     count_exceptions,
     get_flagged_event_rows,
@@ -44,9 +45,9 @@ class ExceptionListView(ApiView):
         """Flagged events, newest first. `from` and `to` bound `occurred_at`."""
         query = parse_query(request, ExceptionQuerySerializer)
         reviews = [query["review"]] if "review" in query else UNRESOLVED_REVIEWS
-        events = get_flagged_event_rows(self.profile).filter(review__in=reviews)
-        if "from" in query:
-            events = events.filter(occurred_at__gte=query["from"], occurred_at__lt=query["to"])
+        events = get_flagged_event_rows(self.profile).filter(
+            build_event_time_filter(query), review__in=reviews
+        )
         event_rows, next_url = paginate_queryset(request, events)
         return build_list_response(build_flagged_events(event_rows), next_url)
 
@@ -62,8 +63,7 @@ class ExceptionCountsView(ApiView):
     def get(self, request: Request) -> Response:
         """Counts of unresolved events. `from` and `to` bound `occurred_at`."""
         query = parse_query(request, OptionalRangeSerializer)
-        time_range = (query["from"], query["to"]) if "from" in query else None
-        return Response(count_exceptions(self.profile, time_range))
+        return Response(count_exceptions(self.profile, query))
 
 
 class ExceptionAcceptanceView(ApiView):
