@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { createClient, createJob, fetchJob, getLocalTime } from './support/builders';
+import {
+  buildRangeQuery,
+  createClient,
+  createJob,
+  fetchJob,
+  getLocalTime,
+} from './support/builders';
 import { test } from './support/fixtures';
+import { openTab } from './support/message-steps';
 import {
   completeCheckIn,
   createOpenVisit,
@@ -49,7 +56,7 @@ test(
       { within_fence: false, exception_reason: 'client_elsewhere', review: 'pending' },
     ]);
     const coordinatorPhone = await openPhone(coordinator);
-    await coordinatorPhone.page.getByRole('tab', { name: 'Review' }).click();
+    await openTab(coordinatorPhone, 'Review');
     await expectText(coordinatorPhone, 'Pending 1');
     await expectText(coordinatorPhone, 'Client is elsewhere.');
   },
@@ -190,7 +197,7 @@ test("a forgotten check-out is closed for review before today's visit starts", a
     review_flags: ['outside_fence', 'outside_time_window'],
     exception_text: 'I left at 10',
   });
-  const range = `from=${getLocalTime('00:00', -1).toISOString()}&to=${getLocalTime('00:00').toISOString()}`;
+  const range = buildRangeQuery(getLocalTime('00:00', -1), getLocalTime('00:00'));
   expect(await worker.api.get(`/timesheets?${range}`)).toMatchObject({
     results: [{ verified_minutes: 0 }],
   });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createEvent, createJob, createNote, fetchJob } from './support/builders';
 import { test } from './support/fixtures';
+import { openTab } from './support/message-steps';
 
 test('a flagged check-in is queried, answered and accepted', async ({
   coordinator,
@@ -48,7 +49,7 @@ test("a wrong address becomes the client's pin, and its events are accepted toge
   const eventFields = { distanceM: 900, exception_reason: 'wrong_address' };
   await createEvent(worker, job, 'check_in', eventFields);
   const phone = await openPhone(coordinator);
-  await phone.page.getByRole('tab', { name: 'Review' }).click();
+  await openTab(phone, 'Review');
 
   await phone.pressButton("Use this location as the client's pin");
   await phone.pressButton('Move pin');

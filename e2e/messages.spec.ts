@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { Message } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
-import { createEvent, createJob, createMessage } from './support/builders';
+import { createEvent, createJob, createMessage, queryEvent } from './support/builders';
 import { test } from './support/fixtures';
 import { getMessageInput, openTab, sendMessage } from './support/message-steps';
 import { expectText } from './support/visit-steps';
@@ -18,21 +18,21 @@ test(
   "a worker's message reaches the Inbox live and moves from pending to sent",
   { tag: '@acceptance' },
   async ({ coordinator, worker, openPhone }) => {
-    const officePhone = await openPhone(coordinator);
-    await openTab(officePhone, 'Inbox');
-    await expectText(officePhone, 'No messages yet');
+    const coordinatorPhone = await openPhone(coordinator);
+    await openTab(coordinatorPhone, 'Inbox');
+    await expectText(coordinatorPhone, 'No messages yet');
     const phone = await openPhone(worker);
     await openTab(phone, 'Messages');
-    const resumeRequests = await phone.stallRequests('POST /messages');
+    const releaseRequests = await phone.stallRequests('POST /messages');
 
     await sendMessage(phone, 'Running ten minutes late.');
     await expectText(phone, /^Pending$/);
-    await resumeRequests();
+    await releaseRequests();
 
     await expectText(phone, /^Sent$/);
     await expect(phone.page.getByText('Pending')).toBeHidden();
     await expect(
-      officePhone.page.getByRole('button', {
+      coordinatorPhone.page.getByRole('button', {
         name: 'Maya Okafor, 1 unread, Running ten minutes late.',
       }),
     ).toBeVisible();
@@ -46,17 +46,19 @@ test('reading a thread clears its unread count on each side', async ({
 }) => {
   await createMessage(worker, worker, 'Is the side gate fixed?');
   const phone = await openPhone(worker);
-  const officePhone = await openPhone(coordinator);
+  const coordinatorPhone = await openPhone(coordinator);
 
-  await openTab(officePhone, 'Inbox, 1');
-  await officePhone.pressButton(/^Maya Okafor/);
-  await sendMessage(officePhone, 'Yes, yesterday.');
-  await officePhone.pressButton('Back');
+  await openTab(coordinatorPhone, 'Inbox, 1');
+  await coordinatorPhone.pressButton(/^Maya Okafor/);
+  await sendMessage(coordinatorPhone, 'Yes, yesterday.');
+  await coordinatorPhone.pressButton('Back');
   await openTab(phone, 'Messages, 1');
 
   await expectText(phone, 'Yes, yesterday.');
   await expect(phone.page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
-  await expect(officePhone.page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+  await expect(
+    coordinatorPhone.page.getByRole('tab', { name: 'Inbox', exact: true }),
+  ).toBeVisible();
 });
 
 test('a thread that was read offline is marked as read on reconnecting', async ({
@@ -158,10 +160,7 @@ test('scrolling up loads earlier messages', async ({ worker, openPhone }) => {
 test('a query links to its job', async ({ coordinator, worker, openPhone }) => {
   const job = await createJob(coordinator, { worker, tasks: ['Prepare lunch'] });
   const { events } = await createEvent(worker, job, 'check_in', { distanceM: 900 });
-  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Where did you meet?',
-  });
+  await queryEvent(coordinator, events[0]!, 'Where did you meet?');
   const phone = await openPhone(worker);
   await openTab(phone, 'Messages');
 

@@ -7,6 +7,7 @@ import { expectHeading, savePassword } from './support/account-steps';
 import { createEmailAddress } from './support/accounts';
 import { test } from './support/fixtures';
 import { fillNewJob } from './support/job-editor';
+import { openTab } from './support/message-steps';
 import { fillField } from './support/people';
 import { runManageCommand, waitForMail } from './support/server';
 import { expectText, selectReason } from './support/visit-steps';
@@ -66,13 +67,13 @@ test('a new agency goes from its invitation to an answered query', async ({ open
   });
 
   await test.step("the worker answers the coordinator's query", async () => {
-    await coordinatorPhone.page.getByRole('tab', { name: 'Review, 1' }).click();
+    await openTab(coordinatorPhone, 'Review, 1');
     await expectText(coordinatorPhone, '900 m away');
     await coordinatorPhone.pressButton('Query');
     await fillField(coordinatorPhone, 'Your question', 'Where did you meet Margaret?');
     await coordinatorPhone.pressButton('Send query');
 
-    await workerPhone.page.getByRole('tab', { name: 'Messages, 1' }).click();
+    await openTab(workerPhone, 'Messages, 1');
     await expectText(workerPhone, 'Where did you meet Margaret?');
     await workerPhone.pressButton('Open the job');
     await workerPhone.pressButton('Answer');

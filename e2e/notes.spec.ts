@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { Job } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
-import { createEvent, createJob, fetchJob, getTimeFromNow } from './support/builders';
+import { createEvent, createJob, fetchJob, getTimeFromNow, queryEvent } from './support/builders';
 import { test } from './support/fixtures';
 import { getJobCard, getNoteField, openJobDetail, saveNote } from './support/schedule-steps';
 import { createOpenVisit, expectText, waitForJobStatus } from './support/visit-steps';
@@ -85,10 +85,7 @@ test("a worker's answer to a query reaches the coordinator", async ({
     exception_reason: 'client_elsewhere',
   });
   const phone = await openPhone(worker);
-  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Where did you meet?',
-  });
+  await queryEvent(coordinator, events[0]!, 'Where did you meet?');
 
   await expect(getJobCard(phone, job)).toContainText('The office has a question');
   await openJobDetail(phone, job);

@@ -81,17 +81,21 @@ for (const isRestarted of [false, true]) {
   test(title, { tag: '@acceptance' }, async ({ coordinator, worker, openPhone }) => {
     const job = await createOpenVisit(coordinator, { worker, start: getTimeFromNow(-90) });
     const phone = await openPhone(worker, { time: getTimeFromNow(-45) });
-    const restartIfRequired = () =>
-      isRestarted && phone.suspendApp().then(() => phone.restartApp());
+    async function restartAppIfRequired() {
+      if (isRestarted) {
+        await phone.suspendApp();
+        await phone.restartApp();
+      }
+    }
     await disconnectAfterLoad(phone);
 
     await phone.pressButton('Check out');
     await fillVisitNote(phone, 'Ate well.');
     await phone.pressButton('Back');
-    await restartIfRequired();
+    await restartAppIfRequired();
     await phone.pressButton('Check out');
     await confirmCheckOut(phone, getCheckOutTime(job));
-    await restartIfRequired();
+    await restartAppIfRequired();
     await phone.pressButton(/Margaret Hale/);
     await expectText(phone, 'Ate well.');
     const pendingLabels = phone.page

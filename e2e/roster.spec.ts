@@ -3,14 +3,9 @@ import { expect } from '@playwright/test';
 import { createAccount } from './support/accounts';
 import { createClient, createJob, getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
-import {
-  chooseDate,
-  chooseOption,
-  chooseTime,
-  createSeries,
-  fillNewJob,
-  listJobs,
-} from './support/job-editor';
+import { chooseOption, chooseTime, createSeries, fillNewJob, listJobs } from './support/job-editor';
+import { openTab } from './support/message-steps';
+import { chooseDate } from './support/screen-steps';
 
 test('a repeating job skips its conflicts, and is edited and cancelled by scope', async ({
   coordinator,
@@ -94,7 +89,7 @@ test('the roster shows any day, and a week for one worker or client', async ({
 
   await chooseOption(phone, 'Worker', worker.displayName);
   await expect(rows).toHaveText([/Margaret Hale/]);
-  await phone.page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(phone, 'Week');
   await expect(rows).toHaveCount(7);
 
   await chooseOption(phone, 'Client', 'Tuan Pham');

@@ -4,7 +4,8 @@ import moment from 'moment';
 import { getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { createCorrection, createVisit, selectDate } from './support/timesheet-steps';
+import { chooseDate } from './support/screen-steps';
+import { createCorrection, createVisit } from './support/visit-builders';
 import { createOpenVisit, expectText } from './support/visit-steps';
 
 const VERIFIED_VISIT = { clientName: 'Margaret Hale', checkInTime: '05:02', checkOutTime: '05:58' };
@@ -75,8 +76,8 @@ test("a range of 93 days leads to a worker's days and to a visit's record", asyn
   const phone = await openPhone(coordinator);
   await phone.pressButton('Timesheets');
   await phone.pressButton(/This week/);
-  await selectDate(phone, 'First day', getLocalTime('00:00', -92));
-  await selectDate(phone, 'Last day', getLocalTime('00:00'));
+  await chooseDate(phone, 'First day', getLocalTime('00:00', -92));
+  await chooseDate(phone, 'Last day', getLocalTime('00:00'));
   await phone.pressButton('Show hours');
 
   await phone.pressButton(/Maya Okafor.*56 min.*1 visit/);

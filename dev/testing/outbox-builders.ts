@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { createPhotoItem } from '../../src/domain/attachments';
 import {
   INITIAL_DELIVERY_FIELDS,
   type OutboxItemOf,
@@ -70,19 +71,12 @@ export function buildNoteItem(overrides: PayloadOverrides<'notes'> = {}): Outbox
 }
 
 export function buildPhotoItem(overrides: PayloadOverrides<'photos'> = {}): OutboxItemOf<'photos'> {
-  const payload = {
+  return createPhotoItem({
     id: createUuid(),
     job_id: createUuid(),
     occurred_at: getTimeFromNow(0),
     ...overrides,
-  };
-  return {
-    ...INITIAL_DELIVERY_FIELDS,
-    id: payload.id,
-    table: 'photos',
-    job_id: payload.job_id,
-    payload,
-  };
+  });
 }
 
 export function buildMessageItem(

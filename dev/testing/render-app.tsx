@@ -1,8 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
-import { flushUpdates, TEST_WINDOW_METRICS } from './render-with-store';
+import { flushUpdates } from './render-with-store';
 import { startTestRuntime, type TestRuntime, type TestRuntimeOptions } from './test-runtime';
+import { TEST_WINDOW_METRICS } from './TestProviders';
 
 /** Signs `options.profile` in on the device, then launches the whole app on it. */
 export async function renderApp(

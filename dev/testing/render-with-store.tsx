@@ -2,11 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, renderHook } from '@testing-library/react-native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DeviceContext } from '../../src/device/device-context';
-import { i18n } from '../../src/i18n/i18n';
 import { StoreProviders } from '../../src/screens/startup/StoreProviders';
 import type { ScreenProps, StackParams } from '../../src/types/navigation';
 import {
@@ -15,11 +11,7 @@ import {
   type TestRuntime,
   type TestRuntimeOptions,
 } from './test-runtime';
-
-export const TEST_WINDOW_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
-  insets: { top: 47, right: 0, bottom: 34, left: 0 },
-};
+import { TestProviders } from './TestProviders';
 
 /** Runs `action`, then waits until the requests and renders that it caused have finished. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
@@ -34,15 +26,11 @@ export async function flushUpdates(action?: () => unknown): Promise<void> {
 function createWrapper({ device, store }: TestRuntime) {
   return function Wrapper({ children }: { children: ReactNode }) {
     return (
-      <DeviceContext value={device}>
-        <I18nextProvider i18n={i18n}>
-          <SafeAreaProvider initialMetrics={TEST_WINDOW_METRICS}>
-            <StoreProviders store={store}>
-              <NavigationContainer>{children}</NavigationContainer>
-            </StoreProviders>
-          </SafeAreaProvider>
-        </I18nextProvider>
-      </DeviceContext>
+      <TestProviders device={device}>
+        <StoreProviders store={store}>
+          <NavigationContainer>{children}</NavigationContainer>
+        </StoreProviders>
+      </TestProviders>
     );
   };
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Job } from '../../src/services/api/generated/types.gen';
 import { createFakeDevice } from '../fakes/fake-device';
 import type { FakeDeviceState } from '../fakes/fake-device-state';
+import { advanceClock } from './advance-clock';
+import { pressControl } from './press-control';
 import { renderApp } from './render-app';
 import { flushUpdates } from './render-with-store';
 import { getTimeMs } from './visit-builders';
@@ -32,15 +32,7 @@ export async function launchApp(
   };
 }
 
-export function pressButton(name: string | RegExp) {
-  return flushUpdates(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-export function advanceClock(durationMs: number) {
-  return flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 export async function openCompletion() {
-  await pressButton('Check out');
+  await pressControl('Check out');
   await advanceClock(1000);
 }

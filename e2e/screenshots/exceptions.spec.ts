@@ -7,9 +7,11 @@ import {
   createJob,
   createNote,
   getTimeFromNow,
+  queryEvent,
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
+import { openTab } from '../support/message-steps';
 
 test('exceptions with demo data', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);
@@ -72,14 +74,11 @@ test('exceptions with long names', async ({ organisation, coordinator, openPhone
     exception_reason: 'wrong_address',
     exception_text: 'She lives at number 41, not 14.',
   });
-  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Is it the house on the corner?',
-  });
+  await queryEvent(coordinator, events[0]!, 'Is it the house on the corner?');
   await createNote(worker, job, 'Yes, the one with the green gate.');
   const phone = await openPhone(coordinator);
-  await phone.page.getByRole('tab', { name: 'Review' }).click();
-  await phone.page.getByRole('tab', { name: 'Queried' }).click();
+  await openTab(phone, 'Review');
+  await openTab(phone, 'Queried');
   await expect(phone.page.getByText(/Use this location/)).toBeVisible();
   await captureState(phone, 'exceptions-queried');
 
@@ -89,8 +88,8 @@ test('exceptions with long names', async ({ organisation, coordinator, openPhone
 
   await phone.setDeviceState({ hasMap: false });
   await phone.restartApp();
-  await phone.page.getByRole('tab', { name: 'Review' }).click();
-  await phone.page.getByRole('tab', { name: 'Queried' }).click();
+  await openTab(phone, 'Review');
+  await openTab(phone, 'Queried');
   await expect(phone.page.getByText(/Use this location/)).toBeVisible();
   await phone.setAirplaneMode(true);
   await captureState(phone, 'exceptions-offline-no-map');

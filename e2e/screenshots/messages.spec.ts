@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
-import { createEvent, createJob, createMessage } from '../support/builders';
+import { createEvent, createJob, createMessage, queryEvent } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { getMessageInput, openTab, sendMessage } from '../support/message-steps';
@@ -24,10 +24,7 @@ test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
     "Tuan's visit has moved to 12:30. Does that still work?",
   );
   await createMessage(worker, worker, "Yes, that's fine.");
-  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Where did you meet Margaret this morning?',
-  });
+  await queryEvent(coordinator, events[0]!, 'Where did you meet Margaret this morning?');
   await expectText(phone, 'Open the job');
   await captureState(phone, 'conversation');
 
@@ -45,10 +42,10 @@ test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
 test('the Inbox', async ({ organisation, coordinator, openPhone }) => {
   const phone = await openPhone(coordinator);
   const restoreRequests = await phone.failRequests('GET /threads?');
-  const resumeRequests = await phone.stallRequests('GET /threads?');
+  const releaseRequests = await phone.stallRequests('GET /threads?');
   await openTab(phone, 'Inbox');
   await captureState(phone, 'inbox-loading');
-  await resumeRequests();
+  await releaseRequests();
   await expectText(phone, "We couldn't load this");
   await captureState(phone, 'inbox-error');
   await restoreRequests();
@@ -75,11 +72,11 @@ test('the Inbox', async ({ organisation, coordinator, openPhone }) => {
 test('a conversation that is not cached', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(coordinator);
   await phone.failRequests('GET /messages');
-  const resumeRequests = await phone.stallRequests('GET /messages');
+  const releaseRequests = await phone.stallRequests('GET /messages');
   await phone.openLink(`doorstep://conversation/${worker.id}`);
   await expect(phone.page.getByRole('heading', { name: worker.displayName })).toBeVisible();
   await captureState(phone, 'conversation-loading');
-  await resumeRequests();
+  await releaseRequests();
   await expectText(phone, "We couldn't load this");
   await captureState(phone, 'conversation-error');
 });

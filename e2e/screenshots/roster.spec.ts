@@ -6,6 +6,7 @@ import { captureState } from '../support/capture-state';
 import { captureWithText } from '../support/capture-with-text';
 import { test } from '../support/fixtures';
 import { chooseOption } from '../support/job-editor';
+import { openTab } from '../support/message-steps';
 
 test('roster', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);
@@ -13,7 +14,7 @@ test('roster', async ({ demo, openPhone }) => {
   await captureWithText(phone, 'Find cover', 'roster-day');
 
   await chooseOption(phone, 'Worker', demo.worker.displayName);
-  await phone.page.getByRole('tab', { name: 'Week' }).click();
+  await openTab(phone, 'Week');
   await captureWithText(phone, 'Tuesday', 'roster-week');
 });
 

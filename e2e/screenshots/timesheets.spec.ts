@@ -1,8 +1,10 @@
 import { createAccount } from '../support/accounts';
-import { getLocalTime } from '../support/builders';
+import { getLocalTime, queryEvent } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { createCorrection, createVisit, openMyHours, selectDate } from '../support/timesheet-steps';
+import { chooseDate } from '../support/screen-steps';
+import { openMyHours } from '../support/timesheet-steps';
+import { createCorrection, createVisit } from '../support/visit-builders';
 import { createOpenVisit, expectText } from '../support/visit-steps';
 
 test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
@@ -33,7 +35,7 @@ test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
   await phone.pressButton(/Last week/);
   await expectText(phone, 'Choose dates');
   await captureState(phone, 'timesheets-dates');
-  await selectDate(phone, 'First day', getLocalTime('00:00', -120));
+  await chooseDate(phone, 'First day', getLocalTime('00:00', -120));
   await captureState(phone, 'timesheets-dates-invalid');
 });
 
@@ -65,10 +67,7 @@ test('timesheets from loading to every visit state', async ({
       isFlagged,
     });
   const queriedJob = await createHourVisit('Konstantina Papadopoulos-Whitfield', '04', true);
-  await coordinator.api.post(`/events/${queriedJob.events[0]!.id}/review`, {
-    review: 'queried',
-    review_comment: 'Where did you meet?',
-  });
+  await queryEvent(coordinator, queriedJob.events[0]!, 'Where did you meet?');
   await createCorrection(coordinator, await createHourVisit('Ida Berg', '05'), ['04:55', '06:00']);
   await createCorrection(coordinator, await createHourVisit('Ron Hale', '06'), null);
   await createHourVisit('Edith Moreau', '07', true);

@@ -34,6 +34,11 @@ export function getLocalTime(time: string, dayOffset = 0): Date {
   return moment(time, 'HH:mm').add(dayOffset, 'days').toDate();
 }
 
+/** Returns the API's `from` and `to` parameters. */
+export function buildRangeQuery(from: Date, to: Date): URLSearchParams {
+  return new URLSearchParams({ from: from.toISOString(), to: to.toISOString() });
+}
+
 /** The default pin is 40 m from a phone's default position. */
 export function createClient(coordinator: Account, fields: Fields = {}): Promise<Client> {
   return coordinator.api.post('/clients', {
@@ -84,6 +89,18 @@ export function createEvent(
     occurred_at: time,
     ...(distanceM !== null && { ...offsetCoordinates(origin, distanceM), accuracy_m: 8 }),
     ...fields,
+  });
+}
+
+/** Asks the worker about `event`, as a coordinator does from Review. */
+export function queryEvent(
+  coordinator: Account,
+  event: { id: string },
+  comment: string,
+): Promise<unknown> {
+  return coordinator.api.post(`/events/${event.id}/review`, {
+    review: 'queried',
+    review_comment: comment,
   });
 }
 

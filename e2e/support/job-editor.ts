@@ -16,11 +16,6 @@ export async function chooseTime(phone: Phone, fieldLabel: 'Start' | 'End', time
   await phone.confirmPicker('time', getLocalTime(time));
 }
 
-export async function chooseDate(phone: Phone, fieldLabel: string, date: Date | string) {
-  await phone.pressButton(new RegExp(`^${fieldLabel}, `));
-  await phone.confirmPicker('date', date);
-}
-
 /** Opens a new job and fills in the default client and worker, for an hour from `startTime`. */
 export async function fillNewJob(phone: Phone, startTime: string) {
   await phone.page.getByRole('button', { name: 'New job', exact: true }).last().click();

@@ -54,7 +54,10 @@ it('shows a message as pending offline, then as sent', async () => {
 
 it('shows a message once when its reply was lost and a fetch returns it', async () => {
   const { result, server, store } = await renderHookWithStore(useWorkerThread);
-  server.setHandler('POST /messages', request => server.runDefaultHandler(request) && 'timeout');
+  server.setHandler('POST /messages', request => {
+    server.runDefaultHandler(request);
+    return 'timeout';
+  });
   await flushUpdates(() => store.dispatch(sendMessage(WORKER_ID, 'On my way')));
 
   await flushUpdates(() => store.dispatch(refetchAll()));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../dev/fakes/fake-device';
 import {
@@ -7,6 +7,7 @@ import {
   buildProfile,
   WORKER_ID,
 } from '../../dev/testing/api-builders';
+import { pressControl } from '../../dev/testing/press-control';
 import { renderApp } from '../../dev/testing/render-app';
 import { flushUpdates } from '../../dev/testing/render-with-store';
 import { MagicLinkVerifyScreen } from '../screens/auth/MagicLinkVerifyScreen';
@@ -72,17 +73,26 @@ it('returns to sign-in with the reason when the account is disabled', async () =
   expect(screen.getByText('Your account no longer has access.')).toBeVisible();
 });
 
-it('offers a retry when the keychain cannot be read, and then opens signed in', async () => {
+function launchWithKeychainFailure() {
   const device = createFakeDevice();
   // renderApp reads the keychain once to prepare the session, and again at launch.
   jest
     .spyOn(device.keychain, 'getSecret')
     .mockResolvedValueOnce(null)
     .mockRejectedValueOnce(new Error('The keychain is locked.'));
-  await renderApp({ device });
-  expect(device.controls.getState().isSplashVisible).toBe(false);
+  return renderApp({ device });
+}
 
-  await flushUpdates(() => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
+it('hides the splash screen when the keychain cannot be read', async () => {
+  const { device } = await launchWithKeychainFailure();
+
+  expect(device.controls.getState().isSplashVisible).toBe(false);
+});
+
+it('opens signed in on a retry after a keychain failure', async () => {
+  await launchWithKeychainFailure();
+
+  await pressControl('Try again');
 
   expect(screen.getByRole('tab', { name: 'Schedule' })).toBeSelected();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
+import { mockViewMeasurement } from '../../../dev/testing/mock-view-measurement';
 import { renderComponent } from '../../../dev/testing/render-component';
 import { DropdownField, type DropdownFieldProps } from './DropdownField';
 
@@ -21,10 +21,7 @@ function openField(props: Partial<DropdownFieldProps<string>> = {}) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  // The list opens only once its anchor has been measured.
-  jest
-    .spyOn(View.prototype, 'measureInWindow')
-    .mockImplementation(callback => callback(16, 100, 358, 0));
+  mockViewMeasurement();
 });
 
 it('reports the chosen option', () => {

@@ -75,16 +75,30 @@ it('stores tokens in the keychain only', async () => {
   expect(readDisk(runtime, 'stores')).not.toMatch(new RegExp(`${tokens.access}|${tokens.refresh}`));
 });
 
-it('identifies the user to the crash reporter by ids only, until sign-out', async () => {
-  const { device, store } = await startTestRuntime();
+it('identifies the user to the crash reporter by ids only', async () => {
+  const { device } = await startTestRuntime();
+
   expect(device.crashReporter.getIdentity()).toEqual({
     userId: WORKER_ID,
     organisationId: ORGANISATION_ID,
   });
+});
+
+it("clears the crash reporter's identity at sign-out", async () => {
+  const { device, store } = await startTestRuntime();
 
   store.dispatch(signOut());
 
   expect(device.crashReporter.getIdentity()).toBeNull();
+});
+
+it('revokes the refresh token at sign-out', async () => {
+  const { server, store } = await startTestRuntime();
+
+  store.dispatch(signOut());
+  await flushPromises();
+
+  expect(server.getRequests('POST /auth/logout')).toHaveLength(1);
 });
 
 it('clears tokens, cached data and reminders at sign-out', async () => {
@@ -97,7 +111,6 @@ it('clears tokens, cached data and reminders at sign-out', async () => {
   await flushPromises();
 
   expect(readDisk(runtime)).not.toMatch(new RegExp(`${job.id}|${WORKER_ID}`));
-  expect(runtime.server.getRequests('POST /auth/logout')).toHaveLength(1);
 });
 
 it("keeps a user's outbox and drafts from the next user, and resumes them later", async () => {

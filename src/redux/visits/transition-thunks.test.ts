@@ -83,7 +83,7 @@ it('does not chain for a worker who is leaving', async () => {
   expect(getPayloads()).toEqual([]);
 });
 
-it('records the draft results and keeps the draft note', async () => {
+it('records the draft results before the events', async () => {
   const { store, getPayloads, saveCompletionDraft } = await startOfflineRuntime('10:20', [
     job,
     nextJob,
@@ -96,5 +96,13 @@ it('records the draft results and keeps the draft note', async () => {
   await runTransition(store);
 
   expect(getPayloads()).toMatchObject([{ task_id: task.id }, ...buildExpectedEvents(null)]);
+});
+
+it('keeps the draft note', async () => {
+  const { store, saveCompletionDraft } = await startOfflineRuntime('10:20', [job, nextJob]);
+  saveCompletionDraft(job, { note: 'Ate' });
+
+  await runTransition(store);
+
   expect(selectCompletionDraft(store.getState(), job.id).note).toBe('Ate');
 });

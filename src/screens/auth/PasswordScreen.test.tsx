@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../dev/testing/api-builders';
-import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
+import { fillField } from '../../../dev/testing/fill-field';
+import { pressControl } from '../../../dev/testing/press-control';
+import { renderScreen } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse } from '../../../dev/testing/test-http';
 import { PasswordScreen } from './PasswordScreen';
 
@@ -11,8 +13,8 @@ function renderFirstPasswordForm() {
 }
 
 async function submitNewPassword(password: string) {
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('New password'), password));
-  await flushUpdates(() => fireEvent.press(screen.getByRole('button', { name: 'Save password' })));
+  await fillField('New password', password);
+  await pressControl('Save password');
 }
 
 it('does not send a password that is too short', async () => {

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../dev/testing/fill-field';
+import { pressControl } from '../../../dev/testing/press-control';
 import { renderApp } from '../../../dev/testing/render-app';
-import { flushUpdates } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse, type TestResponse } from '../../../dev/testing/test-http';
 
 async function submitCredentials(email: string, password: string) {
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('E-mail'), email));
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Password'), password));
-  await flushUpdates(() => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
 }
 
 it.each([
@@ -47,9 +48,7 @@ it('names an invalid e-mail address without sending a request', async () => {
 it('turns large controls on before signing in', async () => {
   await renderApp({ profile: null });
 
-  await flushUpdates(() =>
-    fireEvent.press(screen.getByRole('button', { name: 'Use large controls and text' })),
-  );
+  await pressControl('Use large controls and text');
 
   expect(screen.getByRole('button', { name: 'Use regular controls and text' })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   buildJob,
   buildJobSummary,
 } from '../../../dev/testing/api-builders';
+import { pressControl } from '../../../dev/testing/press-control';
 import { renderApp } from '../../../dev/testing/render-app';
 import { flushUpdates } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse, buildPageResponse } from '../../../dev/testing/test-http';
@@ -36,11 +37,6 @@ function createServer(seriesId: string | null = null) {
   return server;
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await flushUpdates(() => fireEvent.press(button));
-}
-
 async function renderEditedJob(seriesId: string | null = null) {
   const server = createServer(seriesId);
   await renderApp({
@@ -57,7 +53,7 @@ it('keeps the form and says so when a save has no connection', async () => {
   const server = await renderEditedJob();
   server.setHandler('PATCH /jobs/:id', () => 'network_error');
 
-  await pressButton('Save job');
+  await pressControl('Save job');
 
   expect(screen.getByText(/Can't reach Doorstep/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Respite')).toBeOnTheScreen();
@@ -68,7 +64,7 @@ it('names a clash that was booked just before the save', async () => {
   server.setHandler('PATCH /jobs/:id', () => buildErrorResponse(409, 'job_overlap'));
   server.setHandler('GET /job-summaries', () => buildPageResponse([buildJobSummary()]));
 
-  await pressButton('Save job');
+  await pressControl('Save job');
 
   expect(await screen.findByText('Maya already has a job then')).toBeOnTheScreen();
 });
@@ -86,16 +82,16 @@ it('keeps the edits on screen when the job is deleted elsewhere', async () => {
 it('asks before leaving an edited form', async () => {
   await renderEditedJob();
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('offers only "This and following" for an edited pattern', async () => {
   await renderEditedJob(series.id);
-  await flushUpdates(() => fireEvent.press(screen.getByRole('checkbox', { name: 'Monday' })));
+  await pressControl('Monday', 'checkbox');
 
-  await pressButton('Save job');
+  await pressControl('Save job');
 
   expect(await screen.findByText('This and following')).toBeOnTheScreen();
   expect(screen.queryByText('This job')).toBeNull();
@@ -104,28 +100,39 @@ it('offers only "This and following" for an edited pattern', async () => {
 it('keeps the pattern and time zone of a series when it edits the following jobs', async () => {
   const server = await renderEditedJob(series.id);
 
-  await pressButton('Save job');
-  await pressButton(/This and following/);
+  await pressControl('Save job');
+  await pressControl(/This and following/);
 
   expect(server.getRequests('POST /jobs/:id/following')).toMatchObject([
     { body: { time_zone: series.time_zone, interval_weeks: 2, weekdays: [4] } },
   ]);
 });
 
-it('books an unbooked date with the tasks of its series, and dismisses the conflict', async () => {
+async function bookConflictDate() {
   const conflict = { ...buildJobSummary(), series_id: series.id };
   const server = createServer();
   server.setHandler('GET /series-conflicts', () => buildPageResponse([conflict]));
   server.setHandler('POST /jobs', () => ({ status: 201, body: job }));
   await renderApp({ server, profile: buildCoordinatorProfile() });
 
-  await pressButton(/repeating job not booked/);
-  await pressButton(/^Book/);
-  await pressButton('Save job');
+  await pressControl(/repeating job not booked/);
+  await pressControl(/^Book/);
+  await pressControl('Save job');
+
+  return { conflict, server };
+}
+
+it('books an unbooked date with the tasks of its series', async () => {
+  const { conflict, server } = await bookConflictDate();
 
   expect(server.getRequests('POST /jobs')).toMatchObject([
     { body: { client_id: conflict.client_id, tasks: [{ label: 'Lunch' }] } },
   ]);
+});
+
+it('dismisses a conflict once its date is booked', async () => {
+  const { conflict, server } = await bookConflictDate();
+
   expect(server.getRequests('POST /series-conflicts/:id/dismiss')).toMatchObject([
     { pathId: conflict.id },
   ]);

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Button, View } from 'react-native';
+import { Button } from 'react-native';
 
 import { createFakeDevice, type FakeDevice } from '../../../dev/fakes/fake-device';
 import { buildProfile, WORKER_ID } from '../../../dev/testing/api-builders';
+import { fillField } from '../../../dev/testing/fill-field';
+import { mockViewMeasurement } from '../../../dev/testing/mock-view-measurement';
+import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates, renderWithStore } from '../../../dev/testing/render-with-store';
 import { DropdownField } from '../../components/inputs/DropdownField';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
@@ -24,12 +27,6 @@ function renderWithAppLock(device: FakeDevice, element = <Content />, hasPasswor
 
 function isContentAccessible() {
   return screen.queryByRole('button', { name: 'Content' }) !== null;
-}
-
-function pressButton(name: string) {
-  return flushUpdates(() => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
 }
 
 async function emitLifecycleStates(device: FakeDevice, ...states: LifecycleState[]) {
@@ -105,7 +102,7 @@ it.each<[string, number, boolean, (device: Device) => unknown]>([
     await renderWithAppLock(device, <Content openPrompt={openPrompt} />);
     device.controls.setState({ unlockResult: 'cancelled' });
 
-    await pressButton('Content');
+    await pressControl('Content');
     expect(device.appLifecycle.getState()).toBe('background');
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + backgroundMinutes * MINUTE_MS);
     await emitLifecycleStates(device, 'active');
@@ -135,16 +132,13 @@ it('keeps the text typed in a sheet across a lock', async () => {
 });
 
 it('closes an open dropdown list', async () => {
-  // The list opens only once its anchor has been measured.
-  jest
-    .spyOn(View.prototype, 'measureInWindow')
-    .mockImplementation(callback => callback(0, 0, 1, 1));
+  mockViewMeasurement();
   const options = [{ value: 'client', label: 'Margaret Hale' }];
   const { device } = await renderWithAppLock(
     createFakeDevice(),
     <DropdownField label="Client" options={options} value={null} onChange={jest.fn()} />,
   );
-  await pressButton('Client, Choose');
+  await pressControl('Client, Choose');
   const option = await screen.findByText('Margaret Hale');
 
   await emitLifecycleStates(device, 'background');
@@ -157,11 +151,9 @@ it('stays locked and signed in when the password cannot be verified offline', as
   const { server, store } = await renderWithAppLock(device);
   await flushUpdates(() => server.setReachable(false));
 
-  await pressButton('Use my password');
-  await flushUpdates(() =>
-    fireEvent.changeText(screen.getByLabelText('Password'), server.password),
-  );
-  await pressButton('Unlock');
+  await pressControl('Use my password');
+  await fillField('Password', server.password);
+  await pressControl('Unlock');
 
   expect(screen.getByText(/Can't reach Doorstep/)).toBeVisible();
   expect(isContentAccessible()).toBe(false);
@@ -172,9 +164,9 @@ it('lets a user with no password sign out, and does not lock the next sign-in', 
   const device = createFakeDevice({ state: { unlockResult: 'unavailable' } });
   const { server, store } = await renderWithAppLock(device, <Content />, false);
 
-  await pressButton('Sign in again by e-mail');
+  await pressControl('Sign in again by e-mail');
   await screen.findByText('Sign out?');
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   await flushUpdates(() => store.dispatch(signInWithTokens(server.issueTokens(WORKER_ID))));
 
   expect(store.getState().preferences.app_lock).toBe(true);

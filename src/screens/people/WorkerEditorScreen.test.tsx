@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { buildCoordinatorProfile, buildWorker } from '../../../dev/testing/api-builders';
 import { fillField } from '../../../dev/testing/fill-field';
+import { mockViewMeasurement } from '../../../dev/testing/mock-view-measurement';
 import { pressControl } from '../../../dev/testing/press-control';
 import { renderScreen } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse } from '../../../dev/testing/test-http';
@@ -13,7 +13,7 @@ import { WorkerEditorScreen } from './WorkerEditorScreen';
 function renderEditor(overrides: Partial<Worker>) {
   const worker = buildWorker(overrides);
   const profile = buildCoordinatorProfile();
-  const server = createTestServer({ profile });
+  const server = createTestServer();
   server.setHandler('GET /workers/:id', () => ({ status: 200, body: worker }));
   return renderScreen(
     'WorkerEditor',
@@ -45,10 +45,7 @@ it('locks the e-mail address after the invitation is accepted', async () => {
 it('shows why the last coordinator keeps the role', async () => {
   const { server } = await renderEditor({ role: 'coordinator' });
   server.setHandler('PATCH /workers/:id', () => buildErrorResponse(409, 'last_coordinator'));
-  // The list opens only once its anchor has been measured.
-  jest
-    .spyOn(View.prototype, 'measureInWindow')
-    .mockImplementation(callback => callback(16, 100, 358, 0));
+  mockViewMeasurement();
   await pressControl('Role, Coordinator');
   await pressControl(/Support worker/, 'option');
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import {
   buildCoordinatorProfile,
@@ -8,6 +7,7 @@ import {
   WORKER_ID,
 } from '../../../dev/testing/api-builders';
 import { fillField } from '../../../dev/testing/fill-field';
+import { mockViewMeasurement } from '../../../dev/testing/mock-view-measurement';
 import { pressControl } from '../../../dev/testing/press-control';
 import { renderScreen } from '../../../dev/testing/render-with-store';
 import { CorrectionScreen } from './CorrectionScreen';
@@ -21,10 +21,7 @@ async function renderFilledForm() {
     profile: buildCoordinatorProfile(),
     jobs: [job],
   });
-  // The list opens only once its anchor has been measured.
-  jest
-    .spyOn(View.prototype, 'measureInWindow')
-    .mockImplementation(callback => callback(16, 100, 358, 0));
+  mockViewMeasurement();
   await pressControl('Reason, Choose');
   await pressControl("The visit didn't happen", 'option');
   await fillField('What happened', 'Wrong client.');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
 import {
@@ -6,6 +6,7 @@ import {
   buildJobSummary,
   WORKER_ID,
 } from '../../../dev/testing/api-builders';
+import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse, buildPageResponse } from '../../../dev/testing/test-http';
 import { createTestServer } from '../../../dev/testing/test-server';
@@ -23,11 +24,6 @@ const candidate = {
   visit_count: 3,
 };
 
-async function pressControl(role: 'button' | 'checkbox' | 'radio', name: RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await flushUpdates(() => fireEvent.press(control));
-}
-
 async function renderWithChosenCandidate() {
   const server = createTestServer();
   server.setHandler('GET /job-summaries', () =>
@@ -40,15 +36,15 @@ async function renderWithChosenCandidate() {
     server,
     profile: buildCoordinatorProfile(),
   });
-  await pressControl('radio', /Dan Lowe/);
+  await pressControl(/Dan Lowe/, 'radio');
   return server;
 }
 
 it('sends only the ticked jobs that have not started', async () => {
   const server = await renderWithChosenCandidate();
 
-  await pressControl('checkbox', /Ida Berg/);
-  await pressControl('button', /Move 1 job to Dan/);
+  await pressControl(/Ida Berg/, 'checkbox');
+  await pressControl(/Move 1 job to Dan/);
 
   expect(server.getRequests('POST /reassignments')).toMatchObject([
     { body: { job_ids: [firstJob.id], worker_id: candidate.worker_id } },
@@ -58,7 +54,7 @@ it('sends only the ticked jobs that have not started', async () => {
 it('says that no job moved when the server refuses', async () => {
   await renderWithChosenCandidate();
 
-  await pressControl('button', /Move 2 jobs to Dan/);
+  await pressControl(/Move 2 jobs to Dan/);
 
   expect(await screen.findByText('No jobs were moved')).toBeOnTheScreen();
 });

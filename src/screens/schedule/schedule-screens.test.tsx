@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
+import { advanceClock } from '../../../dev/testing/advance-clock';
 import { buildEvent, buildTask, buildWorker } from '../../../dev/testing/api-builders';
+import { pressControl } from '../../../dev/testing/press-control';
 import { renderApp } from '../../../dev/testing/render-app';
-import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
+import { renderScreen } from '../../../dev/testing/render-with-store';
 import {
   buildOpenVisit,
   buildTimedJob,
@@ -25,10 +27,6 @@ function renderSchedule(clockTime: string, jobs: Job[]) {
 function renderJobDetail(clockTime: string, job: Job) {
   jest.useFakeTimers({ now: getTimeMs(clockTime) });
   return renderScreen('JobDetail', JobDetailScreen, { jobId: job.id }, { jobs: [job] });
-}
-
-function advanceClock(minutes: number) {
-  return flushUpdates(() => jest.advanceTimersByTimeAsync(minutes * MINUTE_MS));
 }
 
 function getOffsetTimestamp(clockTime: string, dayOffset: number) {
@@ -55,25 +53,30 @@ describe('Schedule', () => {
     };
     await renderSchedule('08:00', [buildOpenVisit('09:00', '10:00', overrides)]);
 
-    await flushUpdates(() =>
-      fireEvent.press(screen.getByRole('button', { name: "I'm still here" })),
-    );
+    await pressControl("I'm still here");
 
     expect(screen.getByRole('button', { name: /Fri 8 Jan, 9:00 – 10:00 am/ })).toHaveTextContent(
       /Overdue/,
     );
   });
 
-  it('moves to the new day at midnight and keeps an overnight job', async () => {
+  it('selects the new day at midnight', async () => {
+    await renderSchedule('23:59', []);
+
+    await advanceClock(2 * MINUTE_MS);
+
+    expect(screen.getByRole('tab', { name: /Today, Tuesday 12 January/ })).toBeSelected();
+  });
+
+  it('keeps only an overnight job after midnight', async () => {
     const eveningJob = buildTimedJob('20:00', '21:00', { status: 'cancelled' });
     const overnightVisit = buildOpenVisit('22:00', '23:00', {
       scheduled_end: getOffsetTimestamp('06:00', 1),
     });
     await renderSchedule('23:59', [eveningJob, overnightVisit]);
 
-    await advanceClock(2);
+    await advanceClock(2 * MINUTE_MS);
 
-    expect(screen.getByRole('tab', { name: /Today, Tuesday 12 January/ })).toBeSelected();
     expect(screen.getByText(/^Yesterday, 10:00 pm/)).toBeOnTheScreen();
     expect(screen.queryByText('Cancelled')).toBeNull();
   });
@@ -85,7 +88,7 @@ describe('Job detail', () => {
     expect(screen.getByText('Check-in opens at 8:30 am')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
 
-    await advanceClock(1);
+    await advanceClock(MINUTE_MS);
 
     expect(screen.getByRole('button', { name: 'Check in' })).toBeEnabled();
   });

@@ -9,6 +9,7 @@ import {
   buildPhotoItem,
   buildTaskResultItem,
 } from '../../../dev/testing/outbox-builders';
+import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse } from '../../../dev/testing/test-http';
 import { setAirplaneMode } from '../../../dev/testing/test-runtime';
@@ -26,7 +27,7 @@ describe('SettingsScreen', () => {
     const device = createFakeDevice({ state: { unlockResult } });
     const { store } = await renderScreen('Settings', SettingsScreen, undefined, { device });
 
-    await flushUpdates(() => fireEvent.press(screen.getByRole('switch', { name: /App lock/ })));
+    await pressControl(/App lock/, 'switch');
 
     expect(store.getState().preferences.app_lock).toBe(expected);
   });
@@ -80,7 +81,7 @@ describe('SyncScreen', () => {
     server.setHandler('GET /jobs', () => buildErrorResponse(500, 'server_error'));
     await flushUpdates(() => server.setReachable(isReachable));
 
-    await flushUpdates(() => fireEvent.press(screen.getByRole('button', { name: 'Sync now' })));
+    await pressControl('Sync now');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

@@ -5,12 +5,12 @@ import { createFakeCrashReporter } from '../../../dev/fakes/fake-crash-reporter'
 import { renderWithStore } from '../../../dev/testing/render-with-store';
 import { ErrorBoundary } from './ErrorBoundary';
 
-it('reports a render error and restarts on request', async () => {
+async function renderBrokenContent() {
   jest.spyOn(console, 'error').mockImplementation();
   const crashReporter = createFakeCrashReporter();
-  let isBroken = true;
+  const content = { isBroken: true };
   function Content() {
-    if (isBroken) {
+    if (content.isBroken) {
       throw new Error('Render failed.');
     }
     return <Text>Recovered</Text>;
@@ -20,10 +20,20 @@ it('reports a render error and restarts on request', async () => {
       <Content />
     </ErrorBoundary>,
   );
+  return { crashReporter, content };
+}
 
-  isBroken = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Restart Doorstep' }));
+it('reports a render error', async () => {
+  const { crashReporter } = await renderBrokenContent();
 
   expect(crashReporter.getReportedErrors()).toEqual([new Error('Render failed.')]);
+});
+
+it('renders the content again on a restart', async () => {
+  const { content } = await renderBrokenContent();
+
+  content.isBroken = false;
+  fireEvent.press(screen.getByRole('button', { name: 'Restart Doorstep' }));
+
   expect(screen.getByText('Recovered')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCoordinatorProfile, getTimeFromNow } from '../../../dev/testing/api-builders';
+import { fillField } from '../../../dev/testing/fill-field';
 import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates, renderScreen } from '../../../dev/testing/render-with-store';
 import { buildPageResponse, createDeferredHandler } from '../../../dev/testing/test-http';
@@ -64,7 +65,7 @@ it('filters a long list by worker name', async () => {
   const timesheets = Array.from({ length: 7 }, () => buildTimesheet());
   await renderTimesheets([...timesheets, buildTimesheet({ worker_name: 'Dan Lowe' })]);
 
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Search workers'), 'lowe '));
+  await fillField('Search workers', 'lowe ');
 
   expect(screen.getByText('Dan Lowe')).toBeOnTheScreen();
   expect(screen.queryByText('Maya Okafor')).toBeNull();

@@ -78,11 +78,16 @@ it('keeps the text and reports the failure when storage is full', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ate well.');
 });
 
-it("sends a coordinator's note without offering the concern switch", async () => {
+it('offers a coordinator no concern switch', async () => {
+  await renderEditor({ profile: buildCoordinatorProfile() });
+
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+it("sends a coordinator's note", async () => {
   const { getSentNotes } = await renderEditor({ profile: buildCoordinatorProfile() });
 
   await saveNote('Phoned her daughter. ');
 
-  expect(screen.queryByRole('switch')).toBeNull();
   expect(getSentNotes()).toMatchObject([{ body: 'Phoned her daughter.', concern: null }]);
 });

@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceClock } from '../../../dev/testing/advance-clock';
+import { pressControl } from '../../../dev/testing/press-control';
 import { flushUpdates } from '../../../dev/testing/render-with-store';
 import { createDeferredHandler } from '../../../dev/testing/test-http';
-import {
-  advanceClock,
-  launchApp,
-  openCompletion,
-  pressButton,
-} from '../../../dev/testing/visit-app';
+import { launchApp, openCompletion } from '../../../dev/testing/visit-app';
 import {
   buildOpenVisit,
   buildTimedJob,
@@ -58,7 +55,7 @@ describe('back to back', () => {
   it('does not start a job that was booked after the check-out was confirmed', async () => {
     const app = await launchApp('09:50', [openVisit], { fixDelayMs: 5000 });
     await openCompletion();
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     await app.publishJobs([openVisit, nextJob]);
     await advanceClock(5000);
@@ -69,10 +66,10 @@ describe('back to back', () => {
   it('starts the offered job after the location step', async () => {
     const app = await launchApp('09:50', [openVisit, nextJob], { locationPermission: 'blocked' });
     await openCompletion();
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     fireEvent.changeText(screen.getByDisplayValue(''), 'Location is off.');
-    await pressButton(/check.out/i);
+    await pressControl(/check.out/i);
 
     expect(app.getEvents()).toMatchObject([{ job_id: openVisit.id }, { job_id: nextJob.id }]);
   });
@@ -86,12 +83,12 @@ describe('unsent drafts', () => {
     const app = await launchApp('09:50', [openVisit]);
     await openCompletion();
     fireEvent.changeText(screen.getByLabelText('Visit note'), 'Ate well.');
-    await pressButton('Back');
+    await pressControl('Back');
     await app.publishJobs([correctedVisit]);
     await suspendUntil(app, timeMs);
 
-    await pressButton(/Draft, not sent yet/);
-    await pressButton('Save');
+    await pressControl(/Draft, not sent yet/);
+    await pressControl('Save');
 
     expect(app.server.getRequests('POST /notes')).toMatchObject([{ body: { body: 'Ate well.' } }]);
     expect(screen.queryByText('Draft, not sent yet')).toBeNull();
@@ -99,14 +96,14 @@ describe('unsent drafts', () => {
 
   it('offers the note draft of a job that has left the schedule', async () => {
     const app = await launchApp('12:00', [correctedVisit]);
-    await pressButton(/Margaret Hale/);
-    await pressButton('Add a note');
+    await pressControl(/Margaret Hale/);
+    await pressControl('Add a note');
     fireEvent.changeText(screen.getByLabelText('Note'), 'Left a key.');
-    await pressButton('Back');
-    await pressButton('Back');
+    await pressControl('Back');
+    await pressControl('Back');
     await suspendUntil(app, THREE_DAYS_LATER_MS);
 
-    await pressButton(/Draft, not sent yet/);
+    await pressControl(/Draft, not sent yet/);
 
     expect(screen.getByDisplayValue('Left a key.')).toBeOnTheScreen();
   });
@@ -118,17 +115,17 @@ describe('a missed job of today', () => {
   it('says on Job detail that a check-in will be reviewed', async () => {
     await launchApp('11:10', [missedJob]);
 
-    await pressButton(/Missed/);
+    await pressControl(/Missed/);
 
     expect(screen.getByText(/the office will review it/)).toBeOnTheScreen();
   });
 
   it('records a check-in, and no timed transition', async () => {
     const { getEvents } = await launchApp('11:10', [missedJob, nextJob]);
-    await pressButton(/Missed/);
+    await pressControl(/Missed/);
 
-    await pressButton('Check in');
-    await pressButton('Confirm check-in');
+    await pressControl('Check in');
+    await pressControl('Confirm check-in');
     await advanceClock(MINUTE_MS);
 
     expect(getEvents()).toMatchObject([

@@ -1,12 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceClock } from '../../../dev/testing/advance-clock';
 import { buildClient, buildTask } from '../../../dev/testing/api-builders';
-import {
-  advanceClock,
-  launchApp,
-  openCompletion,
-  pressButton,
-} from '../../../dev/testing/visit-app';
+import { pressControl } from '../../../dev/testing/press-control';
+import { launchApp, openCompletion } from '../../../dev/testing/visit-app';
 import {
   buildFix,
   buildOpenVisit,
@@ -23,20 +20,20 @@ describe('check-in', () => {
       locationPermission: 'requestable',
     });
 
-    await pressButton('Check in');
+    await pressControl('Check in');
     expect(controls.getState().locationPermission).toBe('requestable');
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText("You're at the home")).toBeOnTheScreen();
   });
 
   it('does not confirm with a fix that became stale on screen', async () => {
     const { controls, getEvents } = await launchApp('10:00', [scheduledJob]);
-    await pressButton('Check in');
+    await pressControl('Check in');
     controls.setState({ fixDistanceM: 900 });
     await advanceClock(61_000);
 
-    await pressButton('Confirm check-in');
+    await pressControl('Confirm check-in');
 
     expect(screen.getByText("You're not at the home")).toBeOnTheScreen();
     expect(getEvents()).toEqual([]);
@@ -48,21 +45,21 @@ describe('check-in', () => {
       fixDistanceM: 900,
     });
 
-    await pressButton('Check in');
-    await pressButton('Confirm check-in');
+    await pressControl('Check in');
+    await pressControl('Confirm check-in');
 
     expect(getEvents()).toMatchObject([{ kind: 'check_in', exception_reason: null }]);
   });
 
   it('reports full storage and records on the next attempt', async () => {
     const { controls, getEvents } = await launchApp('10:00', [scheduledJob]);
-    await pressButton('Check in');
+    await pressControl('Check in');
     controls.setState({ isStorageFull: true });
 
-    await pressButton('Confirm check-in');
+    await pressControl('Confirm check-in');
     expect(screen.getByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
     controls.setState({ isStorageFull: false });
-    await pressButton('Confirm check-in');
+    await pressControl('Confirm check-in');
 
     expect(getEvents()).toHaveLength(1);
   });
@@ -72,8 +69,8 @@ describe('check-out', () => {
   it('ignores the second press of a double tap on Check out', async () => {
     const { getEvents } = await launchApp('09:50', [openVisit]);
 
-    await pressButton('Check out');
-    await pressButton('Confirm check-out');
+    await pressControl('Check out');
+    await pressControl('Confirm check-out');
 
     expect(getEvents()).toEqual([]);
   });
@@ -84,7 +81,7 @@ describe('check-out', () => {
     controls.setState({ fixDistanceM: 90 });
     await advanceClock(61_000);
 
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     expect(getEvents()).toMatchObject([
       { lat: buildFix(90).lat, occurred_at: getTimestamp('09:51:02') },
@@ -95,8 +92,8 @@ describe('check-out', () => {
     const { getEvents } = await launchApp('09:50', [openVisit], { fixDelayMs: 5000 });
     await openCompletion();
 
-    await pressButton('Confirm check-out');
-    await pressButton('Back');
+    await pressControl('Confirm check-out');
+    await pressControl('Back');
     await advanceClock(5000);
 
     expect(getEvents()).toEqual([]);
@@ -106,7 +103,7 @@ describe('check-out', () => {
     const { getEvents } = await launchApp('09:50', [{ ...openVisit, tasks: [buildTask()] }]);
     await openCompletion();
 
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     expect(screen.getByText("1 task isn't marked")).toBeOnTheScreen();
     expect(getEvents()).toEqual([]);
@@ -119,7 +116,7 @@ describe('check-out', () => {
     fireEvent.press(screen.getByRole('switch', { name: 'Mark as a concern' }));
     fireEvent.press(screen.getByRole('checkbox', { name: 'Nobody answered the door' }));
     fireEvent.changeText(screen.getByLabelText('Visit note'), 'Knocked three times.');
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     expect(getEvents()).toMatchObject([{ kind: 'check_out', auto: false }]);
   });
@@ -130,7 +127,7 @@ describe('check-out', () => {
     fireEvent.changeText(screen.getByLabelText('Visit note'), 'Ate well.');
     await publishJobs([{ ...openVisit, attendance_status: 'checked_out' }]);
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(server.getRequests('POST /notes')).toMatchObject([{ body: { body: 'Ate well.' } }]);
   });
@@ -143,7 +140,7 @@ describe('check-out', () => {
     await openCompletion();
 
     fireEvent.changeText(screen.getByLabelText('Visit note'), '🙂'.repeat(codePointCount));
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     expect(getEvents()).toHaveLength(eventCount);
   });
@@ -156,7 +153,7 @@ describe('timed transition', () => {
 
     await advanceClock(120_000);
     expect(getEvents()).toEqual([]);
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(getEvents()).toMatchObject([
       { kind: 'check_out', lat: null },
@@ -193,9 +190,9 @@ describe('timed transition', () => {
   it('starts no visit for a worker who did not stay', async () => {
     const { getEvents } = await launchApp('11:20', [openVisit, scheduledJob]);
 
-    await pressButton('No, I left');
+    await pressControl('No, I left');
     await advanceClock(1000);
-    await pressButton('Confirm check-out');
+    await pressControl('Confirm check-out');
 
     expect(getEvents()).toMatchObject([{ job_id: openVisit.id, kind: 'check_out', auto: false }]);
   });
@@ -203,7 +200,7 @@ describe('timed transition', () => {
   it('repeats a dismissed question at check-out', async () => {
     await launchApp('11:30', [openVisit, scheduledJob]);
 
-    await pressButton('Close');
+    await pressControl('Close');
     await openCompletion();
 
     expect(screen.getByRole('button', { name: 'Yes, I stayed' })).toBeOnTheScreen();

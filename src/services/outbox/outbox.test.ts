@@ -186,7 +186,10 @@ it('sends an event while an earlier photo is still uploading', async () => {
 it('replays an item with its id and time after a lost reply and a restart', async () => {
   const outbox = await startOutbox();
   const { server, checkIn } = outbox;
-  server.setHandler('POST /events', request => server.runDefaultHandler(request) && 'timeout');
+  server.setHandler('POST /events', request => {
+    server.runDefaultHandler(request);
+    return 'timeout';
+  });
   await outbox.enqueueItems([checkIn]);
   server.setHandler('POST /events', null);
 

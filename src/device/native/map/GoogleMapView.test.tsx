@@ -61,14 +61,22 @@ it('keeps the camera when only the markers change', async () => {
   expect(mockAnimateCamera).not.toHaveBeenCalled();
 });
 
-it('reports a press on the map but not one that bubbles from a marker', async () => {
+it('reports a press on the map', async () => {
   const onPress = jest.fn();
   const mapProps = await renderReadyMap({ onPress });
 
   mapProps.onPress({ nativeEvent: { coordinate } });
-  mapProps.onPress({ nativeEvent: { coordinate, action: 'marker-press' } });
 
   expect(onPress.mock.calls).toEqual([[{ lat: -37.8, lng: 144.9 }]]);
+});
+
+it('ignores a press that bubbles from a marker', async () => {
+  const onPress = jest.fn();
+  const mapProps = await renderReadyMap({ onPress });
+
+  mapProps.onPress({ nativeEvent: { coordinate, action: 'marker-press' } });
+
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 it('reports the id of a pressed marker', async () => {
