@@ -1,9 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
-import { createClient, createEvent, createJob, getTimeFromNow } from '../support/builders';
+import {
+  createClient,
+  createEvent,
+  createJob,
+  createNote,
+  getTimeFromNow,
+} from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
+import { createCorrection } from '../support/timesheet-steps';
 
 test('dashboard with demo data', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);
@@ -68,4 +75,18 @@ test('dashboard from empty to offline', async ({ organisation, coordinator, open
 
   await phone.pressButton('0 Flagged');
   await captureState(phone, 'dashboard-filter-empty');
+
+  await phone.pressButton('Show all');
+  await createCorrection(coordinator, earlierJob, null);
+  await phone.setAirplaneMode(false);
+  await page.getByText(/the visit didn't happen/).evaluate(text => text.scrollIntoView());
+  await captureState(phone, 'dashboard-voided');
+
+  for (const body of ['New bruise on her arm.', 'The fridge is empty.', 'The heater is broken.']) {
+    await createNote(worker, earlierJob, body, { concern: 'general' });
+  }
+  await page
+    .getByText('1 more open concern')
+    .evaluate(text => text.scrollIntoView({ block: 'center' }));
+  await captureState(phone, 'dashboard-collapsed-concerns');
 });

@@ -29,6 +29,12 @@ test('a completed visit', async ({ demo, openPhone }) => {
 
   await scrollToHeading(phone, 'Tasks');
   await captureState(phone, 'visit-record-tasks');
+
+  await phone.pressButton('Back');
+  await phone.pressButton('Roster');
+  await phone.pressButton(/Rosa Marino.*Cancelled/);
+  await expect(phone.page.getByText('Why it was cancelled')).toBeVisible();
+  await captureState(phone, 'visit-record-cancelled');
 });
 
 test('a flagged visit and its correction', async ({
@@ -93,6 +99,12 @@ test('accepting a late check-out', async ({ coordinator, worker, openPhone }) =>
   await createEvent(worker, job, 'check_out', { time: getLocalTime('07:40') });
   const phone = await openPhone(coordinator);
   await phone.page.getByRole('tab', { name: 'Review' }).click();
+  await phone.pressButton('Select');
+  await phone.pressButton('Select all');
+  await phone.pressButton('Accept 1 selected');
+  await expect(phone.page.getByText(/needs its real times/)).toBeVisible();
+  await captureState(phone, 'exceptions-skipped');
+
   const restoreRequests = await phone.failRequests('GET /jobs', 500, 'server_error');
 
   await phone.pressButton('Accept');

@@ -35,6 +35,10 @@ describe('getPinOffer', () => {
     expect(getPinOffer(event, buildClient({ address: '2 New Street, Preston' }))).toBe('none');
   });
 
+  it("is none after the client's pin has moved", () => {
+    expect(getPinOffer(event, buildClient({ lat: -37.8, lng: 145 }))).toBe('none');
+  });
+
   it("is applied when the client's pin equals the position", () => {
     expect(getPinOffer(event, buildClient({ lat: event.lat, lng: event.lng }))).toBe('applied');
   });

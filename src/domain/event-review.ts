@@ -1,4 +1,10 @@
-import type { Client, ReviewFlag, VisitEvent } from '../services/api/generated/types.gen';
+import type {
+  Client,
+  FlaggedEvent,
+  Job,
+  ReviewFlag,
+  VisitEvent,
+} from '../services/api/generated/types.gen';
 import type { Coordinates } from './coordinates';
 
 const FLAG_PRIORITIES: Record<ReviewFlag, number> = {
@@ -21,6 +27,20 @@ export function getPrimaryFlag(event: VisitEvent): ReviewFlag | undefined {
   )[0];
 }
 
+/** Returns the pending and queried events of `job`. A `Job` does not identify their replies. */
+export function listUnresolvedEvents(job: Job): FlaggedEvent[] {
+  return job.events
+    .filter(({ review }) => review === 'pending' || review === 'queried')
+    .map(event => ({
+      ...event,
+      client_id: job.client_id,
+      client_name: job.client.name,
+      scheduled_start: job.scheduled_start,
+      scheduled_end: job.scheduled_end,
+      latest_reply: null,
+    }));
+}
+
 export function getEventCoordinates({ lat, lng }: VisitEvent): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
@@ -39,7 +59,7 @@ export function getSuggestedPin(event: VisitEvent): Coordinates | null {
   return needsPin && isReliable ? getEventCoordinates(event) : null;
 }
 
-/** A position that was recorded for an earlier address must not replace the current pin. */
+/** The position of `event` must not replace an address or a pin that was set after it. */
 export function getPinOffer(event: VisitEvent, client: Client): 'available' | 'applied' | 'none' {
   const pin = getSuggestedPin(event);
   if (pin === null) {
@@ -48,5 +68,8 @@ export function getPinOffer(event: VisitEvent, client: Client): 'available' | 'a
   if (client.has_confirmed_location && client.lat === pin.lat && client.lng === pin.lng) {
     return 'applied';
   }
-  return client.address === event.client_address ? 'available' : 'none';
+  const hasNewPin =
+    client.has_confirmed_location &&
+    (client.lat !== event.client_lat || client.lng !== event.client_lng);
+  return client.address === event.client_address && !hasNewPin ? 'available' : 'none';
 }

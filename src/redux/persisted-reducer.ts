@@ -4,12 +4,18 @@ import { type PersistedState, persistReducer, type Storage } from 'redux-persist
 import type { KeyValueStore } from '../device/encrypted-storage';
 import { clearUserStateIfSignedOut, type RootState, sliceReducers } from './root-state';
 
-/** Increment when the shape of a cached job, job summary or message changes. */
+/** Increment when the shape of a cached job, job summary, message or concern changes. */
 const CACHE_VERSION = 1;
 const PREFERENCES_VERSION = 1;
 const CACHE_WRITE_INTERVAL_MS = 250;
 
-const CACHED_SLICES: (keyof RootState)[] = ['session', 'jobs', 'jobSummaries', 'messages'];
+const CACHED_SLICES: (keyof RootState)[] = [
+  'session',
+  'jobs',
+  'jobSummaries',
+  'messages',
+  'concerns',
+];
 
 function createPersistStorage(findStore: () => KeyValueStore | undefined): Storage {
   return {

@@ -1,6 +1,7 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/base-api';
+import { concernsSlice } from './concerns/concerns-slice';
 import { draftsSlice } from './drafts/drafts-slice';
 import { jobSummariesSlice } from './job-summaries/job-summaries-slice';
 import { jobsSlice } from './jobs/jobs-slice';
@@ -14,6 +15,7 @@ import { syncSlice } from './sync/sync-slice';
 
 export const sliceReducers = {
   api: baseApi.reducer,
+  concerns: concernsSlice.reducer,
   drafts: draftsSlice.reducer,
   jobSummaries: jobSummariesSlice.reducer,
   jobs: jobsSlice.reducer,
@@ -30,6 +32,7 @@ export type RootState = StateFromReducersMapObject<typeof sliceReducers>;
 
 /** Every slice that holds a user's data. */
 const EMPTY_USER_STATE = {
+  concerns: concernsSlice.getInitialState(),
   drafts: draftsSlice.getInitialState(),
   jobSummaries: jobSummariesSlice.getInitialState(),
   jobs: jobsSlice.getInitialState(),

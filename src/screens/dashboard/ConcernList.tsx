@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { useListConcernsInfiniteQuery } from '../../redux/api/concerns-api';
+import { useAppSelector } from '../../redux/hooks';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
+import { RetryNotice } from '../shared/RetryNotice';
 import { ConcernCard } from './ConcernCard';
 import { ResolveConcernSheet } from './ResolveConcernSheet';
-import { RetryNotice } from '../shared/RetryNotice';
 
 const INITIAL_VISIBLE_COUNT = 2;
 const VISIBLE_COUNT_STEP = 10;
@@ -23,7 +24,8 @@ interface ConcernListProps {
 export function ConcernList({ nowMs, isErrorHidden }: ConcernListProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const query = useListConcernsInfiniteQuery();
-  const { rows: concerns, loadNextPage } = usePagedRows(query);
+  const data = useAppSelector(state => state.concerns);
+  const { rows: concerns, loadNextPage } = usePagedRows({ ...query, data });
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
   const [selectedConcern, setSelectedConcern] = useState<OpenConcern | null>(null);
   const hiddenCount = concerns.length - visibleCount;

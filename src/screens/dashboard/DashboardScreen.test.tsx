@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import {
   buildClient,
   buildCoordinatorProfile,
@@ -123,6 +124,17 @@ it('reports a failure to load the concerns', async () => {
   await flushUpdates(() => server.publishChange('concern', []));
 
   expect(await screen.findByText("We couldn't check for open concerns")).toBeOnTheScreen();
+});
+
+it('shows the open concerns after a restart without a connection', async () => {
+  const { device, server } = await renderDashboard([], { '/concerns': [buildOpenConcern()] });
+  await screen.findByText('Concern raised');
+  screen.unmount();
+  server.setReachable(false);
+
+  await renderApp({ profile: null, device: createFakeDevice({ disk: device.disk }), server });
+
+  expect(screen.getByText('Concern raised')).toBeOnTheScreen();
 });
 
 it('expands the collapsed concerns', async () => {

@@ -1,11 +1,9 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
-import { NoticeCard } from '../../components/cards/NoticeCard';
 import { useToast } from '../../components/feedback/toast-context';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useResolveConcernMutation } from '../../redux/api/concerns-api';
 import { getErrorMessage } from '../../services/api/error-message';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
@@ -14,7 +12,7 @@ import { zNoteTextRequest } from '../../services/api/generated/zod.gen';
 const NOTE_CHARACTER_LIMIT = Number(zNoteTextRequest.shape.body.maxLength);
 
 interface ResolveConcernSheetProps {
-  concern: OpenConcern;
+  concern: Pick<OpenConcern, 'id' | 'client_name'>;
   onClose(): void;
 }
 
@@ -23,11 +21,10 @@ export function ResolveConcernSheet({ concern, onClose }: ResolveConcernSheetPro
   const { t } = useTranslation('dashboard');
   const { showToast } = useToast();
   const [resolveConcern, { isLoading, error }] = useResolveConcernMutation();
-  // All attempts share one id, so that a retry after a lost reply adds no second note.
-  const [noteId] = useState(() => createUuid());
+  const getRequestId = useRequestId();
 
   async function submitResolution(body: string): Promise<void> {
-    const result = await resolveConcern({ concernId: concern.id, id: noteId, body });
+    const result = await resolveConcern({ concernId: concern.id, id: getRequestId(body), body });
     if (result.error === undefined) {
       onClose();
       showToast(t('concerns.success'), 'success');
@@ -38,7 +35,7 @@ export function ResolveConcernSheet({ concern, onClose }: ResolveConcernSheetPro
     <PromptSheet
       isVisible
       title={t('concerns.title')}
-      message={t('concerns.message')}
+      message={t('concerns.message', { client: concern.client_name })}
       label={t('concerns.label')}
       placeholder={t('concerns.placeholder')}
       characterLimit={NOTE_CHARACTER_LIMIT}
@@ -47,13 +44,6 @@ export function ResolveConcernSheet({ concern, onClose }: ResolveConcernSheetPro
       errorMessage={error && getErrorMessage(error)}
       onConfirm={submitResolution}
       onClose={onClose}
-    >
-      <NoticeCard
-        icon={TriangleAlert}
-        tone="danger"
-        title={concern.client_name}
-        message={concern.body}
-      />
-    </PromptSheet>
+    />
   );
 }

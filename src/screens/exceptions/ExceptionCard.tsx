@@ -28,6 +28,7 @@ const MAP_HEIGHT = 140;
 interface ExceptionCardProps extends ExceptionActionProps {
   today: string;
   hasMap: boolean;
+  isShifting: boolean;
   selection: EventSelection;
 }
 
@@ -35,6 +36,7 @@ export function ExceptionCard({
   event,
   today,
   hasMap,
+  isShifting,
   selection,
   onOpenSheet,
 }: ExceptionCardProps): ReactElement {
@@ -80,7 +82,7 @@ export function ExceptionCard({
         </Row>
       </BasePressable>
       {!isSelecting && event.review !== 'accepted' && (
-        <Column gap="sm" style={styles.actions}>
+        <Column gap="sm" style={[styles.actions, isShifting && styles.inert]}>
           <ClientPinButton event={event} onOpenSheet={onOpenSheet} />
           <ReviewButtons event={event} onOpenSheet={onOpenSheet} />
         </Column>
@@ -93,4 +95,5 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  inert: { pointerEvents: 'none' },
 });

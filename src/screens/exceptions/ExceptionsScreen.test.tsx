@@ -127,3 +127,21 @@ it('keeps a typed query when its event leaves the list', async () => {
 
   expect(screen.getByDisplayValue('Where were you?')).toBeOnTheScreen();
 });
+
+it.each([
+  [100, 0],
+  [600, 1],
+])(
+  'answers Accept, %i ms after a card leaves, with %i requests',
+  async (delayMs, expectedCount) => {
+    const nextEvent = buildFlaggedEvent();
+    const { server, publishEvents } = await renderExceptions([buildFlaggedEvent(), nextEvent]);
+    await flushUpdates(() => jest.advanceTimersByTime(1000));
+    await publishEvents([nextEvent]);
+    await flushUpdates(() => jest.advanceTimersByTime(delayMs));
+
+    await pressControl('Accept');
+
+    expect(server.getRequests('POST /events/:id/review')).toHaveLength(expectedCount);
+  },
+);

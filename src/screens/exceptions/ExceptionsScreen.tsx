@@ -16,7 +16,6 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSynchronize } from '../../hooks/useSynchronize';
 import { type ReviewStatus, useListExceptionsInfiniteQuery } from '../../redux/api/exceptions-api';
 import { useAppSelector } from '../../redux/hooks';
-import type { FlaggedEvent } from '../../services/api/generated/types.gen';
 import { spacing } from '../../themes/sizes';
 import { LoadErrorState } from '../shared/LoadErrorState';
 import { RetryNotice } from '../shared/RetryNotice';
@@ -29,8 +28,9 @@ import { ExceptionSheet } from './ExceptionSheet';
 import { NoExceptions } from './NoExceptions';
 import { ReviewSegments } from './ReviewSegments';
 import { SelectionControls } from './SelectionControls';
-import type { ExceptionSheetKind } from './sheet-props';
+import type { OpenExceptionSheet } from './sheet-props';
 import { useEventSelection } from './useEventSelection';
+import { useIsListShifting } from './useIsListShifting';
 
 export function ExceptionsScreen(): ReactElement {
   const { t } = useTranslation('exceptions');
@@ -40,15 +40,13 @@ export function ExceptionsScreen(): ReactElement {
   const [review, setReview] = useState<ReviewStatus>('pending');
   const [dateFilter, setDateFilter] = useState<DateFilter>(ANY_DATE);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
-  // Holds the event itself, so that a typed comment survives the event leaving the list.
-  const [sheet, setSheet] = useState<{ kind: ExceptionSheetKind; event: FlaggedEvent } | null>(
-    null,
-  );
+  const [sheet, setSheet] = useState<OpenExceptionSheet | null>(null);
 
   const range = getFilterRange(dateFilter, today);
   const query = useListExceptionsInfiniteQuery({ review, ...range });
   const { rows: events, loadNextPage } = usePagedRows({ ...query, data: query.currentData });
   const selection = useEventSelection(events);
+  const isShifting = useIsListShifting(events.length);
   const mapEventId = events.find(getEventCoordinates)?.id;
   const skippedCount = events.filter(event => skippedIds.includes(event.id)).length;
 
@@ -125,6 +123,7 @@ export function ExceptionsScreen(): ReactElement {
             event={event}
             today={today}
             hasMap={event.id === mapEventId}
+            isShifting={isShifting}
             selection={selection}
             onOpenSheet={kind => setSheet({ kind, event })}
           />

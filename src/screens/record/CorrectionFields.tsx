@@ -19,10 +19,11 @@ import type { Job } from '../../services/api/generated/types.gen';
 import { zCorrectionReason } from '../../services/api/generated/zod.gen';
 import {
   type CorrectionFormValues,
+  fillBookedTimes,
   isVoidingCorrection,
 } from '../../services/corrections/correction-form';
 import { toCalendarDate } from '../../services/format/calendar';
-import { isOvernight, toJobInterval, toLocalJobTimes } from '../../services/jobs/job-times';
+import { isOvernight, toJobInterval } from '../../services/jobs/job-times';
 
 export function CorrectionFields({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'correction' });
@@ -50,15 +51,7 @@ function CorrectedTimeFields({ job }: { job: Job }): ReactElement {
   const { formatDuration } = useFormatters();
   const { values, errors, setValues } = useFormikContext<CorrectionFormValues>();
   const hasTimes = values.start_time !== '' && values.end_time !== '';
-
-  function fillEmptyTimes(): void {
-    const scheduledTimes = toLocalJobTimes(job);
-    setValues({
-      ...values,
-      start_time: values.start_time || scheduledTimes.start_time,
-      end_time: values.end_time || scheduledTimes.end_time,
-    });
-  }
+  const filledValues = hasTimes ? null : fillBookedTimes(values, job);
 
   return (
     <>
@@ -71,7 +64,7 @@ function CorrectedTimeFields({ job }: { job: Job }): ReactElement {
         />
         <FormTimeField name="end_time" label={t('end')} error={getIn(errors, 'corrected_end')} />
       </Grid>
-      {hasTimes ? (
+      {hasTimes && (
         <IconText
           icon={Timer}
           color={isOvernight(values) ? 'warning' : 'textSecondary'}
@@ -79,12 +72,13 @@ function CorrectedTimeFields({ job }: { job: Job }): ReactElement {
             duration: formatDuration(getScheduledMinutes(toJobInterval(values))),
           })}
         />
-      ) : (
+      )}
+      {filledValues && (
         <PillButton
           isCompact
           variant="secondary"
           label={t('useScheduled')}
-          onPress={fillEmptyTimes}
+          onPress={() => setValues(filledValues)}
         />
       )}
     </>

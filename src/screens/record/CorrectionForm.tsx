@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { type FormikHelpers, FormikProvider, useFormik } from 'formik';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
 import { NoticeCard } from '../../components/cards/NoticeCard';
-import { useToast } from '../../components/feedback/toast-context';
 import { createFormValidator } from '../../components/forms/form-validator';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
 import type { RecordedVisit } from '../../domain/recorded-visit';
+import { useCloseWithToast } from '../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useReviewEventMutation } from '../../redux/api/exceptions-api';
 import { useCreateCorrectionMutation } from '../../redux/api/visit-record-api';
 import { getErrorMessage } from '../../services/api/error-message';
@@ -23,6 +22,7 @@ import {
   type CorrectionFormValues,
   getCorrectionFormValues,
   getCorrectionSchema,
+  isVoidingCorrection,
 } from '../../services/corrections/correction-form';
 import { FormFooter } from '../shared/FormFooter';
 import { SyncBanner } from '../shared/SyncBanner';
@@ -37,25 +37,16 @@ interface CorrectionFormProps {
 
 export function CorrectionForm({ job, visit, acceptedEventId }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'correction' });
-  const navigation = useNavigation();
-  const { showToast } = useToast();
+  const closeWithToast = useCloseWithToast();
   const [createCorrection] = useCreateCorrectionMutation();
   const [reviewEvent] = useReviewEventMutation();
-  const lastAttempt = useRef<{ id: string; values: CorrectionFormValues }>(undefined);
+  const getRequestId = useRequestId();
   const formik = useFormik({
     initialValues: getCorrectionFormValues(job, visit),
     validate: values => createFormValidator(getCorrectionSchema(values))(values),
     onSubmit: submitForm,
   });
   const { discardSheetProps, allowRemoval } = useDiscardGuard(formik.dirty);
-
-  /** The server ignores a repeated id, so a retry keeps its id and edited values get a new one. */
-  function getCorrectionId(values: CorrectionFormValues): string {
-    if (lastAttempt.current?.values !== values) {
-      lastAttempt.current = { id: createUuid(), values };
-    }
-    return lastAttempt.current.id;
-  }
 
   async function submitForm(
     values: CorrectionFormValues,
@@ -65,7 +56,7 @@ export function CorrectionForm({ job, visit, acceptedEventId }: CorrectionFormPr
     form.setStatus(undefined);
     try {
       await createCorrection({
-        id: getCorrectionId(values),
+        id: getRequestId(values),
         job_id: job.id,
         worker_id: visit.workerId,
         ...buildCorrectionFields(values),
@@ -74,9 +65,10 @@ export function CorrectionForm({ job, visit, acceptedEventId }: CorrectionFormPr
       if (acceptedEventId) {
         await reviewEvent({ eventId: acceptedEventId, review: 'accepted' }).unwrap();
       }
-      showToast(t(acceptedEventId ? 'savedAndAccepted' : 'saved'), 'success');
       allowRemoval();
-      navigation.goBack();
+      closeWithToast(
+        t(acceptedEventId && !isVoidingCorrection(values) ? 'savedAndAccepted' : 'saved'),
+      );
     } catch (error) {
       if (isCorrectionSaved) {
         form.setStatus(t('errors.acceptFailed', { error: getErrorMessage(error) }));

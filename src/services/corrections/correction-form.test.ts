@@ -4,6 +4,7 @@ import { addDays, toCalendarDate, toLocalDate } from '../format/calendar';
 import {
   buildCorrectionFields,
   type CorrectionFormValues,
+  fillBookedTimes,
   getCorrectionFormValues,
   getCorrectionSchema,
 } from './correction-form';
@@ -57,4 +58,18 @@ it('does not prefill the date or time of a check-in from a reset clock', () => {
     date: toCalendarDate(job.scheduled_start),
     start_time: '',
   });
+});
+
+it.each([
+  ['09:05', '10:00'],
+  ['10:20', undefined],
+])('fills the end after a check-in at %s with %s', (startTime, expectedEndTime) => {
+  const job = buildJob({
+    scheduled_start: toLocalDate(VALUES.date, '09:00').toISOString(),
+    scheduled_end: toLocalDate(VALUES.date, '10:00').toISOString(),
+  });
+
+  const values = fillBookedTimes({ ...VALUES, start_time: startTime, end_time: '' }, job);
+
+  expect(values?.end_time).toBe(expectedEndTime);
 });

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { isLateCheckOut } from '../../domain/event-review';
+import { getScheduledMinutes, MAX_JOB_MINUTES } from '../../domain/job-booking';
 import type { RecordedVisit } from '../../domain/recorded-visit';
 import { addMinutes } from '../../domain/time';
 import { i18n } from '../../i18n/i18n';
 import type { CorrectionReason, CorrectionWriteRequest, Job } from '../api/generated/types.gen';
 import { zCorrectionWriteRequest } from '../api/generated/zod.gen';
 import { toCalendarDate, toClockTime } from '../format/calendar';
-import { type LocalJobTimes, toJobInterval } from '../jobs/job-times';
+import { type LocalJobTimes, toJobInterval, toLocalJobTimes } from '../jobs/job-times';
 
 const MAX_EARLY_START_MINUTES = 24 * 60;
 
@@ -37,6 +38,23 @@ export function getCorrectionFormValues(job: Job, visit: RecordedVisit): Correct
     start_time: startedAt ? toClockTime(startedAt) : '',
     end_time: visit.endedAt && !isEndInDoubt ? toClockTime(visit.endedAt) : '',
   };
+}
+
+/**
+ * Returns `values` with each empty time taken from the booking. Returns null if that gives no
+ * plausible visit: a check-in after the booked end would otherwise run until the next day.
+ */
+export function fillBookedTimes(
+  values: CorrectionFormValues,
+  job: Job,
+): CorrectionFormValues | null {
+  const bookedTimes = toLocalJobTimes(job);
+  const filledValues = {
+    ...values,
+    start_time: values.start_time || bookedTimes.start_time,
+    end_time: values.end_time || bookedTimes.end_time,
+  };
+  return getScheduledMinutes(toJobInterval(filledValues)) <= MAX_JOB_MINUTES ? filledValues : null;
 }
 
 const voidingSchema = z.object({

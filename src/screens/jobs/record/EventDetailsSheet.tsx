@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,7 +24,6 @@ export function EventDetailsSheet({
   onClose,
 }: EventDetailsSheetProps): ReactElement {
   const { t } = useTranslation(['record', 'common']);
-  const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
   const coordinates = getEventCoordinates(event);
   const fields = [
@@ -34,24 +32,12 @@ export function EventDetailsSheet({
     ['coordinates', coordinates !== null && formatCoordinates(coordinates)],
   ] as const;
 
-  function openReview(): void {
-    onClose();
-    navigation.navigate('CoordinatorTabs', { screen: 'Exceptions' }, { pop: true });
-  }
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t(`event.details.${event.kind}`)}
       message={event.worker_name}
-      footer={
-        <>
-          {event.review === 'pending' && (
-            <PillButton label={t('event.openReview')} onPress={openReview} />
-          )}
-          <PillButton variant="secondary" label={t('common:actions.done')} onPress={onClose} />
-        </>
-      }
+      footer={<PillButton variant="secondary" label={t('common:actions.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <EventLocationCard event={event} />

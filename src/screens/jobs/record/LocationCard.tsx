@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextButton } from '../../../components/buttons/TextButton';
 import { Card } from '../../../components/cards/Card';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { useDevice } from '../../../device/device-context';
@@ -27,13 +26,9 @@ export function LocationCard({ job }: { job: Job }): ReactElement {
         title={job.events[0]?.client_address ?? job.client.address}
         subtitle={event && hasMap ? t(`event.mapCaptions.${event.kind}`) : undefined}
         titleWeight="medium"
-        trailing={
-          <TextButton
-            isCompact
-            label={t('openClient')}
-            onPress={() => navigation.navigate('ClientEditor', { clientId: job.client_id })}
-          />
-        }
+        hasChevron
+        accessibilityHint={t('openClient')}
+        onPress={() => navigation.navigate('ClientEditor', { clientId: job.client_id })}
       />
     </Card>
   );

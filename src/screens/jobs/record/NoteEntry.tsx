@@ -3,10 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/badges/Chip';
+import { TextButton } from '../../../components/buttons/TextButton';
 import { Card } from '../../../components/cards/Card';
 import type { IconComponent } from '../../../components/icons/Icon';
 import { Row } from '../../../components/layout/Row';
@@ -18,6 +19,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Correction, Job } from '../../../services/api/generated/types.gen';
 import { isVoidingCorrection } from '../../../services/corrections/correction-form';
 import type { Tone } from '../../../themes/tones';
+import { ResolveConcernSheet } from '../../dashboard/ResolveConcernSheet';
 import { RecordDeliveryStatus } from '../../schedule/detail/RecordDeliveryStatus';
 
 interface NoteEntryProps {
@@ -29,6 +31,7 @@ interface NoteEntryProps {
 
 export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'note' });
+  const [isResolving, setIsResolving] = useState(false);
   const { correction, concern } = note;
   const isOpenConcern =
     concern !== null && job.notes.every(other => other.resolves_note_id !== note.id);
@@ -52,9 +55,21 @@ export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElem
       {correction && <CorrectionSummary correction={correction} job={job} />}
       <Typography selectable>{note.body}</Typography>
       {isOpenConcern && (
-        <Row>
+        <Row isWrapping justify="space-between">
           <Chip icon={TriangleAlert} tone="danger" label={t('open')} />
+          <TextButton
+            isCompact
+            icon={Check}
+            label={t('resolve')}
+            onPress={() => setIsResolving(true)}
+          />
         </Row>
+      )}
+      {isResolving && (
+        <ResolveConcernSheet
+          concern={{ id: note.id, client_name: job.client.name }}
+          onClose={() => setIsResolving(false)}
+        />
       )}
       <RecordDeliveryStatus record={note} />
     </TimelineRow>

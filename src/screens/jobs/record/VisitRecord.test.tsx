@@ -8,6 +8,8 @@ import {
   buildNote,
   getTimeFromNow,
 } from '../../../../dev/testing/api-builders';
+import { fillField } from '../../../../dev/testing/fill-field';
+import { pressControl } from '../../../../dev/testing/press-control';
 import { renderScreen } from '../../../../dev/testing/render-with-store';
 import { buildPageResponse } from '../../../../dev/testing/test-http';
 import { createTestServer } from '../../../../dev/testing/test-server';
@@ -85,3 +87,44 @@ it.each([
     expect(screen.queryAllByRole('button', { name: 'Cancel job' })).toHaveLength(expectedCount);
   },
 );
+
+it('resolves a concern', async () => {
+  const concern = buildNote({ concern: 'general' });
+  const { server } = await renderRecord({ notes: [concern] });
+  await pressControl('Resolve');
+  await fillField('What was done?', 'Rang her GP.');
+
+  await pressControl('Mark as resolved');
+
+  expect(server.getRequests('POST /concerns/:id/resolve')).toMatchObject([{ pathId: concern.id }]);
+});
+
+it.each(['pending', 'queried'] as const)('accepts a %s event', async review => {
+  const event = buildEvent({ kind: 'check_out', review });
+  const { server } = await renderRecord({ events: [buildEvent({ review: 'accepted' }), event] });
+
+  await pressControl('Accept');
+
+  expect(server.getRequests('POST /events/:id/review')).toMatchObject([
+    { pathId: event.id, body: { review: 'accepted' } },
+  ]);
+});
+
+it('queries a pending event', async () => {
+  const { server } = await renderRecord({ events: [buildEvent({ review: 'pending' })] });
+  await pressControl('Query');
+  await fillField('Your question', 'Where were you?');
+
+  await pressControl('Send query');
+
+  expect(server.getRequests('POST /events/:id/review')[0]?.body).toEqual({
+    review: 'queried',
+    review_comment: 'Where were you?',
+  });
+});
+
+it('shows the cancellation reason without the audit history', async () => {
+  await renderRecord({ status: 'cancelled', cancellation_reason: 'In hospital.' });
+
+  expect(screen.getByText('In hospital.')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
@@ -9,6 +10,7 @@ import { View } from 'react-native';
 import { JobStatusChip } from '../../../components/badges/JobStatusChip';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { TextButton } from '../../../components/buttons/TextButton';
+import { NoticeCard } from '../../../components/cards/NoticeCard';
 import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/list-items/ListRow';
@@ -27,6 +29,7 @@ import { SyncBanner } from '../../shared/SyncBanner';
 import { LocationCard } from './LocationCard';
 import { TaskResults } from './TaskResults';
 import { Timeline } from './Timeline';
+import { UnresolvedEvents } from './UnresolvedEvents';
 
 /** Above this scale, a long surname in the display size breaks in the middle. */
 const MAX_NAME_FONT_SCALE = 1.5;
@@ -72,6 +75,15 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
           {formatDayAndTimeRange(job.scheduled_start, job.scheduled_end)}
         </Typography>
       </View>
+      {job.cancellation_reason !== '' && (
+        <NoticeCard
+          icon={Ban}
+          tone="neutral"
+          title={t('cancellationReason')}
+          message={job.cancellation_reason}
+        />
+      )}
+      <UnresolvedEvents job={job} />
       {listRecordedVisits(job).map(visit => (
         <VisitTimesCard
           key={visit.workerId}
