@@ -125,11 +125,11 @@ test('an archived client is found by the filter and restored', async ({
   const phone = await openPhone(coordinator);
   await openPeople(phone);
 
-  await phone.page.getByRole('radio', { name: 'Archived' }).click();
+  await phone.page.getByRole('checkbox', { name: 'Archived' }).click();
   await phone.pressButton(/Margaret Hale/);
   await phone.pressButton('Restore');
 
-  await expect(phone.page.getByRole('button', { name: 'Book a job' })).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Create a job' })).toBeVisible();
   expect(await fetchClients(coordinator)).toMatchObject([{ archived: false }]);
 });
 
@@ -138,9 +138,9 @@ test('the visit history is filtered by date', async ({ coordinator, worker, open
   const phone = await openPhone(coordinator);
   await openClient(phone, 'Margaret Hale');
   await phone.pressButton('Visit history');
-  await expect(phone.page.getByText('No visits in this period')).toBeVisible();
+  await expect(phone.page.getByText('No visits on these dates')).toBeVisible();
 
-  await phone.pressButton(/0 jobs/);
+  await phone.pressButton(/No jobs/);
   await phone.confirmPicker('date', getLocalTime('09:00', -70));
 
   await expect(phone.page.getByRole('button', { name: /Maya Okafor/ })).toBeVisible();
@@ -169,4 +169,19 @@ test('a list of 3,000 clients loads by page and is searched on the server', asyn
   await phone.page.getByRole('searchbox').fill('client 3999');
 
   await expect(clientRows).toHaveText(['Client 3999']);
+});
+
+test('a slow save does not close a screen opened after it', async ({ coordinator, openPhone }) => {
+  await createClient(coordinator);
+  const phone = await openPhone(coordinator);
+  await openClient(phone, 'Margaret Hale');
+  await fillField(phone, 'Care notes', 'Hard of hearing.');
+  const releaseRequests = await phone.stallRequests('PATCH /clients');
+  await phone.pressButton('Save client');
+  await phone.pressButton('Visit history');
+
+  await releaseRequests();
+
+  await expect(phone.page.getByText('Client saved')).toBeVisible();
+  await expect(phone.page.getByText('No visits on these dates')).toBeVisible();
 });

@@ -346,11 +346,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ClientWriteRequest'
+              $ref: '#/components/schemas/ClientCreateRequest'
         required: true
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Client'
+          description: ''
         '201':
           content:
             application/json:
@@ -3500,24 +3506,15 @@ components:
       - name
       - org_id
       - suburb
-    ClientList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Client'
-        next:
-          type: string
-          nullable: true
-    ClientWriteRequest:
+    ClientCreateRequest:
       type: object
       description: '`lat` and `lng` set or confirm the pin. A new `address` without
         them clears it.'
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated id returns the stored client, unchanged.
         name:
           type: string
           minLength: 1
@@ -3557,6 +3554,19 @@ components:
       required:
       - address
       - name
+    ClientList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Client'
+        next:
+          type: string
+          nullable: true
     Concern:
       enum:
       - general

@@ -7,7 +7,7 @@ import type {
   Worker,
 } from '../../src/services/api/generated/types.gen';
 import {
-  zClientWriteRequest,
+  zClientCreateRequest,
   zPatchedClientWriteRequest,
   zPatchedProfileRequest,
   zPatchedWorkerRequest,
@@ -55,7 +55,11 @@ export const coordinatorPeopleRoutes: Routes = {
     ),
   'get /clients/:id': ({ organisation, id }) => getRow(organisation.clients, id),
   'post /clients': context => {
-    const fields = zClientWriteRequest.parse(context.body);
+    const fields = zClientCreateRequest.parse(context.body);
+    const storedClient = context.organisation.clients.find(({ id }) => id === fields.id);
+    if (storedClient) {
+      return storedClient;
+    }
     const client = buildClient({ org_id: context.profile.org_id });
     context.organisation.clients.push(client);
     context.setStatus(201);

@@ -14,7 +14,7 @@ test('clients', async ({ demo, openPhone }) => {
   await captureState(phone, 'clients');
 
   await page.getByRole('searchbox').fill('Zebedee');
-  await expect(page.getByText('Nobody matches that search')).toBeVisible();
+  await expect(page.getByText('No one by that name')).toBeVisible();
   await captureState(phone, 'clients-no-matches');
 
   await openClient(phone, 'Beryl Ashworth');
@@ -26,7 +26,7 @@ test('clients', async ({ demo, openPhone }) => {
   await expect(page.getByText('Address found')).toBeVisible();
   await captureState(phone, 'client-editor');
 
-  await page.getByRole('button', { name: 'Book a job' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Create a job' }).scrollIntoViewIfNeeded();
   await captureState(phone, 'client-editor-notes');
 
   await phone.pressButton('Visit history');
@@ -34,7 +34,7 @@ test('clients', async ({ demo, openPhone }) => {
   await captureState(phone, 'client-history');
 
   await phone.pressButton('Previous period');
-  await expect(page.getByText('No visits in this period')).toBeVisible();
+  await expect(page.getByText('No visits on these dates')).toBeVisible();
   await captureState(phone, 'client-history-empty');
 });
 
@@ -79,7 +79,7 @@ test('workers', async ({ demo, openPhone }) => {
   await captureState(phone, 'worker-editor-invited');
   await phone.pressButton('Back');
 
-  await page.getByRole('radio', { name: 'Disabled' }).click();
+  await page.getByRole('checkbox', { name: 'Disabled' }).click();
   await phone.pressButton(/Owen Pryce/);
   await expect(page.getByText('This account is disabled')).toBeVisible();
   await captureState(phone, 'worker-editor-disabled');
@@ -119,6 +119,6 @@ test('archiving and disabling', async ({ coordinator, worker, openPhone }) => {
 
   await phone.pressButton('Back');
   await phone.stallRequests('/clients');
-  await page.getByRole('radio', { name: 'Archived' }).click();
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
   await captureState(phone, 'clients-loading');
 });

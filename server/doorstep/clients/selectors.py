@@ -25,6 +25,10 @@ def list_clients(
     return clients.filter(archived=archived)
 
 
+def find_client(*, coordinator: Profile, client_id: UUID) -> Client | None:
+    return Client.objects.filter(org_id=coordinator.org_id, id=client_id).first()
+
+
 def get_client(*, coordinator: Profile, client_id: UUID) -> Client:
     return get_object_or_404(_get_visible_clients(coordinator), id=client_id)
 

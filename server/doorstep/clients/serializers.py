@@ -51,6 +51,16 @@ class ClientWriteSerializer(serializers.ModelSerializer[Client]):
         return attrs
 
 
+class ClientCreateSerializer(ClientWriteSerializer):
+    id = serializers.UUIDField(
+        required=False, help_text="A repeated id returns the stored client, unchanged."
+    )
+
+    class Meta:
+        model = Client
+        fields = ("id", *WRITABLE_FIELDS)
+
+
 class ClientQuerySerializer(PageQuerySerializer):
     search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
     archived = serializers.BooleanField(default=False)

@@ -7,8 +7,9 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from doorstep.clients.selectors import get_client, list_clients
+from doorstep.clients.selectors import find_client, get_client, list_clients
 from doorstep.clients.serializers import (
+    ClientCreateSerializer,
     ClientQuerySerializer,
     ClientSerializer,
     ClientWriteSerializer,
@@ -42,11 +43,15 @@ class ClientListView(ApiView):
 
     @extend_schema(
         operation_id="createClient",
-        request=ClientWriteSerializer,
-        responses={201: ClientSerializer},
+        request=ClientCreateSerializer,
+        responses={200: ClientSerializer, 201: ClientSerializer},
     )
     def post(self, request: Request) -> Response:
-        values = parse_body(request, ClientWriteSerializer)
+        values = parse_body(request, ClientCreateSerializer)
+        if "id" in values:
+            stored_client = find_client(coordinator=self.profile, client_id=values["id"])
+            if stored_client:
+                return Response(ClientSerializer(stored_client).data)
         client = create_client(coordinator=self.profile, values=values)
         return Response(ClientSerializer(client).data, status=HTTPStatus.CREATED)
 

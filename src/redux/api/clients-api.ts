@@ -1,6 +1,6 @@
 import type {
   Client,
-  ClientWriteRequest,
+  ClientCreateRequest,
   PatchedClientWriteRequest,
 } from '../../services/api/generated/types.gen';
 import { zClient, zClientList } from '../../services/api/generated/zod.gen';
@@ -21,7 +21,7 @@ const clientsApi = baseApi.injectEndpoints({
       query: clientId => ({ path: `/clients/${clientId}`, schema: zClient }),
       providesTags: ['client'],
     }),
-    createClient: build.mutation<Client, ClientWriteRequest>({
+    createClient: build.mutation<Client, ClientCreateRequest>({
       query: body => ({ method: 'POST', path: '/clients', body, schema: zClient }),
       invalidatesTags: ['client'],
     }),

@@ -109,3 +109,17 @@ it('reports a cancellation that fails after the client is archived', async () =>
 
   expect(screen.getByText(/Client archived, but the jobs weren't cancelled/)).toBeOnTheScreen();
 });
+
+it('resends the same id after the creation of a client times out', async () => {
+  const profile = buildCoordinatorProfile();
+  const { server } = await renderScreen('ClientEditor', ClientEditorScreen, {}, { profile });
+  server.setHandler('POST /clients', () => 'timeout');
+  await fillField('Name', 'Tuan Pham');
+  await fillField('Address', '3/82 Station Street');
+
+  await pressControl('Save client');
+  await pressControl('Save client');
+
+  const ids = server.getRequests('POST /clients').map(({ body }) => body.id);
+  expect(ids).toEqual([expect.any(String), ids[0]]);
+});

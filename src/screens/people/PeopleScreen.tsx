@@ -29,7 +29,12 @@ export function PeopleScreen({ navigation, route }: TabScreenProps<'People'>): R
         <TabHeader
           title={t('title')}
           accessory={
-            <IconButton icon={UserPlus} label={t(`${section}.add`)} onPress={openEmptyEditor} />
+            <IconButton
+              icon={UserPlus}
+              tone="primary"
+              label={t(`${section}.add`)}
+              onPress={openEmptyEditor}
+            />
           }
         />
       }

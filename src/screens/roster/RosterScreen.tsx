@@ -8,6 +8,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { Column } from '../../components/layout/Column';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
@@ -25,6 +26,7 @@ import {
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
 import { LoadErrorState } from '../shared/LoadErrorState';
+import { RetryNotice } from '../shared/RetryNotice';
 import { SyncBanner } from '../shared/SyncBanner';
 import { RosterControls } from './RosterControls';
 import { RosterJobRow } from './RosterJobRow';
@@ -43,6 +45,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
   const {
     currentData: jobs,
     error,
+    isError,
     isFetching,
     refetch,
   } = useListJobSummariesQuery({
@@ -98,7 +101,12 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
         {...listProps}
         sections={sections}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<RosterControls filter={filter} jobs={jobs} onChange={changeFilter} />}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <RosterControls filter={filter} jobs={jobs} onChange={changeFilter} />
+            {jobs && isError && <RetryNotice title={t('refreshFailed')} />}
+          </Column>
+        }
         ListEmptyComponent={renderEmptyList()}
         renderSectionHeader={({ section }) => <RosterSectionHeader section={section} />}
         renderItem={({ item, index, section }) => (

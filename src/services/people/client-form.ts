@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getChangedValues } from '../../domain/changed-values';
 import type { Coordinates } from '../../domain/coordinates';
 import type { Client, GeocodeStatus, PatchedClientWriteRequest } from '../api/generated/types.gen';
-import { zClientWriteRequest } from '../api/generated/zod.gen';
+import { zClientCreateRequest } from '../api/generated/zod.gen';
 
 export const GEOFENCE_RANGE_M = { minimum: 50, maximum: 1000, step: 50 };
 const DEFAULT_GEOFENCE_M = 150;
@@ -21,12 +21,12 @@ export interface ClientFormValues extends Pick<
 
 export type PinStatus = GeocodeStatus | 'unsaved_pin' | 'unsaved_address';
 
-export const clientFormSchema = zClientWriteRequest.extend({
-  name: z.string().trim().pipe(zClientWriteRequest.shape.name),
-  address: z.string().trim().pipe(zClientWriteRequest.shape.address),
+export const clientFormSchema = zClientCreateRequest.extend({
+  name: z.string().trim().pipe(zClientCreateRequest.shape.name),
+  address: z.string().trim().pipe(zClientCreateRequest.shape.address),
 });
 
-const coordinatesSchema = zClientWriteRequest.pick({ lat: true, lng: true }).required();
+const coordinatesSchema = zClientCreateRequest.pick({ lat: true, lng: true }).required();
 
 export function getClientFormValues(client?: Client): ClientFormValues {
   return {

@@ -15,6 +15,8 @@ from doorstep.core.errors import FieldValidationError
 from doorstep.core.tasks import enqueue_on_commit
 from doorstep.geo.geocoder import get_geocoder
 
+UNIQUE_FIELDS_BY_CONSTRAINT = {"client_unique_external_id": "external_id", "client_pkey": "id"}
+
 
 def build_client(*, org_id: UUID, values: Mapping[str, Any]) -> Client:
     """Return an unsaved client from the validated `values`."""
@@ -24,7 +26,7 @@ def build_client(*, org_id: UUID, values: Mapping[str, Any]) -> Client:
 @transaction.atomic
 def create_client(*, coordinator: Profile, values: Mapping[str, Any]) -> Client:
     client = build_client(org_id=coordinator.org_id, values=values)
-    with _reject_duplicate_external_id():
+    with _reject_duplicates():
         insert_clients([client], org_id=coordinator.org_id, author=coordinator)
     _enqueue_geocoding(client)
     return client
@@ -38,7 +40,7 @@ def update_client(*, coordinator: Profile, client_id: UUID, values: Mapping[str,
         client_archived.send(sender=Client, client=client, coordinator=coordinator)
     is_address_changed = values.get("address", client.address) != client.address
     values = _add_location_values(values, is_address_changed=is_address_changed)
-    with _reject_duplicate_external_id():
+    with _reject_duplicates():
         save_client_changes(client, values, author=coordinator)
     _enqueue_geocoding(client)
     return client
@@ -59,11 +61,12 @@ def _enqueue_geocoding(client: Client) -> None:
 
 
 @contextmanager
-def _reject_duplicate_external_id() -> Iterator[None]:
+def _reject_duplicates() -> Iterator[None]:
     try:
         yield
     except IntegrityError as error:
-        if "client_unique_external_id" not in str(error):
-            raise
-        message = "Another client has this external_id."
-        raise FieldValidationError("external_id", message, "unique") from error
+        for constraint_name, field_name in UNIQUE_FIELDS_BY_CONSTRAINT.items():
+            if constraint_name in str(error):
+                message = f"Another client has this {field_name}."
+                raise FieldValidationError(field_name, message, "unique") from error
+        raise

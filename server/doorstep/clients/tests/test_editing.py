@@ -1,4 +1,5 @@
 from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 from django.db import DatabaseError
@@ -40,6 +41,21 @@ def test_new_client_has_the_defaults(coordinator_api_client, organisation, geoco
         "geocode_status": "pending",
         "has_confirmed_location": False,
     }
+
+
+def test_repeated_id_creates_one_client(coordinator_api_client, geocode_address):
+    payload = {**PAYLOAD, "id": uuid4()}
+
+    responses = [coordinator_api_client.post("/clients", payload) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [201, 200]
+    assert Client.objects.get().id == payload["id"]
+
+
+def test_id_of_a_client_in_another_organisation_is_rejected(coordinator_api_client):
+    response = coordinator_api_client.post("/clients", {**PAYLOAD, "id": ClientFactory().id})
+
+    assert response.json()["details"]["id"][0]["code"] == "unique"
 
 
 def test_zero_is_a_valid_coordinate_for_a_pin(coordinator_api_client):

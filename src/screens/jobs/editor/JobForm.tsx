@@ -4,14 +4,17 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobStatusChip } from '../../../components/badges/JobStatusChip';
 import { Banner } from '../../../components/feedback/Banner';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
+import { getDisplayStatus } from '../../../domain/display-status';
 import { isEditableJob } from '../../../domain/job-booking';
 import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useNow } from '../../../hooks/useNow';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { Timeline } from '../record/Timeline';
 import { DateFields } from './DateFields';
@@ -43,6 +46,7 @@ export function JobForm({
   const { job, series, savedValues } = source;
   const { t } = useTranslation('jobs');
   const closeWithToast = useCloseWithToast();
+  const nowMs = useNow();
   const [isClosing, setIsClosing] = useState(false);
   const form = useJobForm(source, scope => {
     onSaved?.();
@@ -68,7 +72,12 @@ export function JobForm({
   return (
     <FormikProvider value={formik}>
       <ScrollScreen
-        header={<ScreenHeader title={t(job ? 'title.edit' : 'title.new')} />}
+        header={
+          <ScreenHeader
+            title={t(job ? 'title.edit' : 'title.new')}
+            trailing={job && !isDeleted && <JobStatusChip status={getDisplayStatus(job, nowMs)} />}
+          />
+        }
         banner={
           isIdle && hasRemoteChange && !isLocked ? (
             <Banner tone="info" icon={RefreshCw} message={t('changed')} />

@@ -13,7 +13,9 @@ import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
 import { getChangedValues } from '../../../domain/changed-values';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useRequestId } from '../../../hooks/useRequestId';
 import { useCreateClientMutation, useUpdateClientMutation } from '../../../redux/api/clients-api';
 import type { Client } from '../../../services/api/generated/types.gen';
 import {
@@ -42,6 +44,8 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
   const { t } = useTranslation(['people', 'common']);
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const closeWithToast = useCloseWithToast();
+  const getRequestId = useRequestId();
   const [createClient] = useCreateClientMutation();
   const [updateClient] = useUpdateClientMutation();
   const scrollRef = useRef<ScrollView>(null);
@@ -54,7 +58,7 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
     const { pin, ...fields } = values;
     return client
       ? updateClient({ clientId: client.id, changes: getClientChanges(values, client) }).unwrap()
-      : createClient({ ...fields, ...pin }).unwrap();
+      : createClient({ id: getRequestId(values), ...fields, ...pin }).unwrap();
   }
 
   async function submitForm(
@@ -63,8 +67,8 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
   ): Promise<void> {
     const needsLookup = getPinState(values, client).status === 'unsaved_address';
     const savedClient = await saveClient(values);
-    showToast(t('client.saved'), 'success');
     if (needsLookup) {
+      showToast(t('client.saved'), 'success');
       // Text typed while the request was in flight is kept.
       form.setValues(currentValues => ({
         ...getClientFormValues(savedClient),
@@ -75,7 +79,7 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
       scrollRef.current?.scrollTo({ y: locationOffset.current, animated: false });
     } else {
       allowRemoval();
-      navigation.goBack();
+      closeWithToast(t('client.saved'));
     }
   }
 

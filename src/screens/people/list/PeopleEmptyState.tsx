@@ -22,7 +22,7 @@ export function PeopleEmptyState({ section, filter, onAdd }: PeopleEmptyStatePro
         icon={SearchX}
         tone="neutral"
         title={t('list.noMatches')}
-        message={t('list.noMatchesMessage')}
+        message={t('list.noMatchesMessage', { filter: t(`${section}.inactive`) })}
       />
     );
   }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TextButton } from '../../../components/buttons/TextButton';
 import { SkeletonList } from '../../../components/feedback/SkeletonList';
 import { SearchField } from '../../../components/inputs/SearchField';
-import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
 import { useListProps } from '../../../components/layout/useListProps';
 import { ListGroupItem } from '../../../components/list-items/ListGroupItem';
-import { FilterChips } from '../../../components/selectors/FilterChips';
+import { SelectableChip } from '../../../components/selectors/SelectableChip';
 import { usePagedRows } from '../../../hooks/usePagedRows';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { Page } from '../../../services/api/pagination';
@@ -17,7 +17,7 @@ import { useTheme } from '../../../themes/theme-context';
 import { LoadErrorState } from '../../shared/LoadErrorState';
 import { PeopleEmptyState, type PeopleEmptyStateProps } from './PeopleEmptyState';
 
-const STATUSES = ['active', 'inactive'] as const;
+const MIN_SEARCH_WIDTH = 180;
 
 interface PeopleListProps<Person> extends PeopleEmptyStateProps {
   query: {
@@ -40,7 +40,8 @@ export function PeopleList<Person extends { id: string }>({
   onAdd,
 }: PeopleListProps<Person>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const listProps = useListProps(usePullToRefresh(query.refetch));
   const hasFailed = Boolean(query.error) && !query.isFetching;
   // The previous filter's rows stay while the next load, but not after that load fails.
@@ -48,7 +49,7 @@ export function PeopleList<Person extends { id: string }>({
     ...query,
     data: query.error ? query.currentData : query.data,
   });
-  const statusLabels = { active: t('list.active'), inactive: t(`${section}.inactive`) };
+  const isInactive = filter.status === 'inactive';
 
   function renderEmptyState(): ReactElement {
     if (hasFailed) {
@@ -85,19 +86,21 @@ export function PeopleList<Person extends { id: string }>({
       )}
       onEndReached={loadNextPage}
       ListHeaderComponent={
-        <Column gap="sm" style={styles.header}>
-          <SearchField
-            label={t(`${section}.search`)}
-            value={filter.searchText}
-            onChangeText={filter.setSearchText}
+        <Row isWrapping style={styles.header}>
+          <View style={[styles.search, { flexBasis: MIN_SEARCH_WIDTH * scale * fontScale }]}>
+            <SearchField
+              label={t(`${section}.search`)}
+              value={filter.searchText}
+              onChangeText={filter.setSearchText}
+            />
+          </View>
+          <SelectableChip
+            role="checkbox"
+            label={t(`${section}.inactive`)}
+            isSelected={isInactive}
+            onPress={() => filter.setStatus(isInactive ? 'active' : 'inactive')}
           />
-          <FilterChips
-            label={t('list.filter')}
-            options={STATUSES.map(value => ({ value, label: statusLabels[value] }))}
-            value={filter.status}
-            onChange={filter.setStatus}
-          />
-        </Column>
+        </Row>
       }
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={query.hasNextPage && rows.length > 0 ? renderNextPageStatus() : null}
@@ -106,6 +109,7 @@ export function PeopleList<Person extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingBottom: spacing.md },
+  search: { flexGrow: 1, flexShrink: 1 },
   spinner: { padding: spacing.lg },
 });

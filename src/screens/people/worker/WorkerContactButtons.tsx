@@ -14,9 +14,9 @@ export function WorkerContactButtons({ worker }: { worker: Worker }): ReactEleme
   const navigation = useNavigation();
   const callPhone = usePhoneCall();
   const { phone } = worker;
-  const hasThread = worker.role === 'worker';
+  const canMessage = worker.role === 'worker' && worker.active;
 
-  if (phone === null && !hasThread) {
+  if (phone === null && !canMessage) {
     return null;
   }
   return (
@@ -30,7 +30,7 @@ export function WorkerContactButtons({ worker }: { worker: Worker }): ReactEleme
           onPress={() => callPhone(phone)}
         />
       )}
-      {hasThread && (
+      {canMessage && (
         <PillButton
           isCompact
           variant="secondary"

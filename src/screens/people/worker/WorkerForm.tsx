@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { type FormikHelpers, FormikProvider } from 'formik';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../../components/feedback/toast-context';
 import { createFormValidator } from '../../../components/forms/form-validator';
 import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
 import { getChangedValues } from '../../../domain/changed-values';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useCreateWorkerMutation, useUpdateWorkerMutation } from '../../../redux/api/workers-api';
 import { toAppError } from '../../../services/api/app-error';
@@ -32,8 +31,7 @@ const validate = createFormValidator(workerFormSchema);
 
 export function WorkerForm({ worker }: { worker?: Worker }): ReactElement {
   const { t } = useTranslation('people', { keyPrefix: 'worker' });
-  const navigation = useNavigation();
-  const { showToast } = useToast();
+  const closeWithToast = useCloseWithToast();
   const [createWorker] = useCreateWorkerMutation();
   const [updateWorker] = useUpdateWorkerMutation();
   const savedValues = useMemo(() => getWorkerFormValues(worker), [worker]);
@@ -57,9 +55,8 @@ export function WorkerForm({ worker }: { worker?: Worker }): ReactElement {
     try {
       const { email, active } = await saveWorker(values);
       const isInvited = active && email !== worker?.email;
-      showToast(isInvited ? t('invited', { email }) : t('saved'), 'success');
       allowRemoval();
-      navigation.goBack();
+      closeWithToast(isInvited ? t('invited', { email }) : t('saved'));
     } catch (error) {
       if (toAppError(error).code !== 'last_coordinator') {
         throw error;

@@ -26,6 +26,10 @@
           <p style="margin: 24px 0 0; color: #5c5c5c; font-size: 14px; line-height: 20px">
             {% block footnote %}{% endblock %}
           </p>
+          <p style="margin: 16px 0 0; padding-top: 16px; border-top: 1px solid #dcdcdc; color: #5c5c5c; font-size: 12px; line-height: 18px">
+            Button not working? Open this address on your phone:<br />
+            <a href="{{ url }}" style="color: #1d6f28; word-break: break-all">{{ url }}</a>
+          </p>
         </td>
       </tr>
     </table>
