@@ -40,7 +40,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         try:
             await super().__call__(scope, receive, send)
         except RedisError:
-            await self.close_once(CloseCode.SERVICE_UNAVAILABLE)
+            await self.close_socket(CloseCode.SERVICE_UNAVAILABLE)
         finally:
             self.cancel_close_timer()
 
@@ -50,11 +50,11 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         try:
             await super().dispatch(message)
         except NotAuthenticatedError:
-            await self.close_once(CloseCode.NOT_AUTHENTICATED)
+            await self.close_socket(CloseCode.NOT_AUTHENTICATED)
         except AccountDisabledError:
-            await self.close_once(CloseCode.ACCOUNT_DISABLED)
+            await self.close_socket(CloseCode.ACCOUNT_DISABLED)
         except OperationalError:
-            await self.close_once(CloseCode.SERVICE_UNAVAILABLE)
+            await self.close_socket(CloseCode.SERVICE_UNAVAILABLE)
 
     async def connect(self) -> None:
         await self.accept()
@@ -74,7 +74,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
                 message = {"type": "forward.frame", "frame": {"type": "pong"}}
                 await self.channel_layer.group_send(self.heartbeat_group, message)
             case _:
-                await self.close_once(CloseCode.INVALID_FRAME)
+                await self.close_socket(CloseCode.INVALID_FRAME)
 
     async def authenticate(self, encoded_token: str) -> None:
         self.token = decode_token(AccessToken, encoded_token)
@@ -103,7 +103,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     def start_close_timer(self, delay_s: float) -> None:
         async def close_after_delay() -> None:
             await asyncio.sleep(delay_s)
-            await self.close_once(CloseCode.NOT_AUTHENTICATED)
+            await self.close_socket(CloseCode.NOT_AUTHENTICATED)
 
         self.cancel_close_timer()
         self.close_timer = asyncio.create_task(close_after_delay())
@@ -112,7 +112,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         if self.close_timer is not None:
             self.close_timer.cancel()
 
-    async def close_once(self, code: CloseCode) -> None:
+    async def close_socket(self, code: CloseCode) -> None:
         if not self.is_closed:
             self.is_closed = True
             await self.close(code.value)

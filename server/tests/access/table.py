@@ -28,20 +28,20 @@ class AccessRule(NamedTuple):
         return [caller for caller in callers if getattr(self.statuses, caller) not in (400, 403)]
 
 
-def expect_for_all(status):
+def build_uniform_statuses(status):
     return Statuses(*[status] * len(Statuses._fields))
 
 
 # These ignore the bearer token. Without credentials of their own, they refuse every caller alike.
 PUBLIC_ROWS = [
-    ("GET", "/health", None, expect_for_all(204)),
-    ("GET", "/magic-link", None, expect_for_all(200)),
-    ("POST", "/auth/login", None, expect_for_all(400)),
-    ("POST", "/auth/refresh", None, expect_for_all(400)),
-    ("POST", "/auth/logout", None, expect_for_all(400)),
-    ("POST", "/auth/magic-link", "worker", expect_for_all(202)),
-    ("POST", "/auth/magic-link/verify", None, expect_for_all(400)),
-    ("GET", "/exports/visits.csv?token=invalid", None, expect_for_all(410)),
+    ("GET", "/health", None, build_uniform_statuses(204)),
+    ("GET", "/magic-link", None, build_uniform_statuses(200)),
+    ("POST", "/auth/login", None, build_uniform_statuses(400)),
+    ("POST", "/auth/refresh", None, build_uniform_statuses(400)),
+    ("POST", "/auth/logout", None, build_uniform_statuses(400)),
+    ("POST", "/auth/magic-link", "worker", build_uniform_statuses(202)),
+    ("POST", "/auth/magic-link/verify", None, build_uniform_statuses(400)),
+    ("GET", "/exports/visits.csv?token=invalid", None, build_uniform_statuses(410)),
 ]
 
 ANY_ROLE = Statuses(200, 200, 200, 200)

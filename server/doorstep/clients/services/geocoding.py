@@ -45,7 +45,7 @@ def resolve_client_address(client_id: UUID) -> GeocodeStatus | None:
     values = _look_up_location(_build_full_address(**address_values))
 
     with transaction.atomic():
-        # The result is stale if a pin was set or the address was edited during the lookup.
+        # The result is stale if a pin was set or the address or suburb changed meanwhile.
         client = unresolved_clients.filter(**address_values).select_for_update(no_key=True).first()
         if client is None:
             return None

@@ -50,42 +50,50 @@ def test_unresolved_visits_have_separate_totals(coordinator_api_client, worker):
     ]
 
 
-def test_visit_uploaded_after_the_job_was_missed_counts_once_accepted(
-    coordinator_api_client, worker_api_client, worker, time_machine
-):
+@pytest.fixture
+def missed_job(worker_api_client, worker, time_machine):
+    """A job whose 56-minute visit was uploaded after it had been marked as missed."""
     job = JobFactory(worker=worker, scheduled_start=JOB_START)
-    time_machine.move_to(JOB_START + timedelta(hours=2, minutes=5))
-    mark_missed_jobs()
     time_machine.move_to(JOB_START + timedelta(hours=3))
+    mark_missed_jobs()
     for kind, minutes in [("check_in", 2), ("check_out", 58)]:
         occurred_at = JOB_START + timedelta(minutes=minutes)
         worker_api_client.post("/events", build_event_payload(job, kind, occurred_at=occurred_at))
+    return job
+
+
+def test_visit_to_a_missed_job_is_unresolved(worker_api_client, missed_job):
     assert get_minutes(worker_api_client) == [(0, 56)]
 
-    coordinator_api_client.post(
-        "/exceptions/accept", {"ids": [event.id for event in job.events.all()]}
-    )
 
-    assert get_minutes(worker_api_client) == [(56, 0)]
+def test_visit_to_a_missed_job_counts_once_accepted(coordinator_api_client, missed_job):
+    event_ids = [event.id for event in missed_job.events.all()]
+
+    coordinator_api_client.post("/exceptions/accept", {"ids": event_ids})
+
+    assert get_minutes(coordinator_api_client) == [(56, 0)]
 
 
-def test_forgotten_check_out_counts_only_with_its_corrected_times(
-    coordinator_api_client, worker_api_client, worker, time_machine
-):
-    job = JobFactory(worker=worker, scheduled_start=JOB_START)
-    time_machine.move_to(JOB_START)
-    worker_api_client.post("/events", build_event_payload(job, "check_in"))
-    time_machine.move_to(JOB_START + timedelta(days=1))
-    check_out = build_event_payload(job, "check_out")
-    worker_api_client.post("/events", check_out)
-    review_url = f"/events/{check_out['id']}/review"
-    coordinator_api_client.post(review_url, {"review": "accepted"})
-    assert get_minutes(worker_api_client)[0][0] == 0
+@pytest.fixture
+def late_check_out(worker_api_client, worker, time_machine):
+    job = VisitEventFactory(job__worker=worker, job__scheduled_start=JOB_START).job
+    time_machine.move_to(JOB_START + timedelta(days=1), tick=False)
+    worker_api_client.post("/events", build_event_payload(job, "check_out"))
+    return job.events.get(kind="check_out")
 
-    CorrectionFactory(job=job)
-    coordinator_api_client.post(review_url, {"review": "accepted"})
 
-    assert get_minutes(worker_api_client) == [(60, 0)]
+def test_uncorrected_late_check_out_stays_unresolved(coordinator_api_client, late_check_out):
+    coordinator_api_client.post(f"/events/{late_check_out.id}/review", {"review": "accepted"})
+
+    assert get_minutes(coordinator_api_client) == [(0, 24 * 60)]
+
+
+def test_late_check_out_counts_with_its_corrected_times(coordinator_api_client, late_check_out):
+    CorrectionFactory(job=late_check_out.job)
+
+    coordinator_api_client.post(f"/events/{late_check_out.id}/review", {"review": "accepted"})
+
+    assert get_minutes(coordinator_api_client) == [(60, 0)]
 
 
 def test_minutes_are_elapsed_time_when_daylight_saving_ends(worker_api_client, worker):

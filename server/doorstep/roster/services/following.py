@@ -82,7 +82,7 @@ def cancel_following_jobs(*, coordinator: Profile, job_id: UUID, cancellation_re
     return len(tail.jobs)
 
 
-def _keeps_moved_date(tail: SeriesTail, definition: SeriesDefinition) -> bool:
+def _is_moved_date_kept(tail: SeriesTail, definition: SeriesDefinition) -> bool:
     """Tell whether the first job was moved to another day on its own, and stays on that day.
 
     The first day of `definition` then says nothing about where the pattern starts.
@@ -93,7 +93,7 @@ def _keeps_moved_date(tail: SeriesTail, definition: SeriesDefinition) -> bool:
 
 def _build_edited_values(tail: SeriesTail, definition: SeriesDefinition) -> dict[str, Any]:
     series = tail.series
-    start_date = tail.first_date if _keeps_moved_date(tail, definition) else definition.start_date
+    start_date = tail.first_date if _is_moved_date_kept(tail, definition) else definition.start_date
     return {
         **build_series_values(definition),
         "start_date": start_date,
@@ -117,7 +117,7 @@ def _list_edited_occurrences(tail: SeriesTail, definition: SeriesDefinition) -> 
     unchanged_jobs = series.jobs.exclude(id__in=[job.id for job in tail.jobs])
     used_dates = set(unchanged_jobs.values_list("occurrence_date", flat=True))
     moved_occurrences = []
-    if _keeps_moved_date(tail, definition) and tail.first_date not in series.skipped_dates:
+    if _is_moved_date_kept(tail, definition) and tail.first_date not in series.skipped_dates:
         # On a daylight-saving night, the elapsed duration differs from the wall-clock one.
         validate_job_duration(definition.scheduled_start, definition.scheduled_end)
         used_dates |= {tail.first_date, definition.start_date}
