@@ -71,5 +71,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     alignContent: 'center',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would zero the basis, and `trailing` would never wrap.
+  titles: { flexGrow: 1, maxWidth: '100%' },
 }));

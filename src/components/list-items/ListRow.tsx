@@ -114,5 +114,6 @@ const useStyles = createThemedStyles(({ fontScale, sizes, spacing, typography })
     alignSelf: 'flex-start',
     justifyContent: 'center',
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would zero the basis, and `trailing` would never wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 }));

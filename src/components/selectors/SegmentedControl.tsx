@@ -52,7 +52,8 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   },
   segment: { flexGrow: 1, flexShrink: 1, padding: spacing.xs, borderRadius: radii.full },
   pill: {
-    flexGrow: 1,
+    // With flexGrow, Yoga would give it the height of all the lines of a wrapped group.
+    minHeight: sizes.tapTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,

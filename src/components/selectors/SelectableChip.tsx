@@ -41,10 +41,11 @@ export function SelectableChip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   target: { maxWidth: '100%', paddingVertical: spacing.xs, borderRadius: radii.full },
   chip: {
-    flexGrow: 1,
+    // With flexGrow, Yoga would give it the height of all the lines of a wrapped group.
+    minHeight: sizes.tapTarget - 2 * spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
