@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from doorstep.core.models import DomainModel
 
-NAME_MAX_LENGTH = 120
+MAX_NAME_LENGTH = 120
 MAX_PHONE_LENGTH = 30
 
 
@@ -19,7 +19,7 @@ class SignInMethod(models.TextChoices):
 
 
 class Organisation(DomainModel):
-    name = models.CharField(max_length=NAME_MAX_LENGTH)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     created_at = models.DateTimeField(default=timezone.now)
 
 
@@ -29,7 +29,7 @@ class Profile(DomainModel, AbstractBaseUser):
     org = models.ForeignKey(Organisation, models.PROTECT, related_name="profiles")
     email = models.EmailField(unique=True)
     role = models.CharField(max_length=20, choices=Role.choices)
-    display_name = models.CharField(max_length=NAME_MAX_LENGTH)
+    display_name = models.CharField(max_length=MAX_NAME_LENGTH)
     phone = models.CharField(max_length=MAX_PHONE_LENGTH, null=True)
     active = models.BooleanField(default=True)
     large_ui = models.BooleanField(default=False)

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from doorstep.accounts.models import MAX_PHONE_LENGTH, NAME_MAX_LENGTH, Role
+from doorstep.accounts.models import MAX_NAME_LENGTH, MAX_PHONE_LENGTH, Role
 from doorstep.core.fields import OptionalTextField
 
 MAX_EMAIL_LENGTH = 254
@@ -58,7 +58,7 @@ class PasswordChangeSerializer(serializers.Serializer[Any]):
 
 class ContactSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
-    display_name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    display_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     phone = OptionalTextField(max_length=MAX_PHONE_LENGTH)
 
     def validate_phone(self, phone: str | None) -> str | None:
@@ -99,6 +99,6 @@ class WorkerQuerySerializer(serializers.Serializer[Any]):
 
 
 class NewOrganisationSerializer(serializers.Serializer[Any]):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     email = LowerCaseEmailField()
-    display_name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    display_name = serializers.CharField(max_length=MAX_NAME_LENGTH)

@@ -2,7 +2,7 @@ from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
 
-from doorstep.accounts.models import NAME_MAX_LENGTH, Organisation
+from doorstep.accounts.models import MAX_NAME_LENGTH, Organisation
 from doorstep.core.models import DomainModel
 from doorstep.geo.coordinates import Coordinates
 
@@ -31,7 +31,7 @@ LOCATED_GEOCODE_STATUSES = (*CONFIRMED_GEOCODE_STATUSES, GeocodeStatus.NEEDS_CON
 
 class Client(DomainModel):
     org = models.ForeignKey(Organisation, models.PROTECT, related_name="clients", db_index=False)
-    name = models.CharField(max_length=NAME_MAX_LENGTH)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH)
     suburb = models.CharField(max_length=MAX_SUBURB_LENGTH, blank=True)
     lat = models.FloatField(null=True)

@@ -2,17 +2,17 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django.db.models.functions import Lower
-from django.shortcuts import get_object_or_404
 
 from doorstep.accounts.models import Profile
 from doorstep.clients.models import Client
+from doorstep.core.lookups import get_by_id
 
 
 def list_clients(
-    *, coordinator: Profile, search: str, archived: bool, ids: list[UUID] | None
+    *, coordinator: Profile, search: str, archived: bool, ids: list[UUID] | None = None
 ) -> QuerySet[Client]:
     """Return the clients `ids`, or else those that match `archived` and each word of `search`."""
-    clients = _get_visible_clients(coordinator).order_by(Lower("name"), "id")
+    clients = get_visible_clients(coordinator).order_by(Lower("name"), "id")
     if ids is not None:
         return clients.filter(id__in=ids)
     for word in search.split():
@@ -26,18 +26,18 @@ def list_clients(
 
 
 def find_client(*, coordinator: Profile, client_id: UUID) -> Client | None:
-    return Client.objects.filter(org_id=coordinator.org_id, id=client_id).first()
+    return get_visible_clients(coordinator).filter(id=client_id).first()
 
 
 def get_client(*, coordinator: Profile, client_id: UUID) -> Client:
-    return get_object_or_404(_get_visible_clients(coordinator), id=client_id)
+    return get_by_id(get_visible_clients(coordinator), client_id)
 
 
 def lock_client(*, coordinator: Profile, client_id: UUID) -> Client:
     # `no_key` lets a concurrent transaction insert rows that reference the client.
-    clients = _get_visible_clients(coordinator).select_for_update(no_key=True)
-    return get_object_or_404(clients, id=client_id)
+    clients = get_visible_clients(coordinator).select_for_update(no_key=True)
+    return get_by_id(clients, client_id)
 
 
-def _get_visible_clients(coordinator: Profile) -> QuerySet[Client]:
+def get_visible_clients(coordinator: Profile) -> QuerySet[Client]:
     return Client.objects.filter(org_id=coordinator.org_id)

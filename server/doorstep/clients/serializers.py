@@ -2,10 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from doorstep.accounts.models import NAME_MAX_LENGTH
+from doorstep.accounts.models import MAX_NAME_LENGTH
 from doorstep.clients.models import MAX_GEOFENCE_M, MIN_GEOFENCE_M, Client
 from doorstep.core.fields import CommaSeparatedIdsField, LatitudeField, LongitudeField
-from doorstep.core.serializers import PageQuerySerializer
+from doorstep.core.validation import require_both_or_neither
 
 WRITABLE_FIELDS = (
     "name",
@@ -44,10 +44,7 @@ class ClientWriteSerializer(serializers.ModelSerializer[Client]):
         fields = WRITABLE_FIELDS
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if ("lat" in attrs) != ("lng" in attrs):
-            missing_field = "lng" if "lat" in attrs else "lat"
-            message = "`lat` and `lng` must be given together."
-            raise serializers.ValidationError({missing_field: message}, code="required")
+        require_both_or_neither(attrs, "lat", "lng")
         return attrs
 
 
@@ -61,7 +58,7 @@ class ClientCreateSerializer(ClientWriteSerializer):
         fields = ("id", *WRITABLE_FIELDS)
 
 
-class ClientQuerySerializer(PageQuerySerializer):
-    search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+class ClientQuerySerializer(serializers.Serializer[Any]):
+    search = serializers.CharField(max_length=MAX_NAME_LENGTH, allow_blank=True, default="")
     archived = serializers.BooleanField(default=False)
     ids = CommaSeparatedIdsField(required=False)

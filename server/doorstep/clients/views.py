@@ -17,27 +17,23 @@ from doorstep.clients.serializers import (
 from doorstep.clients.services.editing import create_client, update_client
 from doorstep.core.pagination import build_list_response, paginate_queryset
 from doorstep.core.permissions import IsCoordinator
+from doorstep.core.serializers import PageQuerySerializer
 from doorstep.core.validation import parse_body, parse_query
 from doorstep.core.views import ApiView
 
 
 class ClientListView(ApiView):
-    permission_classes = (IsCoordinator,)
+    permission_classes = [IsCoordinator]
 
     @extend_schema(
         operation_id="listClients",
-        parameters=[ClientQuerySerializer],
+        parameters=[ClientQuerySerializer, PageQuerySerializer],
         responses=ClientSerializer(many=True),
     )
     def get(self, request: Request) -> Response:
         """Ordered by name. `ids` replaces the other filters."""
         query = parse_query(request, ClientQuerySerializer)
-        clients = list_clients(
-            coordinator=self.profile,
-            search=query["search"],
-            archived=query["archived"],
-            ids=query.get("ids"),
-        )
+        clients = list_clients(coordinator=self.profile, **query)
         page, next_url = paginate_queryset(request, clients)
         return build_list_response(ClientSerializer(page, many=True).data, next_url)
 
@@ -57,7 +53,7 @@ class ClientListView(ApiView):
 
 
 class ClientDetailView(ApiView):
-    permission_classes = (IsCoordinator,)
+    permission_classes = [IsCoordinator]
 
     @extend_schema(operation_id="getClient", responses=ClientSerializer)
     def get(self, request: Request, client_id: UUID) -> Response:

@@ -2,9 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from doorstep.accounts.models import NAME_MAX_LENGTH
+from doorstep.accounts.models import MAX_NAME_LENGTH
 from doorstep.core.fields import CommaSeparatedIdsField, OffsetDateTimeField
-from doorstep.core.serializers import PageQuerySerializer
 from doorstep.core.validation import require_exactly_one
 from doorstep.messaging.models import MAX_MESSAGE_LENGTH
 
@@ -50,8 +49,8 @@ class ThreadSerializer(serializers.Serializer[Any]):
     unread_count = serializers.IntegerField()
 
 
-class ThreadQuerySerializer(PageQuerySerializer):
-    search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+class ThreadQuerySerializer(serializers.Serializer[Any]):
+    search = serializers.CharField(max_length=MAX_NAME_LENGTH, allow_blank=True, default="")
 
 
 class UnreadCountSerializer(serializers.Serializer[Any]):

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
 
 from doorstep.core.pagination import build_list_response, paginate_queryset
-from doorstep.core.serializers import ApiErrorSerializer
+from doorstep.core.serializers import ApiErrorSerializer, PageQuerySerializer
 from doorstep.core.validation import parse_body, parse_query
 from doorstep.core.views import ApiView
 from doorstep.messaging.selectors import (
@@ -67,7 +67,7 @@ class MessageListView(ApiView):
 class ThreadListView(ApiView):
     @extend_schema(
         operation_id="listThreads",
-        parameters=[ThreadQuerySerializer],
+        parameters=[ThreadQuerySerializer, PageQuerySerializer],
         responses=ThreadSerializer(many=True),
     )
     def get(self, request: Request) -> Response:

@@ -8,6 +8,7 @@ from doorstep.audit.models import AuditEntry
 from doorstep.clients.models import Client
 from doorstep.clients.signals import client_archived
 from doorstep.clients.tests.factories import ClientFactory
+from tests.responses import get_field_error_codes, get_invalid_fields
 
 PAYLOAD = {"name": "Tuan Pham", "address": "3/82 Station Street"}
 
@@ -81,13 +82,13 @@ def test_zero_is_a_valid_coordinate_for_a_pin(coordinator_api_client):
 def test_invalid_value_names_its_field(patch_client, values, expected_field):
     response = patch_client(**values)
 
-    assert (response.status_code, list(response.json()["details"])) == (400, [expected_field])
+    assert get_invalid_fields(response) == [expected_field]
 
 
 def test_external_id_is_unique_within_the_organisation(patch_client, organisation):
     ClientFactory(org=organisation, external_id="HCP-1")
 
-    assert patch_client(external_id="HCP-1").json()["details"]["external_id"][0]["code"] == "unique"
+    assert get_field_error_codes(patch_client(external_id="HCP-1")) == {"external_id": "unique"}
 
 
 def test_external_id_can_repeat_across_organisations(patch_client):

@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from doorstep.accounts.models import Profile
 from doorstep.accounts.selectors import get_visible_profiles
-from doorstep.clients.models import Client
+from doorstep.clients.selectors import get_visible_clients
 from doorstep.core.lookups import get_by_field_id
 from doorstep.jobs.models import Job, JobQuerySet, JobSeries, JobStatus, build_running_series_filter
 from doorstep.jobs.selectors.summaries import build_summaries, get_summary_rows
@@ -45,7 +45,7 @@ def build_participant_filter(
 ) -> Q:
     """Match the jobs or series of whichever id is given, which must be in the organisation."""
     if client_id is not None:
-        clients = Client.objects.filter(org_id=coordinator.org_id)
+        clients = get_visible_clients(coordinator)
         return Q(client=get_by_field_id(clients, client_id, field_name="client_id"))
     if worker_id is not None:
         workers = get_visible_profiles(coordinator)
