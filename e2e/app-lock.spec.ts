@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { expectHeading, expectSelectedTab, LOCK_TITLE } from './support/account-steps';
+import { LOCK_TITLE } from './support/account-steps';
 import { createJob } from './support/builders';
 import { test } from './support/fixtures';
 import { fillField } from './support/people';
+import { expectHeading, expectSelectedTab } from './support/screen-steps';
 import { completeCheckIn, expectText } from './support/visit-steps';
 
 test.beforeEach(({ worker }) => worker.api.patch('/me', { app_lock: true }));

@@ -4,8 +4,8 @@ import type { Job } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
 import { createJob, fetchJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
+import { createOpenVisit } from './support/visit-builders';
 import {
-  createOpenVisit,
   expectText,
   markTaskDone,
   suspendUntil,

@@ -9,9 +9,9 @@ import {
 } from './support/builders';
 import { test } from './support/fixtures';
 import { openTab } from './support/message-steps';
+import { createOpenVisit } from './support/visit-builders';
 import {
   completeCheckIn,
-  createOpenVisit,
   disconnectAfterLoad,
   expectText,
   selectReason,

@@ -1,8 +1,16 @@
 import { expect } from '@playwright/test';
 
-import { createClient, createEvent, createJob, fetchJob, getLocalTime } from './support/builders';
+import {
+  createClient,
+  createEvent,
+  createJob,
+  fetchJob,
+  getLocalTime,
+  listJobs,
+} from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, chooseTime, fillNewJob, listJobs } from './support/job-editor';
+import { chooseOption, chooseTime, fillNewJob } from './support/job-editor';
+import { openTab } from './support/message-steps';
 
 test(
   'a job booked for a new client appears on the schedule without a refresh',
@@ -12,7 +20,7 @@ test(
     await expect(workerPhone.page.getByText('No jobs scheduled for this day.')).toBeVisible();
     const phone = await openPhone(coordinator);
 
-    await phone.page.getByRole('tab', { name: 'People' }).click();
+    await openTab(phone, 'People');
     await phone.page.getByRole('button', { name: 'Add client', exact: true }).first().click();
     await phone.page.getByRole('textbox', { name: 'Name' }).fill('Margaret Hale');
     await phone.page.getByRole('textbox', { name: 'Address' }).fill('14 Wattle Grove, Northcote');

@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import {
-  createSignInLink,
-  expectHeading,
-  expectSelectedTab,
-  inviteWorker,
-  savePassword,
-  signOut,
-} from './support/account-steps';
+import { createSignInLink, inviteWorker, savePassword, signOut } from './support/account-steps';
 import { test } from './support/fixtures';
 import { fillField } from './support/people';
+import { expectHeading, expectSelectedTab } from './support/screen-steps';
 import { waitForMail } from './support/server';
 
 test('a requested link signs in while the app is open', async ({ worker, openPhone }) => {

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import moment from 'moment';
 
-import { expectHeading, savePassword } from './support/account-steps';
+import { savePassword } from './support/account-steps';
 import { createEmailAddress } from './support/accounts';
 import { test } from './support/fixtures';
 import { fillNewJob } from './support/job-editor';
 import { openTab } from './support/message-steps';
 import { fillField } from './support/people';
+import { expectHeading } from './support/screen-steps';
 import { runManageCommand, waitForMail } from './support/server';
 import { expectText, selectReason } from './support/visit-steps';
 

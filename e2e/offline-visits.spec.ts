@@ -6,9 +6,9 @@ import { createClient, createJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { runManageCommand } from './support/server';
+import { createOpenVisit } from './support/visit-builders';
 import {
   completeCheckIn,
-  createOpenVisit,
   disconnectAfterLoad,
   expectText,
   fillVisitNote,

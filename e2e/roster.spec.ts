@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from './support/accounts';
-import { createClient, createJob, getLocalTime } from './support/builders';
+import { createClient, createJob, getLocalTime, listJobs } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, chooseTime, createSeries, fillNewJob, listJobs } from './support/job-editor';
+import { chooseOption, chooseTime, createSeries, fillNewJob } from './support/job-editor';
 import { openTab } from './support/message-steps';
 import { chooseDate } from './support/screen-steps';
 

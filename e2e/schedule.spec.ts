@@ -12,7 +12,8 @@ import {
 import { findLayoutProblems } from './support/capture-state';
 import { test } from './support/fixtures';
 import { getJobCard, openJobDetail, selectDay } from './support/schedule-steps';
-import { createOpenVisit, expectText } from './support/visit-steps';
+import { createOpenVisit } from './support/visit-builders';
+import { expectText } from './support/visit-steps';
 
 const LARGE_CONTROLS = { isLarge: true, fontScale: 1 };
 

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { expectHeading, toggleSetting } from './support/account-steps';
 import { createJob } from './support/builders';
 import { test } from './support/fixtures';
+import { expectHeading, toggleSetting } from './support/screen-steps';
 import { completeCheckIn, expectText, waitForJobStatus } from './support/visit-steps';
 
 test('settings apply offline, survive a restart and reach the profile later', async ({

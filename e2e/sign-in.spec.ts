@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { expectHeading, expectSelectedTab, savePassword, signOut } from './support/account-steps';
+import { savePassword, signOut } from './support/account-steps';
 import { createJob, fetchJob } from './support/builders';
 import { test } from './support/fixtures';
 import { fillField } from './support/people';
+import { expectHeading, expectSelectedTab } from './support/screen-steps';
 import {
   completeCheckIn,
   disconnectAfterLoad,

@@ -5,8 +5,8 @@ import { getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { chooseDate } from './support/screen-steps';
-import { createCorrection, createVisit } from './support/visit-builders';
-import { createOpenVisit, expectText } from './support/visit-steps';
+import { createCorrection, createOpenVisit, createVisit } from './support/visit-builders';
+import { expectText } from './support/visit-steps';
 
 const VERIFIED_VISIT = { clientName: 'Margaret Hale', checkInTime: '05:02', checkOutTime: '05:58' };
 const FLAGGED_VISIT = {

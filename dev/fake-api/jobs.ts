@@ -1,4 +1,5 @@
 import { compareByStart } from '../../src/domain/date-range';
+import { isUnderReview } from '../../src/domain/event-review';
 import { findWorkerEvent } from '../../src/domain/visit-actions';
 import type { Job, JobSummary } from '../../src/services/api/generated/types.gen';
 import { advanceJobVersion } from '../testing/job-updates';
@@ -27,6 +28,6 @@ export function summarizeJob(organisation: Organisation, job: Job): JobSummary {
     worker_phone: getRow(organisation.profiles, job.worker_id).phone,
     checked_in_at: findWorkerEvent(job, job.worker_id, 'check_in')?.occurred_at ?? null,
     checked_out_at: findWorkerEvent(job, job.worker_id, 'check_out')?.occurred_at ?? null,
-    is_flagged: job.events.some(({ review }) => review === 'pending' || review === 'queried'),
+    is_flagged: job.events.some(isUnderReview),
   };
 }

@@ -1,4 +1,5 @@
 import { isIncomingMessage } from '../../src/domain/messages';
+import { matchesSearch } from '../../src/domain/text-search';
 import type { Message, Profile, Thread } from '../../src/services/api/generated/types.gen';
 import { zMessageWriteRequest } from '../../src/services/api/generated/zod.gen';
 import { buildMessage } from '../testing/api-builders';
@@ -7,7 +8,6 @@ import {
   canAccessWorker,
   getRow,
   matchesFilter,
-  matchesSearch,
   type RouteContext,
   type Routes,
 } from './route';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { matchesSearch } from '../../src/domain/text-search';
 import type {
   Client,
   PatchedClientWriteRequest,
@@ -15,14 +16,7 @@ import {
 } from '../../src/services/api/generated/zod.gen';
 import { buildClient, buildProfile } from '../testing/api-builders';
 import { saveJob } from './jobs';
-import {
-  buildPage,
-  getRow,
-  matchesFilter,
-  matchesSearch,
-  type RouteContext,
-  type Routes,
-} from './route';
+import { buildPage, getRow, matchesFilter, type RouteContext, type Routes } from './route';
 
 function toWorker(profile: Profile): Worker {
   return { ...profile, invitation_pending: false };

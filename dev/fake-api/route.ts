@@ -71,7 +71,3 @@ export function canAccessWorker(profile: Profile, workerId: string): boolean {
 export function matchesFilter(value: string | boolean, filter: string | undefined): boolean {
   return filter?.split(',').includes(String(value)) ?? true;
 }
-
-export function matchesSearch(text: string, search = ''): boolean {
-  return text.toLowerCase().includes(search.toLowerCase());
-}

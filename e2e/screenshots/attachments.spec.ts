@@ -2,17 +2,17 @@ import { expect } from '@playwright/test';
 
 import type { Job } from '../../src/services/api/generated/types.gen';
 import { addPhoto, drawSignature, expectDecodedImage } from '../support/attachment-steps';
-import { createClient, getLocalTime } from '../support/builders';
+import { buildRangeQuery, createClient, getLocalTime } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { createOpenVisit, disconnectAfterLoad, expectText } from '../support/visit-steps';
+import { scrollToHeading } from '../support/screen-steps';
+import { createOpenVisit } from '../support/visit-builders';
+import { disconnectAfterLoad, expectText } from '../support/visit-steps';
 
 async function captureThumbnails(phone: Phone, stateName: string): Promise<void> {
   await expect(phone.page.getByText(/^(Photo added|Signature saved)$/)).toBeHidden();
-  await phone.page
-    .getByRole('heading', { name: 'Photos and signature' })
-    .evaluate(heading => heading.scrollIntoView());
+  await scrollToHeading(phone, 'Photos and signature');
   await captureState(phone, stateName);
 }
 
@@ -87,10 +87,7 @@ test('signing, and unsent attachments', async ({ coordinator, worker, openPhone 
 });
 
 test('viewing the attachments of a demo visit', async ({ demo, openPhone }) => {
-  const range = new URLSearchParams({
-    from: getLocalTime('00:00', -1).toISOString(),
-    to: getLocalTime('00:00', 1).toISOString(),
-  });
+  const range = buildRangeQuery(getLocalTime('00:00', -1), getLocalTime('00:00', 1));
   const { results: jobs } = await demo.worker.api.get<{ results: Job[] }>(`/jobs?${range}`);
   const jobLink = `doorstep://jobs/${jobs.find(job => job.attachments.length > 0)!.id}`;
   const phone = await openPhone(demo.coordinator);

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createClient, createEvent, createJob, getLocalTime } from '../support/builders';
+import { createClient, createEvent, createJob, getLocalTime, listJobs } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { captureWithText } from '../support/capture-with-text';
 import { test } from '../support/fixtures';
-import { chooseOption, chooseTime, fillNewJob, listJobs } from '../support/job-editor';
+import { chooseOption, chooseTime, fillNewJob } from '../support/job-editor';
 
 const LONG_NAME = 'Konstantina Alexandra Papadakis-Whitfield';
 

@@ -7,13 +7,15 @@ import {
   createNote,
   getLocalTime,
   getTimeFromNow,
+  queryEvent,
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { getNoteField, openJobDetail, saveNote, selectDay } from '../support/schedule-steps';
 import { runTask } from '../support/server';
-import { createOpenVisit, expectText } from '../support/visit-steps';
+import { createOpenVisit } from '../support/visit-builders';
+import { expectText } from '../support/visit-steps';
 
 const TASKS = [
   'Help with shower',
@@ -143,10 +145,7 @@ test('finished visit with a query', async ({ coordinator, worker, openPhone }) =
     distanceM: 900,
     exception_reason: 'client_elsewhere',
   });
-  await coordinator.api.post(`/events/${events[1]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Where did you finish this visit?',
-  });
+  await queryEvent(coordinator, events[1]!, 'Where did you finish this visit?');
   const phone = await openPhone(worker);
   await openJobDetail(phone, job);
   await captureState(phone, 'job-detail-queried');

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { expectHeading, LOCK_TITLE, toggleSetting } from '../support/account-steps';
+import { LOCK_TITLE } from '../support/account-steps';
 import { createClient, createJob } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { fillField } from '../support/people';
+import { expectHeading, toggleSetting } from '../support/screen-steps';
 import {
   completeCheckIn,
   disconnectAfterLoad,

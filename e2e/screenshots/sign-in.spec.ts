@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import {
-  createSignInLink,
-  expectHeading,
-  inviteWorker,
-  savePassword,
-} from '../support/account-steps';
+import { createSignInLink, inviteWorker, savePassword } from '../support/account-steps';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { fillField } from '../support/people';
+import { expectHeading } from '../support/screen-steps';
 import { expectText } from '../support/visit-steps';
 
 const SIGN_IN_FAILURES = [

@@ -4,8 +4,8 @@ import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { chooseDate } from '../support/screen-steps';
 import { openMyHours } from '../support/timesheet-steps';
-import { createCorrection, createVisit } from '../support/visit-builders';
-import { createOpenVisit, expectText } from '../support/visit-steps';
+import { createCorrection, createOpenVisit, createVisit } from '../support/visit-builders';
+import { expectText } from '../support/visit-steps';
 
 test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
   const workerPhone = await openPhone(demo.worker);

@@ -3,8 +3,8 @@ import { createClient, createJob, getLocalTime, getTimeFromNow } from '../suppor
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { createOpenVisit } from '../support/visit-builders';
 import {
-  createOpenVisit,
   expectText,
   fillVisitNote,
   markTaskDone,

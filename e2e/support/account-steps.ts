@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import type { Worker } from '../../src/services/api/generated/types.gen';
 import { type Account, createEmailAddress } from './accounts';
 import { fillField } from './people';
@@ -37,16 +35,4 @@ export async function signOut(phone: Phone): Promise<void> {
   await phone.pressButton('Settings');
   await phone.pressButton('Sign out');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-}
-
-export function toggleSetting(phone: Phone, name: string): Promise<void> {
-  return phone.page.getByRole('switch', { name }).click();
-}
-
-export async function expectHeading(phone: Phone, name: string): Promise<void> {
-  await expect(phone.page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
-
-export async function expectSelectedTab(phone: Phone, name: string): Promise<void> {
-  await expect(phone.page.getByRole('tab', { name, exact: true, selected: true })).toBeVisible();
 }

@@ -3,7 +3,13 @@ import moment from 'moment';
 
 import { DEFAULT_DEVICE_STATE } from '../../dev/fakes/fake-device-state';
 import { offsetCoordinates } from '../../dev/fakes/offset-coordinates';
-import type { Client, Job, Message } from '../../src/services/api/generated/types.gen';
+import type {
+  Client,
+  Job,
+  JobSummary,
+  JobSummaryList,
+  Message,
+} from '../../src/services/api/generated/types.gen';
 import type { Account } from './accounts';
 
 /** Further snake_case fields, copied into the request body. */
@@ -130,4 +136,13 @@ export function createMessage(
     body,
     sent_at: new Date(),
   });
+}
+
+/** Returns the organisation's jobs from two days before `time` to 90 days after it, by start. */
+export async function listJobs(coordinator: Account, time = new Date()): Promise<JobSummary[]> {
+  const query = new URLSearchParams({
+    from: moment(time).subtract(2, 'days').toISOString(),
+    to: moment(time).add(90, 'days').toISOString(),
+  });
+  return (await coordinator.api.get<JobSummaryList>(`/job-summaries?${query}`)).results;
 }

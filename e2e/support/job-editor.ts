@@ -1,6 +1,5 @@
 import moment from 'moment';
 
-import type { JobSummary, JobSummaryList } from '../../src/services/api/generated/types.gen';
 import type { Account } from './accounts';
 import { getLocalTime } from './builders';
 import type { Phone } from './phone';
@@ -22,15 +21,6 @@ export async function fillNewJob(phone: Phone, startTime: string) {
   await chooseOption(phone, 'Client', 'Margaret Hale');
   await chooseOption(phone, 'Worker', 'Maya Okafor');
   await chooseTime(phone, 'Start', startTime);
-}
-
-/** Returns the organisation's jobs from two days before `time` to 90 days after it, by start. */
-export async function listJobs(coordinator: Account, time = new Date()): Promise<JobSummary[]> {
-  const query = new URLSearchParams({
-    from: moment(time).subtract(2, 'days').toISOString(),
-    to: moment(time).add(90, 'days').toISOString(),
-  });
-  return (await coordinator.api.get<JobSummaryList>(`/job-summaries?${query}`)).results;
 }
 
 /** Creates a series of one-hour jobs, by default weekly on the weekday of `start`. */

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Phone } from './phone';
 
 export async function chooseDate(phone: Phone, fieldLabel: string, date: Date | string) {
@@ -7,4 +8,16 @@ export async function chooseDate(phone: Phone, fieldLabel: string, date: Date | 
 
 export function scrollToHeading(phone: Phone, name: string): Promise<void> {
   return phone.page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
+}
+
+export function toggleSetting(phone: Phone, name: string): Promise<void> {
+  return phone.page.getByRole('switch', { name }).click();
+}
+
+export async function expectHeading(phone: Phone, name: string): Promise<void> {
+  await expect(phone.page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
+export async function expectSelectedTab(phone: Phone, name: string): Promise<void> {
+  await expect(phone.page.getByRole('tab', { name, exact: true, selected: true })).toBeVisible();
 }

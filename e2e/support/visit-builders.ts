@@ -50,3 +50,12 @@ export async function createVisit(
     ? createEvent(worker, job, 'check_out', { time: getLocalTime(checkOutTime) })
     : openJob;
 }
+
+/** Creates a job to which `worker` checked in at its start. */
+export async function createOpenVisit(
+  coordinator: Account,
+  options: Parameters<typeof createJob>[1] & { worker: Account },
+): Promise<Job> {
+  const job = await createJob(coordinator, options);
+  return createEvent(options.worker, job, 'check_in', { time: job.scheduled_start });
+}

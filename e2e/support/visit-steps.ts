@@ -2,17 +2,8 @@ import { expect } from '@playwright/test';
 
 import type { Job } from '../../src/services/api/generated/types.gen';
 import type { Account } from './accounts';
-import { createEvent, createJob, fetchJob } from './builders';
+import { fetchJob } from './builders';
 import type { Phone } from './phone';
-
-/** Creates a job to which `worker` checked in at its start. */
-export async function createOpenVisit(
-  coordinator: Account,
-  options: Parameters<typeof createJob>[1] & { worker: Account },
-): Promise<Job> {
-  const job = await createJob(coordinator, options);
-  return createEvent(options.worker, job, 'check_in', { time: job.scheduled_start });
-}
 
 export async function waitForJobStatus(
   account: Account,

@@ -8,3 +8,12 @@ export interface LocationFix extends Coordinates {
   timestampMs: number;
   isMocked: boolean;
 }
+
+export interface NullableCoordinates {
+  lat: number | null;
+  lng: number | null;
+}
+
+export function getCoordinates({ lat, lng }: NullableCoordinates): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}

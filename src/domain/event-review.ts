@@ -5,7 +5,7 @@ import type {
   ReviewFlag,
   VisitEvent,
 } from '../services/api/generated/types.gen';
-import type { Coordinates } from './coordinates';
+import { getCoordinates, type Coordinates } from './coordinates';
 
 const FLAG_PRIORITIES: Record<ReviewFlag, number> = {
   mock_location: 0,
@@ -29,20 +29,18 @@ export function getPrimaryFlag(event: VisitEvent): ReviewFlag | undefined {
 
 /** Returns the pending and queried events of `job`. A `Job` does not identify their replies. */
 export function listUnresolvedEvents(job: Job): FlaggedEvent[] {
-  return job.events
-    .filter(({ review }) => review === 'pending' || review === 'queried')
-    .map(event => ({
-      ...event,
-      client_id: job.client_id,
-      client_name: job.client.name,
-      scheduled_start: job.scheduled_start,
-      scheduled_end: job.scheduled_end,
-      latest_reply: null,
-    }));
+  return job.events.filter(isUnderReview).map(event => ({
+    ...event,
+    client_id: job.client_id,
+    client_name: job.client.name,
+    scheduled_start: job.scheduled_start,
+    scheduled_end: job.scheduled_end,
+    latest_reply: null,
+  }));
 }
 
-export function getEventCoordinates({ lat, lng }: VisitEvent): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
+export function isUnderReview({ review }: VisitEvent): boolean {
+  return review === 'pending' || review === 'queried';
 }
 
 /** The server accepts such an event only after its visit has a correction. */
@@ -56,7 +54,7 @@ export function getSuggestedPin(event: VisitEvent): Coordinates | null {
   const needsPin =
     event.exception_reason === 'wrong_address' || flags.includes('client_not_geocoded');
   const isReliable = !flags.includes('mock_location') && !flags.includes('poor_accuracy');
-  return needsPin && isReliable ? getEventCoordinates(event) : null;
+  return needsPin && isReliable ? getCoordinates(event) : null;
 }
 
 /** The position of `event` must not replace an address or a pin that was set after it. */

@@ -1,13 +1,11 @@
-import type { Coordinates } from './coordinates';
+import { getCoordinates, type Coordinates, type NullableCoordinates } from './coordinates';
 import { toRadians } from './geometry';
 
 const EARTH_RADIUS_M = 6_371_000;
 const MAX_ACCURACY_ALLOWANCE_M = 100;
 const POOR_ACCURACY_THRESHOLD_M = 200;
 
-export interface ClientLocation {
-  lat: number | null;
-  lng: number | null;
+export interface ClientLocation extends NullableCoordinates {
   geofence_m: number;
   has_confirmed_location: boolean;
 }
@@ -27,8 +25,7 @@ export function calculateDistanceM(origin: Coordinates, destination: Coordinates
 }
 
 export function getConfirmedCoordinates(client: ClientLocation): Coordinates | null {
-  const { lat, lng } = client;
-  return client.has_confirmed_location && lat !== null && lng !== null ? { lat, lng } : null;
+  return client.has_confirmed_location ? getCoordinates(client) : null;
 }
 
 export function isPoorAccuracy(accuracyM: number): boolean {

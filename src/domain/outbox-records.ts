@@ -2,15 +2,15 @@ import type {
   Attachment,
   JobClient,
   Profile,
+  ReviewFlag,
   VisitEvent,
   VisitNote,
 } from '../services/api/generated/types.gen';
+import { getCoordinates } from './coordinates';
 import { evaluateGeofence, getConfirmedCoordinates, isPoorAccuracy } from './geofence';
 import type { AttachmentItem, OutboxItemOf } from './outbox-item';
 
 export type Author = Pick<Profile, 'id' | 'display_name'>;
-
-type ReviewFlag = VisitEvent['review_flags'][number];
 
 /** Predicts the location checks. The server's verification, which has more flags, replaces it. */
 export function buildLocalEvent(
@@ -18,9 +18,8 @@ export function buildLocalEvent(
   client: JobClient,
   author: Author,
 ): VisitEvent {
-  const { lat, lng } = payload;
-  const fix =
-    lat === null || lng === null ? null : { lat, lng, accuracyM: payload.accuracy_m ?? 0 };
+  const coordinates = getCoordinates(payload);
+  const fix = coordinates && { ...coordinates, accuracyM: payload.accuracy_m ?? 0 };
   const geofenceResult = fix && evaluateGeofence(fix, client);
   const clientCoordinates = getConfirmedCoordinates(client);
   const flagConditions: [ReviewFlag, boolean][] = [

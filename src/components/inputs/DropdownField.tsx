@@ -20,7 +20,6 @@ export function DropdownField<Value extends string>({
   value,
   valueLabel,
   onChange,
-  isSearchable,
   onSearchChange,
   onEndReached,
   isLoading,
@@ -48,7 +47,6 @@ export function DropdownField<Value extends string>({
         title={fieldProps.label}
         options={options}
         value={value}
-        isSearchable={isSearchable}
         onSearchChange={onSearchChange}
         onEndReached={onEndReached}
         isLoading={isLoading}

@@ -21,8 +21,6 @@ const MAX_BROWSABLE_OPTION_COUNT = 20;
 export interface DropdownListOptions<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | '' | null;
-  /** Filters `options` by label on the device. */
-  isSearchable?: boolean;
   /** Enables server-side search: the caller replaces `options`, which are then shown unfiltered. */
   onSearchChange?(query: string): void;
   onEndReached?(): void;
@@ -47,7 +45,6 @@ export function DropdownList<Value extends string>({
   options,
   value,
   onSearchChange,
-  isSearchable = onSearchChange !== undefined,
   onEndReached,
   isLoading = false,
   emptyMessage,
@@ -60,6 +57,7 @@ export function DropdownList<Value extends string>({
   const panelStyle = usePanelStyle();
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - sizes.tapTarget;
   const [query, setQuery] = useState('');
+  const isSearchable = onSearchChange !== undefined;
   // The library writes an index onto each item, so it gets wrappers instead of the options.
   const items = useMemo(() => options.map(option => ({ ...option, option })), [options]);
 
@@ -117,7 +115,7 @@ export function DropdownList<Value extends string>({
       placeholder=""
       autoScroll={false}
       search
-      searchQuery={onSearchChange && (() => true)}
+      searchQuery={() => true}
       renderInputSearch={renderHeader}
       renderRightIcon={() => null}
       renderItem={({ option }: (typeof items)[number]) => (

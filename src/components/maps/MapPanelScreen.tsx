@@ -11,7 +11,6 @@ const MIN_VISIBLE_MAP_HEIGHT = 72;
 
 interface MapPanelScreenProps {
   header: ReactNode;
-  banner?: ReactNode;
   map: Omit<MapViewProps, 'insets' | 'style'>;
   /** A floating button in the map's bottom corner. */
   mapAction?: ReactNode;
@@ -25,7 +24,6 @@ interface MapPanelScreenProps {
 /** A full-screen map above a bottom panel. The map shrinks as the panel's content grows. */
 export function MapPanelScreen({
   header,
-  banner,
   map,
   mapAction,
   footer,
@@ -47,10 +45,7 @@ export function MapPanelScreen({
       keyboardVerticalOffset={keyboardOffset}
       style={styles.screen}
     >
-      <FloatingHeader onHeightChange={setHeaderHeight}>
-        {header}
-        {banner}
-      </FloatingHeader>
+      <FloatingHeader onHeightChange={setHeaderHeight}>{header}</FloatingHeader>
       <View
         style={[styles.map, { minHeight: headerHeight + bottomInset }]}
         onLayout={event => setMapHeight(event.nativeEvent.layout.height)}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
 import {
@@ -7,9 +7,9 @@ import {
   getTimeFromNow,
   WORKER_ID,
 } from '../../../dev/testing/api-builders';
+import { fillField } from '../../../dev/testing/fill-field';
 import { pressControl } from '../../../dev/testing/press-control';
 import { renderApp } from '../../../dev/testing/render-app';
-import { flushUpdates } from '../../../dev/testing/render-with-store';
 import { buildErrorResponse } from '../../../dev/testing/test-http';
 import type { Attachment } from '../../services/api/generated/types.gen';
 
@@ -109,7 +109,7 @@ it('retries a rejected photo from its thumbnail', async () => {
 it('requires a drawing and a name for a signature', async () => {
   await openCompletion();
   await pressControl('Signature');
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Signed by'), '  '));
+  await fillField('Signed by', '  ');
 
   await pressControl('Save signature');
 

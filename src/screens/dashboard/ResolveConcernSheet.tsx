@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/feedback/toast-context';
+import { getCharacterLimit } from '../../components/forms/form-validator';
 import { PromptSheet } from '../../components/sheets/PromptSheet';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useResolveConcernMutation } from '../../redux/api/concerns-api';
@@ -9,7 +10,7 @@ import { getErrorMessage } from '../../services/api/error-message';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
 import { zNoteTextRequest } from '../../services/api/generated/zod.gen';
 
-const NOTE_CHARACTER_LIMIT = Number(zNoteTextRequest.shape.body.maxLength);
+const NOTE_CHARACTER_LIMIT = getCharacterLimit(zNoteTextRequest.shape.body);
 
 interface ResolveConcernSheetProps {
   concern: Pick<OpenConcern, 'id' | 'client_name'>;

@@ -10,12 +10,12 @@ import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
-import { getEventCoordinates } from '../../domain/event-review';
+import { getCoordinates } from '../../domain/coordinates';
 import { usePagedRows } from '../../hooks/usePagedRows';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSynchronize } from '../../hooks/useSynchronize';
+import { useToday } from '../../hooks/useToday';
 import { type ReviewStatus, useListExceptionsInfiniteQuery } from '../../redux/api/exceptions-api';
-import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../themes/sizes';
 import { LoadErrorState } from '../shared/LoadErrorState';
 import { RetryNotice } from '../shared/RetryNotice';
@@ -34,7 +34,7 @@ import { useIsListShifting } from './useIsListShifting';
 
 export function ExceptionsScreen(): ReactElement {
   const { t } = useTranslation('exceptions');
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const synchronize = useSynchronize();
   const listProps = useListProps(usePullToRefresh(synchronize));
   const [review, setReview] = useState<ReviewStatus>('pending');
@@ -47,7 +47,7 @@ export function ExceptionsScreen(): ReactElement {
   const { rows: events, loadNextPage } = usePagedRows({ ...query, data: query.currentData });
   const selection = useEventSelection(events);
   const isShifting = useIsListShifting(events.length);
-  const mapEventId = events.find(getEventCoordinates)?.id;
+  const mapEventId = events.find(getCoordinates)?.id;
   const skippedCount = events.filter(event => skippedIds.includes(event.id)).length;
 
   function changeReview(newReview: ReviewStatus): void {

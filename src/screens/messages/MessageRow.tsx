@@ -12,7 +12,6 @@ import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { useAppDispatch } from '../../redux/hooks';
 import { retryOutboxItems } from '../../redux/outbox/outbox-thunks';
-import { toCalendarDate } from '../../services/format/calendar';
 import { spacing } from '../../themes/sizes';
 import type { ConversationRow } from './conversation-rows';
 import { MessageBubble } from './MessageBubble';
@@ -26,13 +25,10 @@ export const MessageRow = memo(function MessageRowContent({
   const dispatch = useAppDispatch();
   const profile = useProfile();
   const today = useToday();
-  const { formatDayAndTime, formatRelativeDay, formatTime } = useFormatters();
+  const { formatRelativeDay, formatTimeForDay } = useFormatters();
   const isIncoming = isIncomingMessage(message, profile.id);
   const isOwn = message.sender_id === profile.id;
-  const time =
-    toCalendarDate(message.sent_at) === date
-      ? formatTime(message.sent_at)
-      : formatDayAndTime(message.sent_at);
+  const time = formatTimeForDay(message.sent_at, date);
 
   return (
     <View style={styles.row}>

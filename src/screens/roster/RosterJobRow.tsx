@@ -10,7 +10,6 @@ import { ListRow } from '../../components/list-items/ListRow';
 import type { DisplayStatus } from '../../domain/display-status';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary } from '../../services/api/generated/types.gen';
-import { toCalendarDate } from '../../services/format/calendar';
 
 interface RosterJobRowProps {
   job: JobSummary;
@@ -23,15 +22,13 @@ interface RosterJobRowProps {
 
 function JobRow({ job, status, date, showsWorker }: RosterJobRowProps): ReactElement {
   const { t } = useTranslation('roster');
-  const { formatDayAndTimeRange, formatTimeRange } = useFormatters();
+  const { formatTimeRangeForDay } = useFormatters();
   const navigation = useNavigation();
-  const formatTimes =
-    toCalendarDate(job.scheduled_start) === date ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <ListRow
       title={showsWorker ? job.worker_name : job.client_name}
-      subtitle={formatTimes(job.scheduled_start, job.scheduled_end)}
+      subtitle={formatTimeRangeForDay(job.scheduled_start, job.scheduled_end, date)}
       trailing={
         <Row isWrapping>
           {job.series_id !== null && (

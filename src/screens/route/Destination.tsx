@@ -7,16 +7,16 @@ import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSchedule } from '../../hooks/useSchedule';
+import { useToday } from '../../hooks/useToday';
 import type { Job } from '../../services/api/generated/types.gen';
 import { useTheme } from '../../themes/theme-context';
-import { describeTime } from '../schedule/schedule-wording';
 
 export function Destination({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('route');
   const { isNarrow } = useTheme();
-  const { today } = useSchedule();
-  const time = describeTime(job.scheduled_start, today, useFormatters());
+  const today = useToday();
+  const { formatTimeForDay } = useFormatters();
+  const time = formatTimeForDay(job.scheduled_start, today);
 
   return (
     <Row gap="md">

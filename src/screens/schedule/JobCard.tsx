@@ -18,7 +18,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useQueryStatus } from '../../hooks/useQueryStatus';
 import { useAppDispatch } from '../../redux/hooks';
 import { retryOutboxItems } from '../../redux/outbox/outbox-thunks';
-import { toCalendarDate } from '../../services/format/calendar';
 import { createThemedStyles } from '../../themes/theme-context';
 import { describePendingRecords } from './schedule-wording';
 import { VisitProgress } from './VisitProgress';
@@ -35,12 +34,10 @@ interface JobCardProps {
 function JobCardContent({ job, day, status, isBackToBack, onPress }: JobCardProps): ReactElement {
   const { t } = useTranslation('schedule');
   const dispatch = useAppDispatch();
-  const { formatDayAndTimeRange, formatTimeRange } = useFormatters();
+  const { formatTimeRangeForDay } = useFormatters();
   const styles = useStyles();
   const queryStatus = useQueryStatus(job);
   const isOpen = job.attendance_status === 'checked_in';
-  const formatRange =
-    toCalendarDate(job.scheduled_start) === day ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <Card isFlush isHighlighted={isOpen}>
@@ -48,7 +45,7 @@ function JobCardContent({ job, day, status, isBackToBack, onPress }: JobCardProp
         <Row isWrapping justify="space-between">
           <Row gap="xs">
             <Typography variant="label" color="textSecondary">
-              {formatRange(job.scheduled_start, job.scheduled_end)}
+              {formatTimeRangeForDay(job.scheduled_start, job.scheduled_end, day)}
             </Typography>
             {isBackToBack && (
               <Icon icon={Link2} size="sm" color="info" label={t('card.backToBack')} />

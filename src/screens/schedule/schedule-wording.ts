@@ -8,15 +8,6 @@ import { formatDuration } from '../../services/format/quantity-format';
 
 const t = i18n.getFixedT(null, 'schedule');
 
-/** Names the day as well unless it is `today`. */
-export function describeTime(
-  timestamp: string,
-  today: string,
-  { formatDayAndTime, formatTime }: Formatters,
-): string {
-  return toCalendarDate(timestamp) === today ? formatTime(timestamp) : formatDayAndTime(timestamp);
-}
-
 export function describeCheckInTime(
   { occurred_at }: VisitEvent,
   today: string,

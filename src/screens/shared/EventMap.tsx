@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MapSurface } from '../../components/maps/MapSurface';
 import { useDevice } from '../../device/device-context';
-import { getEventCoordinates } from '../../domain/event-review';
+import { getCoordinates } from '../../domain/coordinates';
 import type { VisitEvent } from '../../services/api/generated/types.gen';
 import { buildLocationMap } from './location-map';
 
@@ -18,7 +18,7 @@ interface EventMapProps {
 export function EventMap({ event, height = DEFAULT_HEIGHT }: EventMapProps): ReactElement | null {
   const { t } = useTranslation('exceptions');
   const { MapView } = useDevice();
-  const coordinates = getEventCoordinates(event);
+  const coordinates = getCoordinates(event);
   if (MapView === null || coordinates === null) {
     return null;
   }

@@ -14,10 +14,11 @@ import { renderSearchScrollView } from '../../components/layout/InputScrollView'
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
+import { matchesSearch } from '../../domain/text-search';
 import { sumTotals } from '../../domain/timesheet-totals';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useToday } from '../../hooks/useToday';
 import { useListTimesheetsQuery } from '../../redux/api/timesheets-api';
-import { useAppSelector } from '../../redux/hooks';
 import { getPeriodRange, getPresetPeriod, shiftPeriod } from '../../services/timesheets/period';
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
@@ -33,7 +34,7 @@ const MIN_SEARCHABLE_ROW_COUNT = 6;
 
 export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): ReactElement {
   const { t } = useTranslation('timesheets');
-  const today = useAppSelector(state => state.sync.today);
+  const today = useToday();
   const [period, setPeriod] = useState(() => getPresetPeriod('thisWeek', today));
   const [searchText, setSearchText] = useState('');
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -42,9 +43,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
   const timesheets = query.currentData?.results ?? [];
   const hasTimesheets = timesheets.length > 0;
   const totals = sumTotals(timesheets);
-  const rows = timesheets.filter(({ worker_name }) =>
-    worker_name.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const rows = timesheets.filter(({ worker_name }) => matchesSearch(worker_name, searchText));
 
   const exportButton = (
     <TextButton icon={Download} label={t('export.action')} onPress={() => setIsExportOpen(true)} />

@@ -15,15 +15,9 @@ import { toCalendarDate } from '../../services/format/calendar';
 /** The client of an open visit, and its check-in. */
 export function VisitHeading({ job, nowMs }: { job: Job; nowMs: number }): ReactElement {
   const { t } = useTranslation('visit');
-  const { formatDayAndTime, formatTime } = useFormatters();
+  const { formatTimeForDay } = useFormatters();
   const checkIn = findWorkerEvent(job, useProfile().id, 'check_in');
   const isAtHome = checkIn?.within_fence && !checkIn.review_flags.includes('poor_accuracy');
-
-  function formatCheckInTime(time: string): string {
-    return toCalendarDate(time) === toCalendarDate(nowMs)
-      ? formatTime(time)
-      : formatDayAndTime(time, nowMs);
-  }
 
   return (
     <Column>
@@ -36,7 +30,7 @@ export function VisitHeading({ job, nowMs }: { job: Job; nowMs: number }): React
           color={isAtHome ? 'success' : 'textSecondary'}
           weight="medium"
           text={t(isAtHome ? 'completion.sinceAtHome' : 'completion.since', {
-            time: formatCheckInTime(checkIn.occurred_at),
+            time: formatTimeForDay(checkIn.occurred_at, toCalendarDate(nowMs)),
           })}
         />
       )}

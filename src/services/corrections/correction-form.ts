@@ -29,14 +29,14 @@ function isStartInDoubt(job: Job, { isCorrected, startedAt }: RecordedVisit): bo
 
 /** A time that was not recorded, or is in doubt, starts empty, so that none is assumed. */
 export function getCorrectionFormValues(job: Job, visit: RecordedVisit): CorrectionFormValues {
-  const isEndInDoubt = !visit.isCorrected && visit.checkOut && isLateCheckOut(visit.checkOut);
+  const isEndUnreliable = !visit.isCorrected && visit.checkOut && isLateCheckOut(visit.checkOut);
   const startedAt = isStartInDoubt(job, visit) ? null : visit.startedAt;
   return {
     reason: '',
     body: '',
     date: toCalendarDate(startedAt ?? job.scheduled_start),
     start_time: startedAt ? toClockTime(startedAt) : '',
-    end_time: visit.endedAt && !isEndInDoubt ? toClockTime(visit.endedAt) : '',
+    end_time: visit.endedAt && !isEndUnreliable ? toClockTime(visit.endedAt) : '',
   };
 }
 

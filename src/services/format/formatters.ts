@@ -28,6 +28,10 @@ export interface Formatters {
   formatDayAndTime(date: DateInput, now?: DateInput): string;
   /** "Today, 9:00 – 10:00 am". */
   formatDayAndTimeRange(start: DateInput, end: DateInput, now?: DateInput): string;
+  /** The time, with the day unless `date` is on `calendarDate`. */
+  formatTimeForDay(date: DateInput, calendarDate: string): string;
+  /** The time range, with the day unless `start` is on `calendarDate`. */
+  formatTimeRangeForDay(start: DateInput, end: DateInput, calendarDate: string): string;
   /** "Just now" or "5 min ago", and the day and time from an hour on. */
   formatTimeAgo(date: DateInput, now: DateInput): string;
   formatDistance(distanceM: number): string;
@@ -66,6 +70,16 @@ export function createFormatters(localeSettings: LocaleSettings): Formatters {
     });
   }
 
+  function formatTimeForDay(date: DateInput, calendarDate: string): string {
+    return toCalendarDate(date) === calendarDate ? formatTime(date) : formatDayAndTime(date);
+  }
+
+  function formatTimeRangeForDay(start: DateInput, end: DateInput, calendarDate: string): string {
+    return toCalendarDate(start) === calendarDate
+      ? formatTimeRange(start, end)
+      : formatDayAndTimeRange(start, end);
+  }
+
   function formatTimeAgo(date: DateInput, now: DateInput): string {
     const elapsed = moment.duration(moment(now).diff(date));
     if (elapsed.asMinutes() < 1) {
@@ -93,7 +107,9 @@ export function createFormatters(localeSettings: LocaleSettings): Formatters {
     formatRelativeDay,
     formatTime,
     formatTimeAgo,
+    formatTimeForDay,
     formatTimeRange,
+    formatTimeRangeForDay,
     formatWeekday,
   };
 }

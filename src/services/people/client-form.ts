@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getChangedValues } from '../../domain/changed-values';
-import type { Coordinates } from '../../domain/coordinates';
+import { getCoordinates, type Coordinates } from '../../domain/coordinates';
 import type { Client, GeocodeStatus, PatchedClientWriteRequest } from '../api/generated/types.gen';
 import { zClientCreateRequest } from '../api/generated/zod.gen';
 
@@ -43,9 +43,7 @@ export function getClientFormValues(client?: Client): ClientFormValues {
 
 /** Returns the stored pin, whether or not it is confirmed. */
 export function getSavedPin(client?: Client): Coordinates | null {
-  return client && client.lat !== null && client.lng !== null
-    ? { lat: client.lat, lng: client.lng }
-    : null;
+  return client ? getCoordinates(client) : null;
 }
 
 /** Returns the pin that the client will have once `values` are saved. */

@@ -6,7 +6,7 @@ import { PillButton } from '../../../components/buttons/PillButton';
 import { Row } from '../../../components/layout/Row';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { Typography } from '../../../components/texts/Typography';
-import { getEventCoordinates } from '../../../domain/event-review';
+import { getCoordinates } from '../../../domain/coordinates';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { VisitEvent } from '../../../services/api/generated/types.gen';
 import { formatCoordinates } from '../../../services/format/coordinates-format';
@@ -25,7 +25,7 @@ export function EventDetailsSheet({
 }: EventDetailsSheetProps): ReactElement {
   const { t } = useTranslation(['record', 'common']);
   const { formatDayAndTime } = useFormatters();
-  const coordinates = getEventCoordinates(event);
+  const coordinates = getCoordinates(event);
   const fields = [
     ['occurredAt', formatDayAndTime(event.occurred_at)],
     ['recordedAt', formatDayAndTime(event.recorded_at)],

@@ -14,6 +14,7 @@ import { Icon } from '../../../components/icons/Icon';
 import { Row } from '../../../components/layout/Row';
 import { TimelineRow } from '../../../components/list-items/TimelineRow';
 import { Typography } from '../../../components/texts/Typography';
+import { isUnderReview } from '../../../domain/event-review';
 import { isLateUpload } from '../../../domain/record-timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { VisitEvent } from '../../../services/api/generated/types.gen';
@@ -43,7 +44,7 @@ export function EventEntry({ event, ...rowProps }: EventEntryProps): ReactElemen
     <TimelineRow
       {...rowProps}
       icon={kind === 'check_in' ? LogIn : LogOut}
-      tone={review === 'pending' || review === 'queried' ? 'warning' : 'success'}
+      tone={isUnderReview(event) ? 'warning' : 'success'}
       title={t(`titles.${kind}`)}
       subtitle={event.auto ? t('automatic', { name }) : name}
     >

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/cards/Card';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { useDevice } from '../../../device/device-context';
-import { getEventCoordinates } from '../../../domain/event-review';
+import { getCoordinates } from '../../../domain/coordinates';
 import type { Job } from '../../../services/api/generated/types.gen';
 import { EventMap } from '../../shared/EventMap';
 
@@ -15,7 +15,7 @@ export function LocationCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation('record');
   const navigation = useNavigation();
   const hasMap = useDevice().MapView !== null;
-  const locatedEvents = job.events.filter(getEventCoordinates);
+  const locatedEvents = job.events.filter(getCoordinates);
   const event = locatedEvents.find(({ review }) => review !== 'none') ?? locatedEvents[0];
 
   return (

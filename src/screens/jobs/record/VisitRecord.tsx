@@ -5,7 +5,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { JobStatusChip } from '../../../components/badges/JobStatusChip';
 import { PillButton } from '../../../components/buttons/PillButton';
@@ -15,24 +14,20 @@ import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { IconText } from '../../../components/texts/IconText';
-import { Typography } from '../../../components/texts/Typography';
 import { getDisplayStatus } from '../../../domain/display-status';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { listRecordedVisits } from '../../../domain/recorded-visit';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSynchronize } from '../../../hooks/useSynchronize';
 import { AttachmentSection } from '../../attachments/AttachmentSection';
 import { VisitTimesCard } from '../../record/VisitTimesCard';
+import { JobTitle } from '../../shared/JobTitle';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { LocationCard } from './LocationCard';
 import { TaskResults } from './TaskResults';
 import { Timeline } from './Timeline';
 import { UnresolvedEvents } from './UnresolvedEvents';
-
-/** Above this scale, a long surname in the display size breaks in the middle. */
-const MAX_NAME_FONT_SCALE = 1.5;
 
 interface VisitRecordProps {
   job: ProjectedJob;
@@ -43,7 +38,6 @@ interface VisitRecordProps {
 export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElement {
   const { t } = useTranslation('record');
   const navigation = useNavigation();
-  const { formatDayAndTimeRange } = useFormatters();
   const nowMs = useNow();
   const refreshProps = usePullToRefresh(useSynchronize());
   const jobId = job.id;
@@ -67,14 +61,7 @@ export function VisitRecord({ job, onCancelJob }: VisitRecordProps): ReactElemen
         />
       }
     >
-      <View>
-        <Typography role="heading" variant="display" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
-          {job.client.name}
-        </Typography>
-        <Typography color="textSecondary">
-          {formatDayAndTimeRange(job.scheduled_start, job.scheduled_end)}
-        </Typography>
-      </View>
+      <JobTitle job={job} />
       {job.cancellation_reason !== '' && (
         <NoticeCard
           icon={Ban}

@@ -32,7 +32,7 @@ import { ArchiveButton } from './ArchiveButton';
 import { ClientFields } from './ClientFields';
 import { ClientLinks } from './ClientLinks';
 
-const validate = createFormValidator(clientFormSchema);
+const validateForm = createFormValidator(clientFormSchema);
 
 interface ClientFormProps {
   client?: Client;
@@ -51,7 +51,11 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
   const scrollRef = useRef<ScrollView>(null);
   const locationOffset = useRef(0);
   const savedValues = useMemo(() => getClientFormValues(client), [client]);
-  const { formik, isDirty } = useLiveForm({ savedValues, validate, onSubmit: submitForm });
+  const { formik, isDirty } = useLiveForm({
+    savedValues,
+    validate: validateForm,
+    onSubmit: submitForm,
+  });
   const { discardSheetProps, allowRemoval } = useDiscardGuard(isDirty);
 
   function saveClient(values: ClientFormValues): Promise<Client> {

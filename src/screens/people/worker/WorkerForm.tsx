@@ -27,7 +27,7 @@ import { WorkerContactButtons } from './WorkerContactButtons';
 import { WorkerFields } from './WorkerFields';
 import { WorkerLinks } from './WorkerLinks';
 
-const validate = createFormValidator(workerFormSchema);
+const validateForm = createFormValidator(workerFormSchema);
 
 export function WorkerForm({ worker }: { worker?: Worker }): ReactElement {
   const { t } = useTranslation('people', { keyPrefix: 'worker' });
@@ -35,7 +35,11 @@ export function WorkerForm({ worker }: { worker?: Worker }): ReactElement {
   const [createWorker] = useCreateWorkerMutation();
   const [updateWorker] = useUpdateWorkerMutation();
   const savedValues = useMemo(() => getWorkerFormValues(worker), [worker]);
-  const { formik, isDirty } = useLiveForm({ savedValues, validate, onSubmit: submitForm });
+  const { formik, isDirty } = useLiveForm({
+    savedValues,
+    validate: validateForm,
+    onSubmit: submitForm,
+  });
   const { discardSheetProps, allowRemoval } = useDiscardGuard(isDirty);
   const editTitle = t(worker?.role === 'coordinator' ? 'editCoordinatorTitle' : 'editTitle');
 

@@ -7,11 +7,8 @@ import { IconText } from '../../../components/texts/IconText';
 import { Typography } from '../../../components/texts/Typography';
 import { findNextChainedJob } from '../../../domain/back-to-back';
 import { getJobPhase } from '../../../domain/day-schedule';
-import { useFormatters } from '../../../hooks/useFormatters';
 import type { Job } from '../../../services/api/generated/types.gen';
-
-// Above this scale, a long surname in the display size is wider than the screen.
-const MAX_NAME_FONT_SCALE = 1.5;
+import { JobTitle } from '../../shared/JobTitle';
 
 interface JobHeadingProps {
   job: Job;
@@ -21,18 +18,12 @@ interface JobHeadingProps {
 
 export function JobHeading({ job, jobs }: JobHeadingProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatDayAndTimeRange } = useFormatters();
   const nextJob = getJobPhase(job) === 'finished' ? undefined : findNextChainedJob(job, jobs);
 
   return (
     <Column gap="xs">
       <Column>
-        <Typography role="heading" variant="display" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
-          {job.client.name}
-        </Typography>
-        <Typography color="textSecondary">
-          {formatDayAndTimeRange(job.scheduled_start, job.scheduled_end)}
-        </Typography>
+        <JobTitle job={job} />
         {job.service_type !== '' && (
           <Typography color="textSecondary">{job.service_type}</Typography>
         )}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/layout/Row';
 import { TimelineRow } from '../../../components/list-items/TimelineRow';
 import { Typography } from '../../../components/texts/Typography';
+import { isUnderReview } from '../../../domain/event-review';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useProfile } from '../../../hooks/useProfile';
 import { EventChip } from '../../shared/EventChip';
@@ -21,12 +22,11 @@ interface TimelineEventProps {
 export function TimelineEvent({ event, time, isLast }: TimelineEventProps): ReactElement {
   const { t } = useTranslation('schedule');
   const isOwnEvent = event.worker_id === useProfile().id;
-  const isUnderReview = event.review === 'pending' || event.review === 'queried';
 
   return (
     <TimelineRow
       icon={event.kind === 'check_in' ? LogIn : LogOut}
-      tone={isUnderReview ? 'warning' : 'success'}
+      tone={isUnderReview(event) ? 'warning' : 'success'}
       title={t(`timeline.${event.auto ? 'automaticEvents' : 'events'}.${event.kind}`)}
       subtitle={isOwnEvent ? undefined : event.worker_name}
       time={time}

@@ -7,16 +7,15 @@ import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { buildRecordTimeline, type RecordEntry } from '../../../domain/record-timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { NoteEntry } from '../../jobs/record/NoteEntry';
-import { describeTime } from '../schedule-wording';
 import { TimelineEvent } from './TimelineEvent';
 
 export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {
   const { t } = useTranslation('schedule');
-  const formatters = useFormatters();
+  const { formatTimeForDay } = useFormatters();
   const entries = buildRecordTimeline(job, []);
 
   function renderEntry(entry: RecordEntry, index: number): ReactNode {
-    const time = describeTime(entry.time, today, formatters);
+    const time = formatTimeForDay(entry.time, today);
     const rowProps = { time, isLast: index === entries.length - 1 };
     if (entry.type === 'event') {
       return <TimelineEvent key={entry.id} {...rowProps} event={entry.event} />;
