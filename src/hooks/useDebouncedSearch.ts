@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-const DEBOUNCE_DELAY_MS = 250;
+import { useDebouncedValue } from './useDebouncedValue';
 
 export interface DebouncedSearch {
   searchText: string;
@@ -11,13 +11,5 @@ export interface DebouncedSearch {
 
 export function useDebouncedSearch(): DebouncedSearch {
   const [searchText, setSearchText] = useState('');
-  const [search, setSearch] = useState('');
-  const trimmedText = searchText.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(trimmedText), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [trimmedText]);
-
-  return { searchText, search, setSearchText };
+  return { searchText, search: useDebouncedValue(searchText.trim()), setSearchText };
 }

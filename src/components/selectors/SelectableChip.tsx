@@ -10,7 +10,7 @@ interface SelectableChipProps {
   label: string;
   icon?: IconComponent;
   isSelected?: boolean;
-  role?: 'button' | 'radio';
+  role?: 'button' | 'checkbox' | 'radio';
   onPress(): void;
 }
 

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+
+const DEFAULT_DELAY_MS = 250;
+
+export function useDebouncedValue<Value extends string | number>(
+  value: Value,
+  delayMs = DEFAULT_DELAY_MS,
+): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs, value]);
+
+  return debouncedValue;
+}
