@@ -26,7 +26,12 @@ test('route from the permission request to arrival', async ({ coordinator, worke
   await captureState(phone, 'route-no-fix');
 
   await phone.setDeviceState({ fixFailure: null });
+  const releaseRequests = await phone.stallRequests(`POST /jobs/${job.id}/route`);
   await phone.pressButton('Try location again');
+  await expectText(phone, 'Finding a route');
+  await captureState(phone, 'route-loading');
+
+  await releaseRequests();
   await expectText(phone, /^Arrive /);
   await captureState(phone, 'route');
 

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { createThemedStyles } from '../../themes/theme-context';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { BasePressable } from '../buttons/BasePressable';
 import { FieldFrame, type FieldProps } from '../inputs/FieldFrame';
 import { Row } from '../layout/Row';
 import { Typography } from '../texts/Typography';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+/** At the default text size. In a narrower window the days form rows of four and three. */
+const SINGLE_ROW_WINDOW_WIDTH = 390;
 
 interface WeekdayPickerProps extends Omit<FieldProps, 'isInvalid'> {
   /** Weekday indexes in ascending order, with 0 for Monday. */
@@ -22,6 +25,9 @@ export function WeekdayPicker({
 }: WeekdayPickerProps): ReactElement {
   const { formatWeekday } = useFormatters();
   const styles = useStyles();
+  const { fontScale, scale } = useTheme();
+  const isWrapped =
+    useWindowDimensions().width < SINGLE_ROW_WINDOW_WIDTH * scale * Math.max(fontScale, 1);
 
   function toggleWeekday(toggledIndex: number): void {
     onChange(
@@ -43,7 +49,7 @@ export function WeekdayPicker({
               aria-label={formatWeekday(index, 'long')}
               aria-checked={isChecked}
               onPress={() => toggleWeekday(index)}
-              style={[styles.day, isChecked && styles.checkedDay]}
+              style={[styles.day, isWrapped && styles.wrappedDay, isChecked && styles.checkedDay]}
             >
               <Typography
                 variant="label"
@@ -70,5 +76,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },
+  wrappedDay: { minWidth: '24%' },
   checkedDay: { backgroundColor: colors.primary },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { type ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,9 @@ export interface BottomPanelProps {
 export function BottomPanel({ children, footer, scrollRef }: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const panelStyle = usePanelStyle();
+  const [viewportHeight, setViewportHeight] = useState(Number.POSITIVE_INFINITY);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - viewportHeight > 1;
 
   return (
     <View style={panelStyle}>
@@ -24,10 +27,14 @@ export function BottomPanel({ children, footer, scrollRef }: BottomPanelProps): 
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </InputScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, isOverflowing && styles.divided]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -59,5 +66,12 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.background,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.page },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.lg - sizes.divider,
+    borderTopWidth: sizes.divider,
+    borderColor: colors.transparent,
+  },
+  divided: { borderColor: colors.divider },
 }));

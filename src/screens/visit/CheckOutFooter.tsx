@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { Typography } from '../../components/texts/Typography';
@@ -10,11 +9,10 @@ import {
   type LocationReading,
   requiresReason,
 } from '../../domain/location-outcome';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobClient } from '../../services/api/generated/types.gen';
 import type { ColorName } from '../../themes/colors';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface CheckOutFooterProps {
   client: JobClient;
@@ -32,13 +30,7 @@ export function CheckOutFooter({
 }: CheckOutFooterProps): ReactElement {
   const { t } = useTranslation('visit');
   const { formatDistance } = useFormatters();
-  // The button appears where "Check out" was, so the second press of a double tap would confirm.
-  const [isInert, setIsInert] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInert(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const guardStyle = useDoubleTapGuard();
 
   function getLocationStatus(): { text: string; color: ColorName } {
     if (reading === null) {
@@ -67,12 +59,8 @@ export function CheckOutFooter({
         label={t('check_out.confirm')}
         isBusy={isBusy}
         onPress={onConfirm}
-        style={isInert && styles.inert}
+        style={guardStyle}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-});

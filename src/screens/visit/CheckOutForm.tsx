@@ -120,6 +120,7 @@ export function CheckOutForm({ job }: { job: ProjectedJob }): ReactElement {
       <ErrorNotice message={errorMessage} />
       <ConfirmSheet
         isVisible={step === 'pending_tasks'}
+        isDestructive
         title={t('tasks.pendingTitle', { count: pendingTaskCount })}
         message={t('tasks.pendingMessage')}
         confirmLabel={t('tasks.pendingConfirm')}

@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { IconText } from '../../../components/texts/IconText';
 import { findWorkerEvent, type VisitAction } from '../../../domain/visit-actions';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProfile } from '../../../hooks/useProfile';
 import type { Job } from '../../../services/api/generated/types.gen';
 import { toCalendarDate } from '../../../services/format/calendar';
+import { useTheme } from '../../../themes/theme-context';
 import { describeCheckInTime } from '../schedule-wording';
 
 interface JobFooterProps {
@@ -24,6 +26,7 @@ export function JobFooter({ job, action, today }: JobFooterProps): ReactElement 
   const { t } = useTranslation(['schedule', 'visit']);
   const navigation = useNavigation();
   const { formatDay, formatTime } = useFormatters();
+  const guardStyle = useDoubleTapGuard();
   const openCompletion = (): void => navigation.navigate('VisitCompletion', { jobId: job.id });
 
   function describeOpeningTime(opensAtMs: number): string {
@@ -38,7 +41,12 @@ export function JobFooter({ job, action, today }: JobFooterProps): ReactElement 
     return (
       <>
         <CheckInSummary job={job} today={today} />
-        <PillButton variant="inverse" label={t('visit:check_out.title')} onPress={openCompletion} />
+        <PillButton
+          variant="inverse"
+          label={t('visit:check_out.title')}
+          onPress={openCompletion}
+          style={guardStyle}
+        />
       </>
     );
   }
@@ -77,14 +85,18 @@ export function JobFooter({ job, action, today }: JobFooterProps): ReactElement 
 function CheckInSummary({ job, today }: { job: Job; today: string }): ReactNode {
   const { t } = useTranslation('schedule');
   const formatters = useFormatters();
+  const { isLarge, isShort } = useTheme();
   const checkIn = findWorkerEvent(job, useProfile().id, 'check_in');
   if (checkIn === undefined) {
     return null;
   }
   const isAccepted = checkIn.review === 'none' || checkIn.review === 'accepted';
   const summary = describeCheckInTime(checkIn, today, formatters);
+  // With large text or on a small screen, the distance would add a line to the fixed footer.
   const distance =
-    checkIn.distance_m === null ? null : formatters.formatDistance(checkIn.distance_m);
+    checkIn.distance_m === null || isLarge || isShort
+      ? null
+      : formatters.formatDistance(checkIn.distance_m);
 
   return (
     <IconText
