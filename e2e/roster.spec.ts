@@ -3,9 +3,9 @@ import { expect } from '@playwright/test';
 import { createAccount } from './support/accounts';
 import { createClient, createJob, getLocalTime, listJobs } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, chooseTime, createSeries, fillNewJob } from './support/job-editor';
+import { chooseOption, createSeries, fillNewJob } from './support/job-editor';
 import { openTab } from './support/message-steps';
-import { chooseDate } from './support/screen-steps';
+import { chooseDate, chooseTime } from './support/screen-steps';
 
 test('a repeating job skips its conflicts, and is edited and cancelled by scope', async ({
   coordinator,

@@ -2,10 +2,17 @@ import { expect } from '@playwright/test';
 
 import type { TimesheetList } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
-import { createEvent, createJob, fetchJob, getLocalTime } from './support/builders';
+import {
+  buildRangeQuery,
+  createEvent,
+  createJob,
+  fetchJob,
+  getLocalTime,
+} from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, chooseTime } from './support/job-editor';
+import { chooseOption } from './support/job-editor';
 import { fillField } from './support/people';
+import { chooseTime } from './support/screen-steps';
 
 /** The job is 06:00-07:00 today, with a check-in at 06:02. */
 async function createCompletedJob(coordinator: Account, worker: Account, checkOutTime = '06:58') {
@@ -15,7 +22,7 @@ async function createCompletedJob(coordinator: Account, worker: Account, checkOu
 }
 
 async function fetchVerifiedMinutes(coordinator: Account) {
-  const range = `from=${getLocalTime('00:00').toISOString()}&to=${getLocalTime('00:00', 1).toISOString()}`;
+  const range = buildRangeQuery(getLocalTime('00:00'), getLocalTime('00:00', 1));
   const { results } = await coordinator.api.get<TimesheetList>(`/timesheets?${range}`);
   return results[0]?.verified_minutes ?? 0;
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Job } from '../../src/services/api/generated/types.gen';
 import { addPhoto, drawSignature, expectDecodedImage } from '../support/attachment-steps';
 import { buildRangeQuery, createClient, getLocalTime } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { scrollToHeading } from '../support/screen-steps';
@@ -21,20 +21,17 @@ test('taking a photo', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(worker, { state: { photoStatus: 'permission_denied' } });
   await phone.pressButton('Check out');
   await phone.pressButton('Add photo');
-  await expectText(phone, 'Camera access is off');
-  await captureState(phone, 'photo-denied');
+  await captureWithText(phone, 'Camera access is off', 'photo-denied');
   await phone.pressButton('Not now');
 
   await phone.setDeviceState({ photoStatus: 'failed' });
   await phone.pressButton('Add photo');
-  await expectText(phone, "The photo wasn't taken");
-  await captureState(phone, 'photo-failed');
+  await captureWithText(phone, "The photo wasn't taken", 'photo-failed');
   await phone.pressButton('OK');
 
   await phone.setDeviceState({ photoStatus: 'selected' });
   await phone.pressButton('Add photo');
-  await expectText(phone, 'Check your photo');
-  await captureState(phone, 'photo-review');
+  await captureWithText(phone, 'Check your photo', 'photo-review');
 
   await phone.setDeviceState({ isStorageFull: true });
   await phone.pressButton('Add to visit');
@@ -43,8 +40,7 @@ test('taking a photo', async ({ coordinator, worker, openPhone }) => {
   await captureState(phone, 'photo-storage-full');
 
   await phone.pressButton('Discard');
-  await expectText(phone, 'Discard this photo?');
-  await captureState(phone, 'photo-discard');
+  await captureWithText(phone, 'Discard this photo?', 'photo-discard');
 });
 
 test('signing, and unsent attachments', async ({ coordinator, worker, openPhone }) => {
@@ -63,13 +59,11 @@ test('signing, and unsent attachments', async ({ coordinator, worker, openPhone 
   await expect(phone.page.getByText('Photo added')).toBeHidden();
   await captureState(phone, 'signature-empty');
   await phone.pressButton('Save signature');
-  await expectText(phone, 'Please sign inside the box.');
-  await captureState(phone, 'signature-invalid');
+  await captureWithText(phone, 'Please sign inside the box.', 'signature-invalid');
   await drawSignature(phone);
   await captureState(phone, 'signature');
   await phone.pressButton('Back');
-  await expectText(phone, 'Discard this signature?');
-  await captureState(phone, 'signature-discard');
+  await captureWithText(phone, 'Discard this signature?', 'signature-discard');
   await phone.pressButton('Keep signing');
   await phone.pressButton('Save signature');
 
@@ -78,12 +72,10 @@ test('signing, and unsent attachments', async ({ coordinator, worker, openPhone 
   await addPhoto(phone);
   await captureThumbnails(phone, 'attachments-unsent');
   await phone.pressButton('Photo 1');
-  await expectText(phone, "This photo couldn't be read.");
-  await captureState(phone, 'viewer-not-sent');
+  await captureWithText(phone, "This photo couldn't be read.", 'viewer-not-sent');
   await phone.pressButton('Back');
   await phone.pressButton(/^Signed by/);
-  await expectText(phone, '5 of 5');
-  await captureState(phone, 'viewer-signature-pending');
+  await captureWithText(phone, '5 of 5', 'viewer-signature-pending');
 });
 
 test('viewing the attachments of a demo visit', async ({ demo, openPhone }) => {
@@ -99,8 +91,7 @@ test('viewing the attachments of a demo visit', async ({ demo, openPhone }) => {
   await captureState(phone, 'viewer-loading');
 
   await releaseRequests();
-  await expectText(phone, "We couldn't load this");
-  await captureState(phone, 'viewer-error');
+  await captureWithText(phone, "We couldn't load this", 'viewer-error');
   await phone.pressButton('Back');
   await captureThumbnails(phone, 'attachments-error');
 

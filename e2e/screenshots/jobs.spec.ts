@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { createClient, createEvent, createJob, getLocalTime, listJobs } from '../support/builders';
-import { captureState } from '../support/capture-state';
-import { captureWithText } from '../support/capture-with-text';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseOption, chooseTime, fillNewJob } from '../support/job-editor';
+import { chooseOption, fillNewJob } from '../support/job-editor';
+import { chooseTime } from '../support/screen-steps';
 
 const LONG_NAME = 'Konstantina Alexandra Papadakis-Whitfield';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { createEvent, createJob, createMessage, queryEvent } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { getMessageInput, openTab, sendMessage } from '../support/message-steps';
 import { expectText } from '../support/visit-steps';
@@ -10,11 +10,9 @@ import { expectText } from '../support/visit-steps';
 test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(worker, { state: { notificationPermission: 'requestable' } });
   await openTab(phone, 'Messages');
-  await expectText(phone, 'Turn on notifications?');
-  await captureState(phone, 'notification-rationale');
+  await captureWithText(phone, 'Turn on notifications?', 'notification-rationale');
   await phone.pressButton('Continue');
-  await expectText(phone, 'No messages yet');
-  await captureState(phone, 'conversation-empty');
+  await captureWithText(phone, 'No messages yet', 'conversation-empty');
 
   const job = await createJob(coordinator, { worker });
   const { events } = await createEvent(worker, job, 'check_in', { distanceM: 900 });
@@ -25,8 +23,7 @@ test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
   );
   await createMessage(worker, worker, "Yes, that's fine.");
   await queryEvent(coordinator, events[0]!, 'Where did you meet Margaret this morning?');
-  await expectText(phone, 'Open the job');
-  await captureState(phone, 'conversation');
+  await captureWithText(phone, 'Open the job', 'conversation');
 
   await phone.failRequests('POST /messages', 400, 'validation_error');
   await sendMessage(phone, 'Margaret is nearly out of gloves.');
@@ -46,12 +43,10 @@ test('the Inbox', async ({ organisation, coordinator, openPhone }) => {
   await openTab(phone, 'Inbox');
   await captureState(phone, 'inbox-loading');
   await releaseRequests();
-  await expectText(phone, "We couldn't load this");
-  await captureState(phone, 'inbox-error');
+  await captureWithText(phone, "We couldn't load this", 'inbox-error');
   await restoreRequests();
   await phone.pressButton('Try again');
-  await expectText(phone, 'No conversations yet');
-  await captureState(phone, 'inbox-empty');
+  await captureWithText(phone, 'No conversations yet', 'inbox-empty');
 
   const worker = await createAccount(organisation, 'worker', 'Anastasia Papadopoulos-Whitfield');
   await createMessage(worker, worker, 'My last day is Friday. Thank you all for everything.');
@@ -77,8 +72,7 @@ test('a conversation that is not cached', async ({ coordinator, worker, openPhon
   await expect(phone.page.getByRole('heading', { name: worker.displayName })).toBeVisible();
   await captureState(phone, 'conversation-loading');
   await releaseRequests();
-  await expectText(phone, "We couldn't load this");
-  await captureState(phone, 'conversation-error');
+  await captureWithText(phone, "We couldn't load this", 'conversation-error');
 });
 
 test("the demo organisation's Inbox", async ({ demo, openPhone }) => {
@@ -91,11 +85,9 @@ test("the demo organisation's Inbox", async ({ demo, openPhone }) => {
   await captureState(phone, 'inbox');
 
   await row.click();
-  await expectText(phone, /^Sent$/);
-  await captureState(phone, 'conversation-coordinator');
+  await captureWithText(phone, /^Sent$/, 'conversation-coordinator');
 
   await phone.pressButton('Back');
   await phone.page.getByLabel('Search by name').fill('Zed');
-  await expectText(phone, 'No one by that name');
-  await captureState(phone, 'inbox-no-matches');
+  await captureWithText(phone, 'No one by that name', 'inbox-no-matches');
 });

@@ -2,8 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { createClient, createJob, getLocalTime } from '../support/builders';
-import { captureState } from '../support/capture-state';
-import { captureWithText } from '../support/capture-with-text';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { chooseOption } from '../support/job-editor';
 import { openTab } from '../support/message-steps';

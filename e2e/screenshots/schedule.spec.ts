@@ -9,13 +9,11 @@ import {
   getTimeFromNow,
   queryEvent,
 } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
 import { getNoteField, openJobDetail, saveNote, selectDay } from '../support/schedule-steps';
 import { runTask } from '../support/server';
 import { createOpenVisit } from '../support/visit-builders';
-import { expectText } from '../support/visit-steps';
 
 const TASKS = [
   'Help with shower',
@@ -34,11 +32,6 @@ const LONG_NAME_CLIENT = {
   lat: -37.778,
   lng: 145.034,
 };
-
-async function captureWithText(phone: Phone, text: string | RegExp, stateName: string) {
-  await expectText(phone, text);
-  await captureState(phone, stateName);
-}
 
 /** Creates a completed, an open, a back-to-back and a later job, and returns the open one. */
 async function createWorkday(coordinator: Account, worker: Account): Promise<Job> {

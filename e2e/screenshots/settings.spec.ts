@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { LOCK_TITLE } from '../support/account-steps';
 import { createClient, createJob } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { fillField } from '../support/people';
 import { expectHeading, toggleSetting } from '../support/screen-steps';
 import {
   completeCheckIn,
   disconnectAfterLoad,
-  expectText,
   fillVisitNote,
   markTaskDone,
 } from '../support/visit-steps';
@@ -58,8 +57,7 @@ test('unsent updates', async ({ coordinator, worker, openPhone }) => {
 
   await phone.pressButton('Settings');
   await phone.pressButton('Sign out');
-  await expectText(phone, "4 updates haven't been sent");
-  await captureState(phone, 'settings-sign-out');
+  await captureWithText(phone, "4 updates haven't been sent", 'settings-sign-out');
   await phone.pressButton('Stay signed in');
 
   await phone.openLink(`doorstep://magic-link?code=${randomUUID()}`);
@@ -89,17 +87,14 @@ test('app lock', async ({ worker, openPhone }) => {
 
   await phone.pressButton('Unlock');
   await phone.answerUnlockPrompt('failed');
-  await expectText(phone, "Your phone didn't unlock.");
-  await captureState(phone, 'lock-failed');
+  await captureWithText(phone, "Your phone didn't unlock.", 'lock-failed');
 
   await phone.setDeviceState({ unlockResult: 'unavailable' });
   await phone.pressButton('Unlock');
-  await expectText(phone, 'This phone has no screen lock.');
-  await captureState(phone, 'lock-unavailable');
+  await captureWithText(phone, 'This phone has no screen lock.', 'lock-unavailable');
 
   await phone.pressButton('Use my password');
   await fillField(phone, 'Password', randomUUID());
   await phone.pressButton('Unlock');
-  await expectText(phone, "That password isn't right.");
-  await captureState(phone, 'lock-password');
+  await captureWithText(phone, "That password isn't right.", 'lock-password');
 });

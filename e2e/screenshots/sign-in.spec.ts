@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { createSignInLink, inviteWorker, savePassword } from '../support/account-steps';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { fillField } from '../support/people';
 import { expectHeading } from '../support/screen-steps';
-import { expectText } from '../support/visit-steps';
 
 const SIGN_IN_FAILURES = [
   ['wrong-password', 401, 'invalid_credentials', "That e-mail or password isn't right."],
@@ -29,21 +28,18 @@ test('sign-in', async ({ worker, openPhone }) => {
   await captureState(phone, 'sign-in');
 
   await phone.submitSignIn({ email: 'maya', password: '' });
-  await expectText(phone, 'Enter an e-mail address');
-  await captureState(phone, 'sign-in-invalid-input');
+  await captureWithText(phone, 'Enter an e-mail address', 'sign-in-invalid-input');
 
   for (const [stateName, status, code, expectedText] of SIGN_IN_FAILURES) {
     const restoreRequests = await phone.failRequests('POST /auth/login', status, code);
     await phone.submitSignIn(worker);
-    await expectText(phone, expectedText);
-    await captureState(phone, `sign-in-${stateName}`);
+    await captureWithText(phone, expectedText, `sign-in-${stateName}`);
     await restoreRequests();
   }
 
   await phone.setAirplaneMode(true);
   await phone.submitSignIn(worker);
-  await expectText(phone, "Can't reach Doorstep.");
-  await captureState(phone, 'sign-in-offline');
+  await captureWithText(phone, "Can't reach Doorstep.", 'sign-in-offline');
 
   await phone.setAirplaneMode(false);
   await phone.signIn(worker);
@@ -51,8 +47,7 @@ test('sign-in', async ({ worker, openPhone }) => {
     current_password: worker.password,
     new_password: randomUUID(),
   });
-  await expectText(phone, "You've been signed out.");
-  await captureState(phone, 'sign-in-session-expired');
+  await captureWithText(phone, "You've been signed out.", 'sign-in-session-expired');
 });
 
 test('sign-in links', async ({ worker, openPhone }) => {
@@ -65,8 +60,7 @@ test('sign-in links', async ({ worker, openPhone }) => {
   await fillField(phone, 'E-mail', worker.email);
   await phone.setAirplaneMode(true);
   await phone.pressButton('Send link');
-  await expectText(phone, "Can't reach Doorstep.");
-  await captureState(phone, 'link-request-offline');
+  await captureWithText(phone, "Can't reach Doorstep.", 'link-request-offline');
 
   await phone.setAirplaneMode(false);
   await phone.pressButton('Send link');
@@ -97,12 +91,10 @@ test('sign-in links', async ({ worker, openPhone }) => {
 test('first password', async ({ coordinator, openPhone }) => {
   const { link } = await inviteWorker(coordinator, 'Konstantina Papadopoulos-Whitfield');
   const phone = await openPhone(null, { link });
-  await expectText(phone, 'Welcome,');
-  await captureState(phone, 'password-offer');
+  await captureWithText(phone, 'Welcome,', 'password-offer');
 
   await savePassword(phone, 'password');
-  await expectText(phone, 'That password is too easy to guess.');
-  await captureState(phone, 'password-rejected');
+  await captureWithText(phone, 'That password is too easy to guess.', 'password-rejected');
 
   await phone.pressButton('Not now');
   await phone.pressButton('Settings');

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts';
 import { getLocalTime, queryEvent } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { chooseDate } from '../support/screen-steps';
 import { openMyHours } from '../support/timesheet-steps';
@@ -10,21 +10,17 @@ import { expectText } from '../support/visit-steps';
 test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
   const workerPhone = await openPhone(demo.worker);
   await openMyHours(workerPhone);
-  await expectText(workerPhone, 'By day');
-  await captureState(workerPhone, 'my-hours');
+  await captureWithText(workerPhone, 'By day', 'my-hours');
 
   const phone = await openPhone(demo.coordinator);
   await phone.pressButton('Timesheets');
-  await expectText(phone, 'By worker');
-  await captureState(phone, 'timesheets');
+  await captureWithText(phone, 'By worker', 'timesheets');
 
   await phone.pressButton('Export');
-  await expectText(phone, 'Share link');
-  await captureState(phone, 'export');
+  await captureWithText(phone, 'Share link', 'export');
   await phone.failRequests('POST /exports');
   await phone.pressButton('Download');
-  await expectText(phone, 'Something went wrong at our end');
-  await captureState(phone, 'export-error');
+  await captureWithText(phone, 'Something went wrong at our end', 'export-error');
   await phone.pressButton('Close');
 
   await phone.pressButton('Previous week');
@@ -33,8 +29,7 @@ test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
   await phone.pressButton('Clear search');
 
   await phone.pressButton(/Last week/);
-  await expectText(phone, 'Choose dates');
-  await captureState(phone, 'timesheets-dates');
+  await captureWithText(phone, 'Choose dates', 'timesheets-dates');
   await chooseDate(phone, 'First day', getLocalTime('00:00', -120));
   await captureState(phone, 'timesheets-dates-invalid');
 });
@@ -50,12 +45,10 @@ test('timesheets from loading to every visit state', async ({
   await phone.pressButton('Timesheets');
   await captureState(phone, 'timesheets-loading');
   await releaseRequests();
-  await expectText(phone, "We couldn't load this");
-  await captureState(phone, 'timesheets-error');
+  await captureWithText(phone, "We couldn't load this", 'timesheets-error');
   await restoreRequests();
   await phone.pressButton('Try again');
-  await expectText(phone, 'No visits on these dates');
-  await captureState(phone, 'timesheets-empty');
+  await captureWithText(phone, 'No visits on these dates', 'timesheets-empty');
 
   const worker = await createAccount(organisation, 'worker', 'Alexandrina Featherstonehaugh');
   const createHourVisit = (clientName: string, hour: string, isFlagged = false) =>
@@ -72,8 +65,7 @@ test('timesheets from loading to every visit state', async ({
   await createCorrection(coordinator, await createHourVisit('Ron Hale', '06'), null);
   await createHourVisit('Edith Moreau', '07', true);
   await createVisit(coordinator, { worker, clientName: 'Tuan Pham', checkInTime: '08:30' });
-  await expectText(phone, '3 visits are still open');
-  await captureState(phone, 'timesheets-long-name');
+  await captureWithText(phone, '3 visits are still open', 'timesheets-long-name');
   await phone.pressButton(/Alexandrina.*1 visit/);
   await phone.page.getByText('By day').evaluate(heading => heading.scrollIntoView());
   await captureState(phone, 'worker-hours');
@@ -92,6 +84,5 @@ test('hours with an unsent check-out', async ({ coordinator, worker, openPhone }
 
   await phone.setAirplaneMode(true);
   await phone.pressButton('Previous week');
-  await expectText(phone, "Can't reach Doorstep");
-  await captureState(phone, 'my-hours-offline');
+  await captureWithText(phone, "Can't reach Doorstep", 'my-hours-offline');
 });

@@ -2,24 +2,23 @@ import { expect } from '@playwright/test';
 
 import type { JobList } from '../../src/services/api/generated/types.gen';
 import {
+  buildRangeQuery,
   createClient,
   createEvent,
   createJob,
   createNote,
   getLocalTime,
+  queryEvent,
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { chooseOption } from '../support/job-editor';
+import { openTab } from '../support/message-steps';
 import { fillField } from '../support/people';
-import type { Phone } from '../support/phone';
-
-async function scrollToHeading(phone: Phone, name: string) {
-  await phone.page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
-}
+import { scrollToHeading } from '../support/screen-steps';
 
 test('a completed visit', async ({ demo, openPhone }) => {
-  const range = `from=${getLocalTime('00:00').toISOString()}&to=${new Date().toISOString()}`;
+  const range = buildRangeQuery(getLocalTime('00:00'), new Date());
   const { results } = await demo.worker.api.get<JobList>(`/jobs?${range}`);
   const job = results.find(({ attachments }) => attachments.length > 0);
   const phone = await openPhone(demo.coordinator);
@@ -57,10 +56,7 @@ test('a flagged visit and its correction', async ({
     exception_text: 'Met her at the pharmacy.',
   });
   await createNote(worker, job, 'She seemed unsteady on her feet.', { concern: 'general' });
-  await coordinator.api.post(`/events/${events[0]?.id}/review`, {
-    review: 'queried',
-    review_comment: 'Which pharmacy was it?',
-  });
+  await queryEvent(coordinator, events[0]!, 'Which pharmacy was it?');
   const phone = await openPhone(coordinator);
   await phone.openLink(`doorstep://jobs/${job.id}`);
   const { page } = phone;
@@ -98,7 +94,7 @@ test('accepting a late check-out', async ({ coordinator, worker, openPhone }) =>
   await createEvent(worker, job, 'check_in', { time: getLocalTime('15:02', -1) });
   await createEvent(worker, job, 'check_out', { time: getLocalTime('07:40') });
   const phone = await openPhone(coordinator);
-  await phone.page.getByRole('tab', { name: 'Review' }).click();
+  await openTab(phone, 'Review');
   await phone.pressButton('Select');
   await phone.pressButton('Select all');
   await phone.pressButton('Accept 1 selected');

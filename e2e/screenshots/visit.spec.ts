@@ -1,8 +1,7 @@
 import type { FakeDeviceState } from '../../dev/fakes/fake-device-state';
 import { createClient, createJob, getLocalTime, getTimeFromNow } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
 import { createOpenVisit } from '../support/visit-builders';
 import {
   expectText,
@@ -30,11 +29,6 @@ const CHECK_IN_STATES: [name: string, text: string, state: Partial<FakeDeviceSta
   ['no-fix', "We couldn't find you", { locationPermission: 'granted', fixFailure: 'timeout' }],
 ];
 
-async function captureText(phone: Phone, stateName: string, text: string): Promise<void> {
-  await expectText(phone, text);
-  await captureState(phone, stateName);
-}
-
 test.slow();
 
 test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
@@ -44,14 +38,14 @@ test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
   for (const [name, text, state] of CHECK_IN_STATES) {
     await phone.setDeviceState(state);
     await phone.pressButton('Check in');
-    await captureText(phone, `check-in-${name}`, text);
+    await captureWithText(phone, text, `check-in-${name}`);
     await phone.pressButton('Back');
   }
 
   await phone.setDeviceState({ fixFailure: null, fixDistanceM: 900, fixAccuracyM: 12 });
   await phone.pressButton('Check in');
   await selectReason(phone, 'Client is elsewhere');
-  await captureText(phone, 'check-in-outside', "You're not at the home");
+  await captureWithText(phone, "You're not at the home", 'check-in-outside');
 
   await phone.setDeviceState({ isStorageFull: true });
   await phone.pressButton('Confirm check-in');
@@ -65,10 +59,10 @@ test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
     name: 'Wilhelmina Featherstone-Papadopoulos',
     address: '1 Nowhere Road',
   });
-  await captureText(phone, 'check-in-not-geocoded', 'No map pin yet');
+  await captureWithText(phone, 'No map pin yet', 'check-in-not-geocoded');
 
   await coordinator.api.post(`/jobs/${job.id}/cancel`, { cancellation_reason: 'In hospital' });
-  await captureText(phone, 'check-in-cancelled', 'If you did visit');
+  await captureWithText(phone, 'If you did visit', 'check-in-cancelled');
 });
 
 test('visit completion', async ({ coordinator, worker, openPhone }) => {
@@ -89,7 +83,7 @@ test('visit completion', async ({ coordinator, worker, openPhone }) => {
   await phone.pressButton('Check out');
   await markTaskDone(phone, TASKS[0]);
   await markTaskNotDone(phone, TASKS[2]);
-  await captureText(phone, 'completion-task-reason', "Why wasn't it done?");
+  await captureWithText(phone, "Why wasn't it done?", 'completion-task-reason');
   await phone.pressButton('Client declined');
   await fillVisitNote(phone, 'In good spirits and ate well. Did not want to walk in the heat.');
   await phone.page.getByRole('textbox').blur();
@@ -100,19 +94,19 @@ test('visit completion', async ({ coordinator, worker, openPhone }) => {
   await phone.pressButton('Check out');
   await phone.advanceClock({ seconds: 10 });
   await phone.pressButton(/1 task left from earlier/);
-  await captureText(phone, 'completion-remaining-tasks', 'Finish tasks');
+  await captureWithText(phone, 'Finish tasks', 'completion-remaining-tasks');
   await phone.pressButton('Back');
 
   await phone.page.getByRole('switch', { name: 'Mark as a concern' }).click();
   await phone.pressButton('Confirm check-out');
-  await captureText(phone, 'completion-concern', 'Tell the office what the concern is.');
+  await captureWithText(phone, 'Tell the office what the concern is.', 'completion-concern');
   await fillVisitNote(phone, 'Unsteady on his feet today.');
   await phone.pressButton('Confirm check-out');
-  await captureText(phone, 'completion-unmarked-tasks', "2 tasks aren't marked");
+  await captureWithText(phone, "2 tasks aren't marked", 'completion-unmarked-tasks');
   await phone.pressButton('Check out anyway');
   await selectReason(phone, 'Another reason');
   await phone.pressButton('Confirm check-out');
-  await captureText(phone, 'check-out-outside', 'Add a few words for the office.');
+  await captureWithText(phone, 'Add a few words for the office.', 'check-out-outside');
 });
 
 test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
@@ -129,14 +123,14 @@ test('overrun prompts', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(worker, { time: getLocalTime('06:10') });
 
   await suspendUntil(phone, new Date());
-  await captureText(phone, 'visit-stay-confirmation', 'Did you stay for the next visit?');
+  await captureWithText(phone, 'Did you stay for the next visit?', 'visit-stay-confirmation');
   await phone.setAirplaneMode(true);
   await phone.pressButton('No, I left');
-  await captureText(phone, 'completion-late', 'This check-out is late');
+  await captureWithText(phone, 'This check-out is late', 'completion-late');
   await phone.pressButton('Back');
-  await captureText(phone, 'visit-forgotten-check-out', 'Did you forget to check out?');
+  await captureWithText(phone, 'Did you forget to check out?', 'visit-forgotten-check-out');
   await phone.pressButton("I'm still here");
   await phone.pressButton(/Tuan Pham/);
   await phone.pressButton('Check in');
-  await captureText(phone, 'check-in-other-visit-open', 'Check out first');
+  await captureWithText(phone, 'Check out first', 'check-in-other-visit-open');
 });

@@ -7,6 +7,7 @@ import { findClippedLabels } from './layout/find-clipped-labels';
 import { findControlProblems } from './layout/find-control-problems';
 import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from './layout/variants';
 import type { Phone } from './phone';
+import { expectText } from './visit-steps';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 
@@ -53,4 +54,14 @@ export async function captureState(phone: Phone, stateName: string): Promise<voi
     ([problem, variantNames]) => `${problem} in ${variantNames.join(', ')}`,
   );
   expect.soft(problems, `layout problems of ${stateName}`).toEqual([]);
+}
+
+/** Waits until `text` is on screen, and then captures the state. */
+export async function captureWithText(
+  phone: Phone,
+  text: string | RegExp,
+  stateName: string,
+): Promise<void> {
+  await expectText(phone, text);
+  await captureState(phone, stateName);
 }

@@ -1,18 +1,12 @@
 import moment from 'moment';
 
 import type { Account } from './accounts';
-import { getLocalTime } from './builders';
 import type { Phone } from './phone';
+import { chooseTime } from './screen-steps';
 
 export async function chooseOption(phone: Phone, fieldLabel: string, optionName: string) {
   await phone.pressButton(new RegExp(`^${fieldLabel}, `));
   await phone.page.getByRole('option', { name: optionName }).click();
-}
-
-/** `time` is `HH:mm`. */
-export async function chooseTime(phone: Phone, fieldLabel: 'Start' | 'End', time: string) {
-  await phone.pressButton(new RegExp(`^${fieldLabel}, `));
-  await phone.confirmPicker('time', getLocalTime(time));
 }
 
 /** Opens a new job and fills in the default client and worker, for an hour from `startTime`. */

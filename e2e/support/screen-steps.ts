@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getLocalTime } from './builders';
 import type { Phone } from './phone';
 
 export async function chooseDate(phone: Phone, fieldLabel: string, date: Date | string) {
@@ -20,4 +21,10 @@ export async function expectHeading(phone: Phone, name: string): Promise<void> {
 
 export async function expectSelectedTab(phone: Phone, name: string): Promise<void> {
   await expect(phone.page.getByRole('tab', { name, exact: true, selected: true })).toBeVisible();
+}
+
+/** `time` is `HH:mm`. */
+export async function chooseTime(phone: Phone, fieldLabel: 'Start' | 'End', time: string) {
+  await phone.pressButton(new RegExp(`^${fieldLabel}, `));
+  await phone.confirmPicker('time', getLocalTime(time));
 }

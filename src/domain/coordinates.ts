@@ -1,3 +1,5 @@
+import { toRadians } from './geometry';
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -16,4 +18,9 @@ export interface NullableCoordinates {
 
 export function getCoordinates({ lat, lng }: NullableCoordinates): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Ratio of the length of a degree of longitude to that of a degree of latitude, at `lat`. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(toRadians(lat));
 }

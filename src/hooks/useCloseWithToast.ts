@@ -7,7 +7,7 @@ export function useCloseWithToast(): (message: string) => void {
   const { showToast } = useToast();
 
   return message => {
-    showToast(message, 'success');
+    showToast(message);
     if (navigation.isFocused()) {
       navigation.goBack();
     }

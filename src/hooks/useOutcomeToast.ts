@@ -9,7 +9,7 @@ export function useOutcomeToast(): ShowOutcome {
 
   return (request, successMessage) =>
     request.then(
-      () => showToast(successMessage, 'success'),
+      () => showToast(successMessage),
       error => showToast(getErrorMessage(error), 'danger'),
     );
 }

@@ -1,3 +1,5 @@
+import { clampNumber } from '../domain/geometry';
+
 export const LARGE_CONTROLS_SCALE = 1.3;
 /** Above this scale an icon would not fit its button or circle. */
 const MAX_ICON_SCALE = 1.5;
@@ -45,7 +47,7 @@ const largeSizes: Omit<Sizes, 'icon'> = {
 
 /** `textScale` is the product of the large controls scale and the system font scale. */
 export function createSizes(isLarge: boolean, textScale: number): Sizes {
-  const iconScale = Math.min(Math.max(textScale, 1), MAX_ICON_SCALE);
+  const iconScale = clampNumber(textScale, 1, MAX_ICON_SCALE);
   const scaleIcon = (size: number): number => Math.round(size * iconScale);
 
   return {

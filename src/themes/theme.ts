@@ -18,7 +18,9 @@ export interface Theme {
   scale: number;
   /** The system font scale. */
   fontScale: number;
-  /** A line holds so few words that decorative icons give their space to the text. */
+  /** The product of `scale` and `fontScale`. */
+  textScale: number;
+  /** A line holds so few words that decorative icons are omitted. */
   isNarrow: boolean;
   /** The window holds so few lines that illustrations and spacing shrink. */
   isShort: boolean;
@@ -41,6 +43,7 @@ export function createTheme(
     isLarge,
     scale,
     fontScale,
+    textScale,
     isNarrow: width / textScale < NARROW_WINDOW_WIDTH,
     isShort: height / textScale < SHORT_WINDOW_HEIGHT,
     colors: isDark ? darkColors : lightColors,

@@ -1,7 +1,7 @@
 import type { MapViewProps } from '../../../src/device/map-view';
-import type { Coordinates } from '../../../src/domain/coordinates';
+import { getLongitudeScale, type Coordinates } from '../../../src/domain/coordinates';
 import type { Point, Size } from '../../../src/domain/geometry';
-import { getLongitudeScale, METRES_PER_DEGREE } from '../offset-coordinates';
+import { METRES_PER_DEGREE } from '../offset-coordinates';
 
 const PADDING = { top: 48, side: 40, bottom: 20 };
 const MAX_POINTS_PER_METRE = 0.87;

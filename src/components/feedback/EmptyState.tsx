@@ -54,12 +54,12 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles(({ fontScale, isShort, scale, spacing }) => ({
+const useStyles = createThemedStyles(({ isShort, spacing, textScale }) => ({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: isShort ? spacing.lg : spacing.xxl,
     paddingVertical: isShort ? spacing.sm : spacing.xl,
   },
-  text: { width: '100%', maxWidth: MAX_TEXT_WIDTH * scale * fontScale, gap: spacing.xs },
+  text: { width: '100%', maxWidth: MAX_TEXT_WIDTH * textScale, gap: spacing.xs },
 }));

@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DateInput } from '../../services/format/calendar';
 import type { ColorName } from '../../themes/colors';
-import { useTextScale } from '../../themes/text-scale';
+import { useTheme } from '../../themes/theme-context';
 import { Avatar } from '../badges/Avatar';
 import { IconButton } from '../buttons/IconButton';
 import { HeaderBar } from './HeaderBar';
@@ -34,7 +34,7 @@ export function DateHeader({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { width } = useWindowDimensions();
-  const textScale = useTextScale();
+  const { textScale } = useTheme();
 
   return (
     <HeaderBar

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../themes/sizes';
-import { useTextScale } from '../../themes/text-scale';
+import { useTheme } from '../../themes/theme-context';
 
 interface GridProps {
   /** Width, at the default text size, below which a cell moves to the next line. */
@@ -12,7 +12,7 @@ interface GridProps {
 
 /** Cells of equal width, side by side where they fit. */
 export function Grid({ minCellWidth = 140, children }: GridProps): ReactElement {
-  const textScale = useTextScale();
+  const { textScale } = useTheme();
   const cellStyle = [styles.cell, { flexBasis: minCellWidth * textScale }];
 
   return (

@@ -21,7 +21,7 @@ export function useFocusedInputScroll(
   const scrollOffset = useRef(0);
   const containsFocus = useRef(false);
 
-  const revealInput = useCallback(
+  const scrollToFocusedInput = useCallback(
     ({ ignoresOffscreenInput = false } = {}) => {
       const scrollView = scrollRef.current;
       if (scrollView === null || !containsFocus.current || !Keyboard.isVisible()) {
@@ -30,9 +30,9 @@ export function useFocusedInputScroll(
       scrollView.getNativeScrollRef()?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
         TextInput.State.currentlyFocusedInput()?.measureInWindow(
           (_inputX, inputY, _inputWidth, inputHeight) => {
-            const spareHeight = Math.max(0, viewportHeight - inputHeight);
+            const availableHeight = Math.max(0, viewportHeight - inputHeight);
             const overflow = inputY + inputHeight - (viewportY + viewportHeight);
-            const distance = overflow + Math.min(clearance, spareHeight);
+            const distance = overflow + Math.min(clearance, availableHeight);
             const isIgnored = ignoresOffscreenInput && overflow >= inputHeight;
             if (distance > 0 && !isIgnored) {
               const y = scrollOffset.current + distance;
@@ -47,9 +47,9 @@ export function useFocusedInputScroll(
   );
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => revealInput());
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedInput());
     return () => subscription.remove();
-  }, [revealInput]);
+  }, [scrollToFocusedInput]);
 
   return {
     scrollEventThrottle: 16,
@@ -60,14 +60,14 @@ export function useFocusedInputScroll(
       // The event would bubble from a sheet to the scroll view of the screen under it.
       event.stopPropagation();
       containsFocus.current = true;
-      revealInput();
+      scrollToFocusedInput();
     },
     onBlur: () => {
       containsFocus.current = false;
     },
     // Android shrinks the viewport after `keyboardDidShow`.
-    onLayout: () => revealInput(),
+    onLayout: () => scrollToFocusedInput(),
     // Follows a growing multiline input, unless the user has scrolled away from it.
-    onContentSizeChange: () => revealInput({ ignoresOffscreenInput: true }),
+    onContentSizeChange: () => scrollToFocusedInput({ ignoresOffscreenInput: true }),
   };
 }

@@ -48,7 +48,7 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { fontScale, scale } = useTheme();
+  const { textScale } = useTheme();
   const styles = useStyles();
   const content = (
     <>
@@ -59,7 +59,7 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * scale * fontScale }]}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
           <Typography weight={titleWeight} color={titleColor}>
             {title}
           </Typography>

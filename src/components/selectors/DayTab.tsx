@@ -36,7 +36,6 @@ function DayTabContent({
 
   return (
     <BasePressable
-      key={day}
       role="tab"
       aria-label={isMarked ? t('fields.dayWithJobs', { day: name }) : name}
       aria-selected={isSelected}

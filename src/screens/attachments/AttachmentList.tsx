@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { sortAttachments } from '../../domain/attachments';
 import type { ProjectedJob } from '../../domain/outbox-projection';
-import { useTextScale } from '../../themes/text-scale';
 import { useTheme } from '../../themes/theme-context';
 import { getAttachmentTitle } from './attachment-title';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
@@ -15,9 +14,8 @@ const SIGNATURE_COLUMN_SPAN = 2;
 
 /** A grid of thumbnails that spans the page between its margins. */
 export function AttachmentList({ job }: { job: ProjectedJob }): ReactElement {
-  const { spacing } = useTheme();
+  const { spacing, textScale } = useTheme();
   const { width } = useWindowDimensions();
-  const textScale = useTextScale();
   const gridWidth = width - 2 * spacing.page;
   const columnCount = Math.max(
     SIGNATURE_COLUMN_SPAN,

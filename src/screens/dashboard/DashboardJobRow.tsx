@@ -13,8 +13,7 @@ import type { DisplayStatus } from '../../domain/display-status';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { JobSummary } from '../../services/api/generated/types.gen';
 import { LARGE_CONTROLS_SCALE } from '../../themes/sizes';
-import { useTextScale } from '../../themes/text-scale';
-import { createThemedStyles } from '../../themes/theme-context';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { formatJobTime, getJobSubtitle } from './job-subtitle';
 import { JobBadges } from './JobBadges';
 import { RowAction } from './RowAction';
@@ -41,7 +40,7 @@ function JobRowContent({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const styles = useStyles();
-  const textScale = useTextScale();
+  const { textScale } = useTheme();
   const isTextEnlarged = textScale >= LARGE_CONTROLS_SCALE;
   const isVerified = job.checked_in_at !== null && !job.is_flagged && status !== 'overdue';
   const badges = (

@@ -28,7 +28,7 @@ export function ResolveConcernSheet({ concern, onClose }: ResolveConcernSheetPro
     const result = await resolveConcern({ concernId: concern.id, id: getRequestId(body), body });
     if (result.error === undefined) {
       onClose();
-      showToast(t('concerns.success'), 'success');
+      showToast(t('concerns.success'));
     }
   }
 

@@ -26,7 +26,7 @@ export function BulkAcceptButton({ eventIds, onAccepted }: BulkAcceptButtonProps
       return;
     }
     if (data.accepted_ids.length > 0) {
-      showToast(t('selection.success', { count: data.accepted_ids.length }), 'success');
+      showToast(t('selection.success', { count: data.accepted_ids.length }));
     }
     onAccepted(data.skipped_ids);
   }

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { getSuggestedPin } from '../../domain/event-review';
 import { useUpdateClientMutation } from '../../redux/api/clients-api';
 import { getErrorMessage } from '../../services/api/error-message';
-import { EventLocationCard } from './EventLocationCard';
+import { EventLocationCard } from '../shared/EventLocationCard';
 import type { ExceptionSheetProps } from './sheet-props';
 
 export function ClientPinSheet({ event, onClose }: ExceptionSheetProps): ReactElement {
@@ -21,7 +21,7 @@ export function ClientPinSheet({ event, onClose }: ExceptionSheetProps): ReactEl
     });
     if (result.error === undefined) {
       onClose();
-      showToast(t('pin.success', { client: event.client_name }), 'success');
+      showToast(t('pin.success', { client: event.client_name }));
     }
   }
 

@@ -27,7 +27,7 @@ export function ReviewButtons({ event, onOpenSheet, onSettled }: ReviewButtonsPr
     const { error } = await reviewEvent({ eventId: event.id, review: 'accepted' });
     onSettled?.();
     if (error === undefined) {
-      showToast(t('accept.success', { client: event.client_name }), 'success');
+      showToast(t('accept.success', { client: event.client_name }));
     } else if (toAppError(error).code === 'correction_required') {
       navigation.navigate('Correction', {
         jobId: event.job_id,

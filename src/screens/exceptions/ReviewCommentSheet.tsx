@@ -32,7 +32,7 @@ export function ReviewCommentSheet({
     });
     if (result.error === undefined) {
       onClose();
-      showToast(t(`${action}.success`, names), 'success');
+      showToast(t(`${action}.success`, names));
     }
   }
 

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useToast } from '../../components/feedback/toast-context';
 import { isFinalStatus } from '../../domain/job-status';
 import type { ProjectedJob } from '../../domain/outbox-projection';
+import { VisitRecord } from '../record/VisitRecord';
 import { CancelJobSheets, type CancellationStep } from './CancelJobSheets';
-import { VisitRecord } from './record/VisitRecord';
 
 /** A job that can no longer be edited. It can be cancelled until its status is final. */
 export function JobRecord({ job }: { job: ProjectedJob }): ReactElement {
@@ -21,7 +21,7 @@ export function JobRecord({ job }: { job: ProjectedJob }): ReactElement {
         job={job}
         step={step}
         onStepChange={setStep}
-        onCancelled={message => showToast(message, 'success')}
+        onCancelled={message => showToast(message)}
       />
     </>
   );

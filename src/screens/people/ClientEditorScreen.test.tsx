@@ -18,7 +18,7 @@ const NO_LOCATION = { lat: null, lng: null, suburb: '', has_confirmed_location: 
 async function renderEditor(overrides: Partial<Client> = {}) {
   const client = buildClient(overrides);
   const profile = buildCoordinatorProfile();
-  const server = createTestServer({ profile });
+  const server = createTestServer();
   server.setHandler('GET /clients/:id', () => ({ status: 200, body: client }));
   server.setHandler('PATCH /clients/:id', ({ body }) => ({
     status: 200,

@@ -1,6 +1,6 @@
 import type { MapMarker, MapViewProps } from '../../device/map-view';
 import { excludeCancelledJobs, getJobPhase } from '../../domain/day-schedule';
-import { calculateDistanceM, getConfirmedCoordinates } from '../../domain/geofence';
+import { getConfirmedCoordinates } from '../../domain/geofence';
 import type { Job } from '../../services/api/generated/types.gen';
 import { spreadMarkers } from './spread-markers';
 

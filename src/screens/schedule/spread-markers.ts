@@ -1,4 +1,5 @@
 import type { MapMarker } from '../../device/map-view';
+import { getLongitudeScale } from '../../domain/coordinates';
 
 const PIN_SPACING = 32;
 /** Approximate size, in points, of the area to which the Schedule's map fits its pins. */
@@ -14,7 +15,7 @@ function getSpan(values: number[]): number {
 export function spreadMarkers(markers: MapMarker[]): MapMarker[] {
   const lats = markers.map(({ coordinates }) => coordinates.lat);
   const lngs = markers.map(({ coordinates }) => coordinates.lng);
-  const longitudeScale = Math.cos(((lats[0] ?? 0) * Math.PI) / 180);
+  const longitudeScale = getLongitudeScale(lats[0] ?? 0);
   const latPerPoint = Math.max(
     getSpan(lats) / CONTENT_SIZE.height,
     (getSpan(lngs) * longitudeScale) / CONTENT_SIZE.width,
@@ -22,7 +23,9 @@ export function spreadMarkers(markers: MapMarker[]): MapMarker[] {
   );
   const latSpacing = PIN_SPACING * latPerPoint;
   const lngSpacing = latSpacing / longitudeScale;
-  const westToEast = [...markers].sort((a, b) => a.coordinates.lng - b.coordinates.lng);
+  const westToEast = [...markers].sort(
+    (first, second) => first.coordinates.lng - second.coordinates.lng,
+  );
 
   const placedMarkers: MapMarker[] = [];
   for (const marker of westToEast) {

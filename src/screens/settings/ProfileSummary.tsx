@@ -6,7 +6,7 @@ import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useProfile } from '../../hooks/useProfile';
-import { useTextScale } from '../../themes/text-scale';
+import { useTheme } from '../../themes/theme-context';
 
 /** With less room than this, at the regular text size, the name moves below the avatar. */
 const MIN_TEXT_WIDTH = 160;
@@ -14,7 +14,7 @@ const MIN_TEXT_WIDTH = 160;
 export function ProfileSummary(): ReactElement {
   const { t } = useTranslation('settings');
   const { display_name, organisation_name, role } = useProfile();
-  const minWidth = MIN_TEXT_WIDTH * useTextScale();
+  const minWidth = MIN_TEXT_WIDTH * useTheme().textScale;
 
   return (
     <Row isWrapping gap="md">

@@ -11,7 +11,6 @@ import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TimesheetDay } from '../../services/timesheets/timesheet-days';
-import { useTextScale } from '../../themes/text-scale';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { VisitRow } from './VisitRow';
 
@@ -25,8 +24,7 @@ interface DayCardProps {
 
 export function DayCard({ day, isToday, onVisitPress }: DayCardProps): ReactElement {
   const { t } = useTranslation('timesheets', { keyPrefix: 'day' });
-  const { spacing } = useTheme();
-  const textScale = useTextScale();
+  const { spacing, textScale } = useTheme();
   const styles = useStyles();
   const { formatDay, formatDuration } = useFormatters();
   const { date, totals, visits } = day;

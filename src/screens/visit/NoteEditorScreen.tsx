@@ -60,7 +60,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
     }
     isSaved.current = true;
     clearDraft();
-    showToast(t(isOffline ? 'note.savedOffline' : 'note.saved'), 'success');
+    showToast(t(isOffline ? 'note.savedOffline' : 'note.saved'));
     navigation.goBack();
   }
 

@@ -22,7 +22,7 @@ export function isVoidingCorrection(values: Pick<CorrectionFormValues, 'reason'>
 }
 
 /** A reset device clock can date a check-in years before its job. */
-function isStartInDoubt(job: Job, { isCorrected, startedAt }: RecordedVisit): boolean {
+function isStartUnreliable(job: Job, { isCorrected, startedAt }: RecordedVisit): boolean {
   const earliestStartMs = addMinutes(job.scheduled_start, -MAX_EARLY_START_MINUTES);
   return !isCorrected && !!startedAt && Date.parse(startedAt) < earliestStartMs;
 }
@@ -30,7 +30,7 @@ function isStartInDoubt(job: Job, { isCorrected, startedAt }: RecordedVisit): bo
 /** A time that was not recorded, or is in doubt, starts empty, so that none is assumed. */
 export function getCorrectionFormValues(job: Job, visit: RecordedVisit): CorrectionFormValues {
   const isEndUnreliable = !visit.isCorrected && visit.checkOut && isLateCheckOut(visit.checkOut);
-  const startedAt = isStartInDoubt(job, visit) ? null : visit.startedAt;
+  const startedAt = isStartUnreliable(job, visit) ? null : visit.startedAt;
   return {
     reason: '',
     body: '',

@@ -1,6 +1,6 @@
 import type { LatLng } from 'react-native-maps';
 
-import type { Coordinates } from '../../../domain/coordinates';
+import { getLongitudeScale, type Coordinates } from '../../../domain/coordinates';
 import { toRadians, type Size } from '../../../domain/geometry';
 import type { MapViewProps } from '../../map-view';
 
@@ -26,7 +26,7 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
 }
 
 export function getMetresPerPoint(lat: number, zoom: number): number {
-  return (EQUATOR_LENGTH_M * Math.cos(toRadians(lat))) / (WORLD_SIZE * 2 ** zoom);
+  return (EQUATOR_LENGTH_M * getLongitudeScale(lat)) / (WORLD_SIZE * 2 ** zoom);
 }
 
 /** Returns Web Mercator coordinates at zoom 0, in points from (0°, 0°). */

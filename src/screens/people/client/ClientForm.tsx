@@ -72,7 +72,7 @@ export function ClientForm({ client, hasSaved, onSaved }: ClientFormProps): Reac
     const needsLookup = getPinState(values, client).status === 'unsaved_address';
     const savedClient = await saveClient(values);
     if (needsLookup) {
-      showToast(t('client.saved'), 'success');
+      showToast(t('client.saved'));
       // Text typed while the request was in flight is kept.
       form.setValues(currentValues => ({
         ...getClientFormValues(savedClient),

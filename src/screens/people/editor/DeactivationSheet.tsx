@@ -71,10 +71,7 @@ export function DeactivationSheet({
       await onDeactivate();
       isDeactivated = true;
       const count = await cancelChosenJobs();
-      showToast(
-        count > 0 ? t('deactivation.withCancelledJobs', { outcome, count }) : outcome,
-        'success',
-      );
+      showToast(count > 0 ? t('deactivation.withCancelledJobs', { outcome, count }) : outcome);
       closeSheet();
     } catch (cause) {
       const error = getErrorMessage(cause);

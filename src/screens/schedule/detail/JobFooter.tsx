@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../../components/buttons/PillButton';
 import { IconText } from '../../../components/texts/IconText';
+import { isUnderReview } from '../../../domain/event-review';
 import { findWorkerEvent, type VisitAction } from '../../../domain/visit-actions';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -90,7 +91,7 @@ function CheckInSummary({ job, today }: { job: Job; today: string }): ReactNode 
   if (checkIn === undefined) {
     return null;
   }
-  const isAccepted = checkIn.review === 'none' || checkIn.review === 'accepted';
+  const isAccepted = !isUnderReview(checkIn);
   const summary = describeCheckInTime(checkIn, today, formatters);
   // With large text or on a small screen, the distance would add a line to the fixed footer.
   const distance =

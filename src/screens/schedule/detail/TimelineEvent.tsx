@@ -11,7 +11,7 @@ import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useProfile } from '../../../hooks/useProfile';
 import { EventChip } from '../../shared/EventChip';
 import { EventExplanation } from '../../shared/EventExplanation';
-import { RecordDeliveryStatus } from './RecordDeliveryStatus';
+import { RecordDeliveryStatus } from '../../shared/RecordDeliveryStatus';
 
 interface TimelineEventProps {
   event: ProjectedJob['events'][number];

@@ -6,7 +6,7 @@ import { SectionHeader } from '../../../components/headers/SectionHeader';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { buildRecordTimeline, type RecordEntry } from '../../../domain/record-timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { NoteEntry } from '../../jobs/record/NoteEntry';
+import { NoteEntry } from '../../record/NoteEntry';
 import { TimelineEvent } from './TimelineEvent';
 
 export function VisitTimeline({ job, today }: { job: ProjectedJob; today: string }): ReactElement {

@@ -3,14 +3,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { SectionHeader } from '../../../components/headers/SectionHeader';
-import { Icon, type IconComponent } from '../../../components/icons/Icon';
-import { ListGroup } from '../../../components/list-items/ListGroup';
-import { ListRow } from '../../../components/list-items/ListRow';
-import { countDoneTasks } from '../../../domain/job-detail';
-import type { Task, TaskOutcome } from '../../../services/api/generated/types.gen';
-import type { ColorName } from '../../../themes/colors';
+import { SectionHeader } from '../../components/headers/SectionHeader';
+import { Icon, type IconComponent } from '../../components/icons/Icon';
+import { ListGroup } from '../../components/list-items/ListGroup';
+import { ListRow } from '../../components/list-items/ListRow';
+import { countDoneTasks } from '../../domain/job-detail';
+import type { Task, TaskOutcome } from '../../services/api/generated/types.gen';
+import type { ColorName } from '../../themes/colors';
 
 const RESULT_ICONS: Record<TaskOutcome, { icon: IconComponent; color: ColorName }> = {
   done: { icon: Check, color: 'success' },

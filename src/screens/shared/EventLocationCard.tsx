@@ -7,7 +7,7 @@ import { ListRow } from '../../components/list-items/ListRow';
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { VisitEvent } from '../../services/api/generated/types.gen';
-import { EventMap } from '../shared/EventMap';
+import { EventMap } from './EventMap';
 
 export function EventLocationCard({ event }: { event: VisitEvent }): ReactElement {
   const { t } = useTranslation('exceptions');

@@ -1,10 +1,10 @@
-import { i18n } from '../../../i18n/i18n';
+import { i18n } from '../../i18n/i18n';
 import type {
   AuditChange,
   AuditEntry,
   JobHistoryField,
-} from '../../../services/api/generated/types.gen';
-import type { Formatters } from '../../../services/format/formatters';
+} from '../../services/api/generated/types.gen';
+import type { Formatters } from '../../services/format/formatters';
 
 const t = i18n.getFixedT(null, 'record', 'change');
 

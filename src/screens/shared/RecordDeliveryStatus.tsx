@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-
-import { DeliveryStatus } from '../../../components/feedback/DeliveryStatus';
-import type { Delivery } from '../../../domain/outbox-projection';
-import { useAppDispatch } from '../../../redux/hooks';
-import { retryOutboxItems } from '../../../redux/outbox/outbox-thunks';
+import { DeliveryStatus } from '../../components/feedback/DeliveryStatus';
+import type { Delivery } from '../../domain/outbox-projection';
+import { useAppDispatch } from '../../redux/hooks';
+import { retryOutboxItems } from '../../redux/outbox/outbox-thunks';
 
 /** "Pending", or "Not sent" with Retry. Renders nothing once `record` is sent. */
 export function RecordDeliveryStatus({ record }: { record: Delivery }): ReactNode {

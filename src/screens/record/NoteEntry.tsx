@@ -5,22 +5,21 @@ import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Chip } from '../../../components/badges/Chip';
-import { TextButton } from '../../../components/buttons/TextButton';
-import { Card } from '../../../components/cards/Card';
-import type { IconComponent } from '../../../components/icons/Icon';
-import { Row } from '../../../components/layout/Row';
-import { TimelineRow } from '../../../components/list-items/TimelineRow';
-import { Typography } from '../../../components/texts/Typography';
-import type { ProjectedJob } from '../../../domain/outbox-projection';
-import { listRecordedVisits } from '../../../domain/recorded-visit';
-import { useFormatters } from '../../../hooks/useFormatters';
-import type { Correction, Job } from '../../../services/api/generated/types.gen';
-import { isVoidingCorrection } from '../../../services/corrections/correction-form';
-import type { Tone } from '../../../themes/tones';
-import { ResolveConcernSheet } from '../../dashboard/ResolveConcernSheet';
-import { RecordDeliveryStatus } from '../../schedule/detail/RecordDeliveryStatus';
+import { Chip } from '../../components/badges/Chip';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Card } from '../../components/cards/Card';
+import type { IconComponent } from '../../components/icons/Icon';
+import { Row } from '../../components/layout/Row';
+import { TimelineRow } from '../../components/list-items/TimelineRow';
+import { Typography } from '../../components/texts/Typography';
+import type { ProjectedJob } from '../../domain/outbox-projection';
+import { listRecordedVisits } from '../../domain/recorded-visit';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Correction, Job } from '../../services/api/generated/types.gen';
+import { isVoidingCorrection } from '../../services/corrections/correction-form';
+import type { Tone } from '../../themes/tones';
+import { ResolveConcernSheet } from '../dashboard/ResolveConcernSheet';
+import { RecordDeliveryStatus } from '../shared/RecordDeliveryStatus';
 
 interface NoteEntryProps {
   note: ProjectedJob['notes'][number];

@@ -7,12 +7,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { IconComponent } from '../../../components/icons/Icon';
-import { TimelineRow } from '../../../components/list-items/TimelineRow';
-import { Typography } from '../../../components/texts/Typography';
-import { useFormatters } from '../../../hooks/useFormatters';
-import type { AuditAction, AuditEntry } from '../../../services/api/generated/types.gen';
+import type { IconComponent } from '../../components/icons/Icon';
+import { TimelineRow } from '../../components/list-items/TimelineRow';
+import { Typography } from '../../components/texts/Typography';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { AuditAction, AuditEntry } from '../../services/api/generated/types.gen';
 import { getChangeTitle, listChangeLines } from './change-wording';
 
 const ACTION_ICONS: Record<AuditAction, IconComponent> = {

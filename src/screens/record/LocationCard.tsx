@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Card } from '../../../components/cards/Card';
-import { ListRow } from '../../../components/list-items/ListRow';
-import { useDevice } from '../../../device/device-context';
-import { getCoordinates } from '../../../domain/coordinates';
-import type { Job } from '../../../services/api/generated/types.gen';
-import { EventMap } from '../../shared/EventMap';
+import { Card } from '../../components/cards/Card';
+import { ListRow } from '../../components/list-items/ListRow';
+import { useDevice } from '../../device/device-context';
+import { getCoordinates } from '../../domain/coordinates';
+import type { Job } from '../../services/api/generated/types.gen';
+import { EventMap } from '../shared/EventMap';
 
 /** The visit's address, under the map of its first flagged event, or else its first event. */
 export function LocationCard({ job }: { job: Job }): ReactElement {

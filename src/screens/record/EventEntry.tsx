@@ -7,19 +7,18 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
-import { Chip } from '../../../components/badges/Chip';
-import { Card } from '../../../components/cards/Card';
-import { Icon } from '../../../components/icons/Icon';
-import { Row } from '../../../components/layout/Row';
-import { TimelineRow } from '../../../components/list-items/TimelineRow';
-import { Typography } from '../../../components/texts/Typography';
-import { isUnderReview } from '../../../domain/event-review';
-import { isLateUpload } from '../../../domain/record-timeline';
-import { useFormatters } from '../../../hooks/useFormatters';
-import type { VisitEvent } from '../../../services/api/generated/types.gen';
-import { EventChip } from '../../shared/EventChip';
-import { EventExplanation } from '../../shared/EventExplanation';
+import { Chip } from '../../components/badges/Chip';
+import { Card } from '../../components/cards/Card';
+import { Icon } from '../../components/icons/Icon';
+import { Row } from '../../components/layout/Row';
+import { TimelineRow } from '../../components/list-items/TimelineRow';
+import { Typography } from '../../components/texts/Typography';
+import { isUnderReview } from '../../domain/event-review';
+import { isLateUpload } from '../../domain/record-timeline';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { VisitEvent } from '../../services/api/generated/types.gen';
+import { EventChip } from '../shared/EventChip';
+import { EventExplanation } from '../shared/EventExplanation';
 import { EventDetailsSheet } from './EventDetailsSheet';
 
 const REVIEW_APPEARANCES = {

@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
-
 import {
   buildCoordinatorProfile,
   buildEvent,
   buildJob,
   buildNote,
   getTimeFromNow,
-} from '../../../../dev/testing/api-builders';
-import { fillField } from '../../../../dev/testing/fill-field';
-import { pressControl } from '../../../../dev/testing/press-control';
-import { renderScreen } from '../../../../dev/testing/render-with-store';
-import { buildPageResponse } from '../../../../dev/testing/test-http';
-import { createTestServer } from '../../../../dev/testing/test-server';
-import type { AuditEntry, Job } from '../../../services/api/generated/types.gen';
-import { JobEditorScreen } from '../JobEditorScreen';
+} from '../../../dev/testing/api-builders';
+import { fillField } from '../../../dev/testing/fill-field';
+import { pressControl } from '../../../dev/testing/press-control';
+import { renderScreen } from '../../../dev/testing/render-with-store';
+import { buildPageResponse } from '../../../dev/testing/test-http';
+import { createTestServer } from '../../../dev/testing/test-server';
+import type { AuditEntry, Job } from '../../services/api/generated/types.gen';
+import { JobEditorScreen } from '../jobs/JobEditorScreen';
 
 function buildAuditEntry(action: AuditEntry['action'], offsetMinutes: number, newValues = {}) {
   const changes = Object.entries(newValues).map(([field, new_value]) => ({
@@ -34,7 +33,7 @@ function buildAuditEntry(action: AuditEntry['action'], offsetMinutes: number, ne
 function renderRecord(overrides: Partial<Job>, auditEntries: unknown[] = []) {
   const job = buildJob({ status: 'completed', attendance_status: 'checked_out', ...overrides });
   const profile = buildCoordinatorProfile();
-  const server = createTestServer({ profile, jobs: [job] });
+  const server = createTestServer({ jobs: [job] });
   server.setHandler('GET /jobs/:id/history', () => buildPageResponse(auditEntries));
   return renderScreen('JobEditor', JobEditorScreen, { jobId: job.id }, { profile, server });
 }

@@ -1,20 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
-import { Card } from '../../../components/cards/Card';
-import { Row } from '../../../components/layout/Row';
-import { Typography } from '../../../components/texts/Typography';
-import { listUnresolvedEvents } from '../../../domain/event-review';
-import type { Job } from '../../../services/api/generated/types.gen';
-import { spacing } from '../../../themes/sizes';
-import { ClientPinButton } from '../../exceptions/ClientPinButton';
-import { ExceptionSheet } from '../../exceptions/ExceptionSheet';
-import { ReviewButtons } from '../../exceptions/ReviewButtons';
-import type { OpenExceptionSheet } from '../../exceptions/sheet-props';
-import { useIsListShifting } from '../../exceptions/useIsListShifting';
-import { EventChip } from '../../shared/EventChip';
-import { EventExplanation } from '../../shared/EventExplanation';
+import { Card } from '../../components/cards/Card';
+import { Row } from '../../components/layout/Row';
+import { Typography } from '../../components/texts/Typography';
+import { listUnresolvedEvents } from '../../domain/event-review';
+import type { Job } from '../../services/api/generated/types.gen';
+import { spacing } from '../../themes/sizes';
+import { ClientPinButton } from '../exceptions/ClientPinButton';
+import { ExceptionSheet } from '../exceptions/ExceptionSheet';
+import { ReviewButtons } from '../exceptions/ReviewButtons';
+import type { OpenExceptionSheet } from '../exceptions/sheet-props';
+import { useIsListShifting } from '../exceptions/useIsListShifting';
+import { EventChip } from '../shared/EventChip';
+import { EventExplanation } from '../shared/EventExplanation';
 
 /** A card with the review actions for each event that is not accepted yet. */
 export function UnresolvedEvents({ job }: { job: Job }): ReactElement {

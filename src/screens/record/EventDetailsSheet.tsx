@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
-import { PillButton } from '../../../components/buttons/PillButton';
-import { Row } from '../../../components/layout/Row';
-import { BottomSheet } from '../../../components/sheets/BottomSheet';
-import { Typography } from '../../../components/texts/Typography';
-import { getCoordinates } from '../../../domain/coordinates';
-import { useFormatters } from '../../../hooks/useFormatters';
-import type { VisitEvent } from '../../../services/api/generated/types.gen';
-import { formatCoordinates } from '../../../services/format/coordinates-format';
-import { EventLocationCard } from '../../exceptions/EventLocationCard';
+import { PillButton } from '../../components/buttons/PillButton';
+import { Row } from '../../components/layout/Row';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { Typography } from '../../components/texts/Typography';
+import { getCoordinates } from '../../domain/coordinates';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { VisitEvent } from '../../services/api/generated/types.gen';
+import { formatCoordinates } from '../../services/format/coordinates-format';
+import { EventLocationCard } from '../shared/EventLocationCard';
 
 interface EventDetailsSheetProps {
   event: VisitEvent;
