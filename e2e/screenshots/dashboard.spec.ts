@@ -82,7 +82,8 @@ test('dashboard from empty to offline', async ({ organisation, coordinator, open
   await page.getByText(/the visit didn't happen/).evaluate(text => text.scrollIntoView());
   await captureState(phone, 'dashboard-voided');
 
-  for (const body of ['New bruise on her arm.', 'The fridge is empty.', 'The heater is broken.']) {
+  const longBody = 'The heater is broken and the house is cold. '.repeat(5);
+  for (const body of ['New bruise on her arm.', 'The fridge is empty.', longBody]) {
     await createNote(worker, earlierJob, body, { concern: 'general' });
   }
   await page

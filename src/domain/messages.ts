@@ -29,10 +29,10 @@ export function getMessageDraftKey(workerId: string): string {
   return `message:${workerId}`;
 }
 
-/** Returns `body` on one line, shortened to `PREVIEW_LENGTH` code points. */
-export function getMessagePreview(body: string): string {
+/** Returns `body` on one line, shortened to `maxLength` code points. */
+export function getMessagePreview(body: string, maxLength = PREVIEW_LENGTH): string {
   const text = body.replace(/\s+/g, ' ').trim();
-  const preview = Array.from(text).slice(0, PREVIEW_LENGTH).join('');
+  const preview = Array.from(text).slice(0, maxLength).join('');
   return preview === text ? text : `${preview.trimEnd()}…`;
 }
 

@@ -1,4 +1,11 @@
-/** Ignores case, and whitespace around `searchText`. */
+/** Ignores case, accents and the spaces around `searchText`, as the server's searches do. */
 export function matchesSearch(text: string, searchText = ''): boolean {
-  return text.toLowerCase().includes(searchText.trim().toLowerCase());
+  return normalizeText(text).includes(normalizeText(searchText.trim()));
+}
+
+function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
 }

@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BasePressable } from '../../components/buttons/BasePressable';
+import { TextButton } from '../../components/buttons/TextButton';
 import { Card } from '../../components/cards/Card';
 import { IconText } from '../../components/texts/IconText';
 import { Typography } from '../../components/texts/Typography';
+import { getMessagePreview } from '../../domain/messages';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
 import { spacing } from '../../themes/sizes';
@@ -17,6 +19,8 @@ import { RowAction } from './RowAction';
 import { WorkerActions } from './WorkerActions';
 
 const CONCERN_ICONS = { general: TriangleAlert, no_answer: DoorClosed };
+/** A note of the maximum length would fill two screens above the day's jobs. */
+const PREVIEW_LENGTH = 160;
 
 interface ConcernCardProps {
   concern: OpenConcern;
@@ -28,6 +32,7 @@ export function ConcernCard({ concern, nowMs, onResolve }: ConcernCardProps): Re
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const { formatTimeAgo } = useFormatters();
+  const [isCollapsed, setIsCollapsed] = useState(Array.from(concern.body).length > PREVIEW_LENGTH);
 
   return (
     <Card isFlush tone="danger">
@@ -42,7 +47,9 @@ export function ConcernCard({ concern, nowMs, onResolve }: ConcernCardProps): Re
           text={t(`concerns.kinds.${concern.concern}`)}
         />
         <Typography variant="heading">{concern.client_name}</Typography>
-        <Typography>{concern.body}</Typography>
+        <Typography>
+          {isCollapsed ? getMessagePreview(concern.body, PREVIEW_LENGTH) : concern.body}
+        </Typography>
         <Typography variant="label" color="textSecondary">
           {t('concerns.author', {
             author: concern.author_name,
@@ -50,6 +57,15 @@ export function ConcernCard({ concern, nowMs, onResolve }: ConcernCardProps): Re
           })}
         </Typography>
       </BasePressable>
+      {isCollapsed && (
+        <TextButton
+          isCompact
+          color="danger"
+          label={t('concerns.readAll')}
+          onPress={() => setIsCollapsed(false)}
+          style={styles.expandButton}
+        />
+      )}
       <WorkerActions
         workerId={concern.author_id}
         workerName={concern.author_name}
@@ -64,4 +80,5 @@ export function ConcernCard({ concern, nowMs, onResolve }: ConcernCardProps): Re
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  expandButton: { alignSelf: 'flex-start', paddingHorizontal: spacing.lg },
 });

@@ -137,6 +137,16 @@ it('shows the open concerns after a restart without a connection', async () => {
   expect(screen.getByText('Concern raised')).toBeOnTheScreen();
 });
 
+it('shortens a long concern until it is expanded', async () => {
+  const body = `${'Knocked twice. '.repeat(100)}Rang her son.`;
+  await renderDashboard([], { '/concerns': [buildOpenConcern({ body })] });
+  expect(screen.queryByText(body)).toBeNull();
+
+  await pressControl('Read the whole note');
+
+  expect(screen.getByText(body)).toBeOnTheScreen();
+});
+
 it('expands the collapsed concerns', async () => {
   await renderDashboard([], { '/concerns': Array.from({ length: 4 }, () => buildOpenConcern()) });
 

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import {
+  buildClient,
   buildCoordinatorProfile,
   buildJob,
   buildJobSummary,
@@ -136,4 +137,20 @@ it('dismisses a conflict once its date is booked', async () => {
   expect(server.getRequests('POST /series-conflicts/:id/dismiss')).toMatchObject([
     { pathId: conflict.id },
   ]);
+});
+
+it('selects the first client once the user has added it from the editor', async () => {
+  const server = createServer();
+  const client = buildClient();
+  server.setHandler('GET /clients', () => buildPageResponse([]));
+  await renderApp({ server, profile: buildCoordinatorProfile() });
+  await pressControl('New job');
+  await pressControl('Add your first client');
+  server.setHandler('GET /clients', () => buildPageResponse([client]));
+  server.setHandler('GET /clients/:id', () => ({ status: 200, body: client }));
+
+  await flushUpdates(() => server.publishChange('client', [client.id]));
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Client, Margaret Hale' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ export interface PersonPickerOptions extends Partial<PickerFieldOptions> {
   /** The name for `value`, where the caller has it. It is fetched otherwise. */
   valueLabel?: string;
   onChange(id: string): void;
-  /** Offered while the organisation has nobody to choose. */
+  /** Offered while the organisation has nobody to choose. The new person is then selected. */
   onCreate?(): void;
 }
 
@@ -50,6 +50,21 @@ export function PersonPicker<Person extends { id: string }>({
   );
   const isListEmpty = rows.length === 0 && search === '' && !isFetching && !error;
   const errorMessage = error ? getErrorMessage(error) : undefined;
+  const { onChange } = fieldProps;
+  const firstId = rows[0]?.id;
+  const isCreating = useRef(false);
+
+  useEffect(() => {
+    if (isCreating.current && firstId !== undefined) {
+      isCreating.current = false;
+      onChange(firstId);
+    }
+  }, [firstId, onChange]);
+
+  function startCreation(): void {
+    isCreating.current = true;
+    onCreate?.();
+  }
 
   return (
     <View>
@@ -65,7 +80,7 @@ export function PersonPicker<Person extends { id: string }>({
       />
       {isListEmpty && onCreate && (
         <Row>
-          <TextButton isCompact icon={Plus} label={t(`${kind}.create`)} onPress={onCreate} />
+          <TextButton isCompact icon={Plus} label={t(`${kind}.create`)} onPress={startCreation} />
         </Row>
       )}
     </View>

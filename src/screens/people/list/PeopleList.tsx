@@ -95,7 +95,7 @@ export function PeopleList<Person extends { id: string }>({
             />
           </View>
           <SelectableChip
-            role="checkbox"
+            role="radio"
             label={t(`${section}.inactive`)}
             isSelected={isInactive}
             onPress={() => filter.setStatus(isInactive ? 'active' : 'inactive')}
