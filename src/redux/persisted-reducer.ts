@@ -1,7 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer, type Storage } from 'redux-persist';
 
-import type { KeyValueStore } from '../device/encrypted-storage';
 import { clearUserStateIfSignedOut, type RootState, sliceReducers } from './root-state';
 
 /** Increment when the shape of a cached job, job summary, message or concern changes. */
@@ -17,14 +16,6 @@ const CACHED_SLICES: (keyof RootState)[] = [
   'concerns',
 ];
 
-function createPersistStorage(findStore: () => KeyValueStore | undefined): Storage {
-  return {
-    getItem: async key => findStore()?.getItem(key),
-    setItem: async (key, value) => findStore()?.setItem(key, value),
-    removeItem: async key => findStore()?.removeItem(key),
-  };
-}
-
 /** Server data of another version is fetched again. The user stays signed in. */
 async function migrateCache(state: PersistedState): Promise<PersistedState> {
   if (state === undefined || state._persist.version === CACHE_VERSION || !('session' in state)) {
@@ -35,9 +26,9 @@ async function migrateCache(state: PersistedState): Promise<PersistedState> {
 }
 
 export function createPersistedReducer(options: {
-  preferencesStore: KeyValueStore;
+  preferencesStorage: Storage;
   /** The signed-in user's cache. Nothing is cached while signed out. */
-  findCacheStore(): KeyValueStore | undefined;
+  cacheStorage: Storage;
   onWriteError(error: Error): void;
 }): Reducer<RootState> {
   // The stores are synchronous, so rehydration needs no timeout.
@@ -47,7 +38,7 @@ export function createPersistedReducer(options: {
       ...commonConfig,
       key: 'preferences',
       version: PREFERENCES_VERSION,
-      storage: createPersistStorage(() => options.preferencesStore),
+      storage: options.preferencesStorage,
     },
     sliceReducers.preferences,
   );
@@ -59,7 +50,7 @@ export function createPersistedReducer(options: {
       ...commonConfig,
       key: 'cache',
       version: CACHE_VERSION,
-      storage: createPersistStorage(options.findCacheStore),
+      storage: options.cacheStorage,
       whitelist: CACHED_SLICES,
       throttle: CACHE_WRITE_INTERVAL_MS,
       migrate: migrateCache,

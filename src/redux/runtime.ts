@@ -7,6 +7,7 @@ import { createSessionManager } from '../services/auth/session-manager';
 import { baseApi } from './api/base-api';
 import { outboxItemsChanged } from './outbox/outbox-slice';
 import { storeAcknowledgement } from './outbox/outbox-thunks';
+import { createPersistStorage } from './persist-storage';
 import { createPersistedReducer } from './persisted-reducer';
 import { resumeSession, signOut } from './session/session-thunks';
 import { type AppStore, createAppStore } from './store';
@@ -44,16 +45,21 @@ export async function startRuntime(device: Device, transport: Transport): Promis
       onStorageError: reportError,
     },
   });
+  const preferencesStore = await device.encryptedStorage.openStore('preferences');
+  const cacheStorage = createPersistStorage(() => sessions.findSession()?.stores.cache);
   const reducer = createPersistedReducer({
-    preferencesStore: await device.encryptedStorage.openStore('preferences'),
-    findCacheStore: () => sessions.findSession()?.stores.cache,
+    preferencesStorage: createPersistStorage(() => preferencesStore),
+    cacheStorage,
     onWriteError: reportError,
   });
   const store: AppStore = createAppStore(reducer, {
     device,
     httpClient,
     sessions,
-    flushPersistedState: () => persistor.flush(),
+    flushPersistedState() {
+      persistor.flush();
+      return cacheStorage.retryFailedWrite();
+    },
   });
 
   // The session selects the cache that is rehydrated.

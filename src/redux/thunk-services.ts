@@ -8,6 +8,6 @@ export interface ThunkServices {
   /** For requests outside a session, such as signing in. */
   httpClient: HttpClient;
   sessions: SessionManager;
-  /** Writes the persisted slices to storage before it returns. */
-  flushPersistedState(): void;
+  /** Writes the persisted slices to storage before it returns. False if the cache write failed. */
+  flushPersistedState(): boolean;
 }

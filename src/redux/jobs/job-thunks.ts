@@ -128,6 +128,18 @@ export function fetchChangedJobs(changedIds: string[]): AppThunk<Promise<void>> 
   };
 }
 
+/** Fetches what the reply to a write cannot report. */
+export function refetchAfterWrite(job: Job): AppThunk {
+  return (dispatch, getState) => {
+    if (job.attendance_status === 'none') {
+      // A deletion or reassignment does not evict a job while the outbox references it.
+      dispatch(fetchChangedJobs([job.id]));
+    } else if (listOpenChainRanges([job], selectScheduleRange(getState())).length > 0) {
+      dispatch(refetchJobs());
+    }
+  };
+}
+
 /** Fetches a job that a screen subscribes to. A 404 evicts it; any other failure rejects. */
 export function loadJob(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { sessions }) => {

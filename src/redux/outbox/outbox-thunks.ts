@@ -1,6 +1,7 @@
 import type { AttachmentContent, OutboxItem } from '../../domain/outbox-item';
 import type { Acknowledgement } from '../../services/outbox/post-item';
 import type { AppThunk } from '../app-thunk';
+import { refetchAfterWrite } from '../jobs/job-thunks';
 import { outboxItemAcknowledged } from './outbox-slice';
 
 /**
@@ -29,11 +30,15 @@ export function readAttachmentContent(itemId: string): AppThunk<AttachmentConten
   return (_dispatch, _getState, { sessions }) => sessions.findSession()?.outbox.readContent(itemId);
 }
 
-export function storeAcknowledgement(acknowledgement: Acknowledgement): AppThunk {
+/** Returns false if the reply could not be written to the cache. */
+export function storeAcknowledgement(acknowledgement: Acknowledgement): AppThunk<boolean> {
   return (dispatch, _getState, { flushPersistedState }) => {
     dispatch(outboxItemAcknowledged(acknowledgement));
+    if ('job' in acknowledgement) {
+      dispatch(refetchAfterWrite(acknowledgement.job));
+    }
     // The item leaves storage next. Were the app killed before the cache had its reply, an offline
     // restart would show the job without it.
-    flushPersistedState();
+    return flushPersistedState();
   };
 }

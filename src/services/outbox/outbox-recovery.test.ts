@@ -49,6 +49,32 @@ describe('a rejected task result with a later sent one', () => {
   });
 });
 
+it('evicts a job that was deleted before the replay of its note', async () => {
+  const { server, store } = await startTestRuntime({ jobs: [job] });
+  server.data.jobs = [];
+  server.setHandler('POST /notes', () => ({ status: 200, body: job }));
+
+  store.dispatch(enqueueOutboxItems([buildNoteItem({ job_id: job.id })]));
+  await flushPromises();
+
+  expect(selectJob(store.getState(), job.id)).toBeUndefined();
+});
+
+it('fetches the next job when a late check-in opens a visit before the schedule range', async () => {
+  const [oldJob, nextJob] = [-5000, -4940].map(startMinutes =>
+    buildJob({
+      scheduled_start: getTimeFromNow(startMinutes),
+      scheduled_end: getTimeFromNow(startMinutes + 60),
+    }),
+  );
+  const { store } = await startTestRuntime({ jobs: [oldJob, nextJob] });
+
+  store.dispatch(enqueueOutboxItems([buildEventItem({ job_id: oldJob.id })]));
+  await flushPromises();
+
+  expect(selectJob(store.getState(), nextJob.id)).toBeDefined();
+});
+
 describe('with full storage', () => {
   const checkIn = buildEventItem({ job_id: job.id });
   const note = buildNoteItem({ job_id: job.id });
@@ -87,6 +113,27 @@ describe('with full storage', () => {
       { body: content },
       { body: content },
     ]);
+  });
+
+  it('repeats a failed cache write when a replay changes nothing', async () => {
+    const runtime = await startTestRuntime({ jobs: [job] });
+    const { device, server } = runtime;
+    server.setHandler('POST /events', request => {
+      const response = server.runDefaultHandler(request);
+      server.setHandler('POST /events', () => response);
+      server.publishChange('job', [job.id]);
+      return 'timeout';
+    });
+    runtime.store.dispatch(enqueueOutboxItems([checkIn]));
+    device.controls.setState({ isStorageFull: true });
+    await jest.advanceTimersByTimeAsync(4000);
+    device.controls.setState({ isStorageFull: false });
+    await jest.advanceTimersByTimeAsync(1000);
+    await setAirplaneMode(runtime, true);
+
+    const { store } = await restartTestRuntime(runtime);
+
+    expect(selectJob(store.getState(), job.id)?.attendance_status).toBe('checked_in');
   });
 
   it('shows an acknowledged check-in after a later write and an offline restart', async () => {

@@ -79,7 +79,8 @@ it('removes photo bytes with their item', () => {
   const photo = buildPhotoItem();
   storage.addItems([photo], { [photo.id]: { content_base64: 'cGhvdG8=' } });
 
-  storage.removeItem(photo);
+  storage.markItemSent(photo);
+  storage.removeSentItems();
 
   expect(stores.attachments.getKeys()).toEqual([]);
 });

@@ -30,7 +30,9 @@ export interface OutboxStorage {
   /** Skips items whose id is already stored. `contents` maps attachment ids to their bytes. */
   addItems(items: OutboxItem[], contents: Record<string, AttachmentContent>): void;
   replaceItem(item: OutboxItem): void;
-  removeItem(sentItem: OutboxItem): void;
+  /** Takes the item out of `getItems`. Until `removeSentItems`, a restart replays it. */
+  markItemSent(sentItem: OutboxItem): void;
+  removeSentItems(): void;
   readContent(itemId: string): AttachmentContent | undefined;
   /** True when the store holds data that this version of the app cannot read. */
   hasUnreadableData(): boolean;
@@ -67,8 +69,6 @@ export function openOutboxStorage(
   stores: Pick<UserStores, 'outbox' | 'attachments'>,
 ): OutboxStorage {
   let items = loadItems(stores.outbox);
-  // Sent items whose removal failed. The cache may lack their replies, so they stay in the store,
-  // for a replay after a restart, until a later removal succeeds.
   const sentItems: OutboxItem[] = [];
 
   function writeItems(storedItems: OutboxItem[]): void {
@@ -94,9 +94,12 @@ export function openOutboxStorage(
       writeItems([...sentItems, ...items]);
     },
 
-    removeItem(sentItem) {
+    markItemSent(sentItem) {
       items = removeSentItem(items, sentItem);
       sentItems.push(sentItem);
+    },
+
+    removeSentItems() {
       writeItems(items);
       sentItems.splice(0).forEach(item => stores.attachments.removeItem(item.id));
     },

@@ -12,8 +12,8 @@ import { type Acknowledgement, postItem } from './post-item';
 
 export interface OutboxListeners {
   onItemsChange(items: OutboxItem[]): void;
-  /** Called before the item leaves storage, so that the reply can be stored first. */
-  onAcknowledgement(acknowledgement: Acknowledgement): void;
+  /** Returns true once the reply is stored. Only then does the item leave storage. */
+  onAcknowledgement(acknowledgement: Acknowledgement): boolean;
   onStorageError(error: unknown): void;
 }
 
@@ -53,15 +53,17 @@ export function createOutbox(options: {
       return false;
     }
     if ('itemId' in outcome) {
+      storage.markItemSent(item);
       runStorageWrite(() => {
-        listeners.onAcknowledgement(outcome);
-        storage.removeItem(item);
+        if (listeners.onAcknowledgement(outcome)) {
+          storage.removeSentItems();
+        }
       });
     } else {
       runStorageWrite(() => storage.replaceItem(applyFailedAttempt(item, outcome)));
     }
     listeners.onItemsChange(storage.getItems());
-    return !storage.getItems().some(({ id }) => id === item.id);
+    return 'itemId' in outcome;
   }
 
   // Attachments have their own lane, so that a slow upload never delays an event.
