@@ -5,9 +5,8 @@ import { expect } from '@playwright/test';
 import { LOCK_TITLE } from './support/account-steps';
 import { createJob } from './support/builders';
 import { test } from './support/fixtures';
-import { fillField } from './support/people';
-import { expectHeading, expectSelectedTab } from './support/screen-steps';
-import { completeCheckIn, expectText } from './support/visit-steps';
+import { expectHeading, expectSelectedTab, expectText, fillField } from './support/screen-steps';
+import { completeCheckIn } from './support/visit-steps';
 
 test.beforeEach(({ worker }) => worker.api.patch('/me', { app_lock: true }));
 

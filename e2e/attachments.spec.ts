@@ -8,8 +8,9 @@ import {
 } from './support/attachment-steps';
 import { fetchJob } from './support/builders';
 import { test } from './support/fixtures';
+import { expectText } from './support/screen-steps';
 import { createOpenVisit } from './support/visit-builders';
-import { disconnectAfterLoad, expectText, waitForJobStatus } from './support/visit-steps';
+import { disconnectAfterLoad, waitForJobStatus } from './support/visit-steps';
 
 test('photos and a signature taken offline survive a restart and reach the coordinator', async ({
   coordinator,

@@ -4,9 +4,9 @@ import type { Job } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
 import { createJob, fetchJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
+import { expectText } from './support/screen-steps';
 import { createOpenVisit } from './support/visit-builders';
 import {
-  expectText,
   markTaskDone,
   suspendUntil,
   waitForActionButton,

@@ -8,13 +8,11 @@ import {
   getLocalTime,
 } from './support/builders';
 import { test } from './support/fixtures';
-import { openTab } from './support/message-steps';
+import { chooseOption, expectText, openTab } from './support/screen-steps';
 import { createOpenVisit } from './support/visit-builders';
 import {
   completeCheckIn,
   disconnectAfterLoad,
-  expectText,
-  selectReason,
   suspendUntil,
   waitForJobStatus,
 } from './support/visit-steps';
@@ -48,7 +46,7 @@ test(
     await phone.pressButton('Check in');
     await phone.pressButton('Confirm check-in');
     await expectText(phone, 'Choose a reason to carry on.');
-    await selectReason(phone, 'Client is elsewhere');
+    await chooseOption(phone, 'Reason', 'Client is elsewhere');
     await phone.pressButton('Confirm check-in');
 
     const { events } = await waitForJobStatus(coordinator, job, 'in_progress');
@@ -185,7 +183,7 @@ test("a forgotten check-out is closed for review before today's visit starts", a
   await phone.setPosition(forgottenJob.client, { distanceM: 3000 });
   await phone.pressButton('Check out now');
   await phone.pressButton('Confirm check-out');
-  await selectReason(phone, 'Another reason');
+  await chooseOption(phone, 'Reason', 'Another reason');
   await phone.page.getByLabel('What happened?').fill('I left at 10');
   await phone.pressButton('Confirm check-out');
   await phone.setPosition(job.client);

@@ -3,11 +3,11 @@ import { writeFile } from 'node:fs/promises';
 
 import type { ClientList } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
-import { createClient, createJob, fetchJob, getLocalTime } from './support/builders';
+import { createClient, createJob, createSeries, fetchJob, getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
-import { createSeries } from './support/job-editor';
-import { fillField, openClient, openPeople } from './support/people';
+import { openClient, openPeople } from './support/people-steps';
 import type { Phone } from './support/phone';
+import { fillField } from './support/screen-steps';
 import { runManageCommand } from './support/server';
 
 async function addClient(phone: Phone, address: string) {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createEvent, createJob, createNote, fetchJob } from './support/builders';
 import { test } from './support/fixtures';
-import { openTab } from './support/message-steps';
+import { openTab } from './support/screen-steps';
 
 test('a flagged check-in is queried, answered and accepted', async ({
   coordinator,

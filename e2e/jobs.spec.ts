@@ -9,9 +9,8 @@ import {
   listJobs,
 } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, fillNewJob } from './support/job-editor';
-import { openTab } from './support/message-steps';
-import { chooseTime } from './support/screen-steps';
+import { fillNewJob } from './support/job-steps';
+import { chooseOption, chooseTime, openTab } from './support/screen-steps';
 
 test(
   'a job booked for a new client appears on the schedule without a refresh',

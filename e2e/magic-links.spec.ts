@@ -4,8 +4,7 @@ import { expect } from '@playwright/test';
 
 import { createSignInLink, inviteWorker, savePassword, signOut } from './support/account-steps';
 import { test } from './support/fixtures';
-import { fillField } from './support/people';
-import { expectHeading, expectSelectedTab } from './support/screen-steps';
+import { expectHeading, expectSelectedTab, fillField } from './support/screen-steps';
 import { waitForMail } from './support/server';
 
 test('a requested link signs in while the app is open', async ({ worker, openPhone }) => {

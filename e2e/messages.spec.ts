@@ -4,8 +4,8 @@ import type { Message } from '../src/services/api/generated/types.gen';
 import type { Account } from './support/accounts';
 import { createEvent, createJob, createMessage, queryEvent } from './support/builders';
 import { test } from './support/fixtures';
-import { getMessageInput, openTab, sendMessage } from './support/message-steps';
-import { expectText } from './support/visit-steps';
+import { getMessageInput, sendMessage } from './support/message-steps';
+import { expectText, openTab } from './support/screen-steps';
 
 async function fetchMessageBodies(worker: Account) {
   const page = await worker.api.get<{ results: Message[] }>(

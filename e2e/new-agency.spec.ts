@@ -6,12 +6,15 @@ import moment from 'moment';
 import { savePassword } from './support/account-steps';
 import { createEmailAddress } from './support/accounts';
 import { test } from './support/fixtures';
-import { fillNewJob } from './support/job-editor';
-import { openTab } from './support/message-steps';
-import { fillField } from './support/people';
-import { expectHeading } from './support/screen-steps';
+import { fillNewJob } from './support/job-steps';
+import {
+  chooseOption,
+  expectHeading,
+  expectText,
+  fillField,
+  openTab,
+} from './support/screen-steps';
 import { runManageCommand, waitForMail } from './support/server';
-import { expectText, selectReason } from './support/visit-steps';
 
 test('a new agency goes from its invitation to an answered query', async ({ openPhone }) => {
   const coordinatorEmail = createEmailAddress('Priya Nair');
@@ -58,7 +61,7 @@ test('a new agency goes from its invitation to an answered query', async ({ open
   await test.step('the worker checks in outside the geofence and completes the visit', async () => {
     await workerPhone.pressButton('Check in');
     await workerPhone.pressButton('Continue');
-    await selectReason(workerPhone, 'Client is elsewhere');
+    await chooseOption(workerPhone, 'Reason', 'Client is elsewhere');
     await workerPhone.pressButton('Confirm check-in');
     await expectText(workerPhone, /Checked in at/);
     await workerPhone.setDeviceState({ fixDistanceM: 40 });

@@ -5,8 +5,9 @@ import type { Account } from './support/accounts';
 import { createEvent, createJob, fetchJob, getTimeFromNow, queryEvent } from './support/builders';
 import { test } from './support/fixtures';
 import { getJobCard, getNoteField, openJobDetail, saveNote } from './support/schedule-steps';
+import { expectText } from './support/screen-steps';
 import { createOpenVisit } from './support/visit-builders';
-import { expectText, waitForJobStatus } from './support/visit-steps';
+import { waitForJobStatus } from './support/visit-steps';
 
 function expectNotes(coordinator: Account, job: Job, expectedNotes: object[]): Promise<void> {
   return expect.poll(() => fetchJob(coordinator, job)).toMatchObject({ notes: expectedNotes });

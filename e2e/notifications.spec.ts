@@ -9,9 +9,8 @@ import {
   getTimeFromNow,
 } from './support/builders';
 import { test } from './support/fixtures';
-import { openTab } from './support/message-steps';
 import type { Phone } from './support/phone';
-import { expectText } from './support/visit-steps';
+import { expectText, openTab } from './support/screen-steps';
 import { addMinutes } from '../src/domain/time';
 
 function expectReminderTimes(phone: Phone, times: (Date | number)[]) {

@@ -5,12 +5,12 @@ import type { Job } from '../src/services/api/generated/types.gen';
 import { createClient, createJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { expectText } from './support/screen-steps';
 import { runManageCommand } from './support/server';
 import { createOpenVisit } from './support/visit-builders';
 import {
   completeCheckIn,
   disconnectAfterLoad,
-  expectText,
   fillVisitNote,
   markTaskDone,
   markTaskNotDone,

@@ -1,11 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { createAccount } from './support/accounts';
-import { createClient, createJob, getLocalTime, listJobs } from './support/builders';
+import { createClient, createJob, createSeries, getLocalTime, listJobs } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption, createSeries, fillNewJob } from './support/job-editor';
-import { openTab } from './support/message-steps';
-import { chooseDate, chooseTime } from './support/screen-steps';
+import { fillNewJob } from './support/job-steps';
+import { chooseDate, chooseOption, chooseTime, openTab } from './support/screen-steps';
 
 test('a repeating job skips its conflicts, and is edited and cancelled by scope', async ({
   coordinator,

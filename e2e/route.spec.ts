@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { createClient, createJob, getTimeFromNow } from './support/builders';
 import { test } from './support/fixtures';
 import { getJobCard, openRoute } from './support/schedule-steps';
-import { expectText, waitForJobStatus } from './support/visit-steps';
+import { expectText } from './support/screen-steps';
+import { waitForJobStatus } from './support/visit-steps';
 
 /** The development router finds no route beyond 200 km. */
 const UNROUTABLE_DISTANCE_M = 250_000;

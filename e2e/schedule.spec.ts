@@ -12,8 +12,8 @@ import {
 import { findLayoutProblems } from './support/capture-state';
 import { test } from './support/fixtures';
 import { getJobCard, openJobDetail, selectDay } from './support/schedule-steps';
+import { expectText } from './support/screen-steps';
 import { createOpenVisit } from './support/visit-builders';
-import { expectText } from './support/visit-steps';
 
 const LARGE_CONTROLS = { isLarge: true, fontScale: 1 };
 

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createJob } from './support/builders';
 import { test } from './support/fixtures';
-import { expectHeading, toggleSetting } from './support/screen-steps';
-import { completeCheckIn, expectText, waitForJobStatus } from './support/visit-steps';
+import { expectHeading, expectText, toggleSetting } from './support/screen-steps';
+import { completeCheckIn, waitForJobStatus } from './support/visit-steps';
 
 test('settings apply offline, survive a restart and reach the profile later', async ({
   worker,

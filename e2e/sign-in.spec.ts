@@ -5,14 +5,8 @@ import { expect } from '@playwright/test';
 import { savePassword, signOut } from './support/account-steps';
 import { createJob, fetchJob } from './support/builders';
 import { test } from './support/fixtures';
-import { fillField } from './support/people';
-import { expectHeading, expectSelectedTab } from './support/screen-steps';
-import {
-  completeCheckIn,
-  disconnectAfterLoad,
-  expectText,
-  waitForJobStatus,
-} from './support/visit-steps';
+import { expectHeading, expectSelectedTab, expectText, fillField } from './support/screen-steps';
+import { completeCheckIn, disconnectAfterLoad, waitForJobStatus } from './support/visit-steps';
 
 test('sign-in opens the home screen of each role', async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(worker);

@@ -4,9 +4,8 @@ import moment from 'moment';
 import { getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { chooseDate } from './support/screen-steps';
+import { chooseDate, expectText } from './support/screen-steps';
 import { createCorrection, createOpenVisit, createVisit } from './support/visit-builders';
-import { expectText } from './support/visit-steps';
 
 const VERIFIED_VISIT = { clientName: 'Margaret Hale', checkInTime: '05:02', checkOutTime: '05:58' };
 const FLAGGED_VISIT = {

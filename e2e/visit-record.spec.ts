@@ -10,9 +10,7 @@ import {
   getLocalTime,
 } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption } from './support/job-editor';
-import { fillField } from './support/people';
-import { chooseTime } from './support/screen-steps';
+import { chooseOption, chooseTime, fillField } from './support/screen-steps';
 
 /** The job is 06:00-07:00 today, with a check-in at 06:02. */
 async function createCompletedJob(coordinator: Account, worker: Account, checkOutTime = '06:58') {

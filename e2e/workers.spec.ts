@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { createEmailAddress } from './support/accounts';
 import { createJob, fetchJob, getLocalTime } from './support/builders';
 import { test } from './support/fixtures';
-import { chooseOption } from './support/job-editor';
-import { fillField, openPeople, openWorker } from './support/people';
+import { openPeople, openWorker } from './support/people-steps';
+import { chooseOption, fillField } from './support/screen-steps';
 import { waitForMail } from './support/server';
 
 test('an invited coordinator signs in with a resent link', async ({ coordinator, openPhone }) => {

@@ -6,9 +6,9 @@ import { buildRangeQuery, createClient, getLocalTime } from '../support/builders
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { scrollToHeading } from '../support/screen-steps';
+import { expectText, scrollToHeading } from '../support/screen-steps';
 import { createOpenVisit } from '../support/visit-builders';
-import { disconnectAfterLoad, expectText } from '../support/visit-steps';
+import { disconnectAfterLoad } from '../support/visit-steps';
 
 async function captureThumbnails(phone: Phone, stateName: string): Promise<void> {
   await expect(phone.page.getByText(/^(Photo added|Signature saved)$/)).toBeHidden();

@@ -10,7 +10,8 @@ import {
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { createCorrection } from '../support/timesheet-steps';
+import { scrollToHeading } from '../support/screen-steps';
+import { createCorrection } from '../support/visit-builders';
 
 test('dashboard with demo data', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);
@@ -33,9 +34,7 @@ test('dashboard with demo data', async ({ demo, openPhone }) => {
   await captureState(phone, 'dashboard-dismiss-conflict');
   await phone.restartApp();
 
-  await page
-    .getByRole('heading', { name: 'Overdue' })
-    .evaluate(heading => heading.scrollIntoView());
+  await scrollToHeading(phone, 'Overdue');
   await captureState(phone, 'dashboard-groups');
 });
 

@@ -11,7 +11,7 @@ import {
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { openTab } from '../support/message-steps';
+import { openTab } from '../support/screen-steps';
 
 test('exceptions with demo data', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);

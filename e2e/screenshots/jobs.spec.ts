@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { createClient, createEvent, createJob, getLocalTime, listJobs } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseOption, fillNewJob } from '../support/job-editor';
-import { chooseTime } from '../support/screen-steps';
+import { fillNewJob } from '../support/job-steps';
+import { chooseOption, chooseTime } from '../support/screen-steps';
 
 const LONG_NAME = 'Konstantina Alexandra Papadakis-Whitfield';
 

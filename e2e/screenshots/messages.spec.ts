@@ -4,8 +4,8 @@ import { createAccount } from '../support/accounts';
 import { createEvent, createJob, createMessage, queryEvent } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { getMessageInput, openTab, sendMessage } from '../support/message-steps';
-import { expectText } from '../support/visit-steps';
+import { getMessageInput, sendMessage } from '../support/message-steps';
+import { expectText, openTab } from '../support/screen-steps';
 
 test("a worker's conversation", async ({ coordinator, worker, openPhone }) => {
   const phone = await openPhone(worker, { state: { notificationPermission: 'requestable' } });

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { createClient, createJob, getLocalTime } from '../support/builders';
+import { createClient, createJob, createSeries, getLocalTime } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { createSeries } from '../support/job-editor';
-import { fillField, openClient, openPeople, openWorker } from '../support/people';
+import { openClient, openPeople, openWorker } from '../support/people-steps';
+import { fillField } from '../support/screen-steps';
 
 test('clients', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);

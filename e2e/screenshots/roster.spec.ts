@@ -4,8 +4,7 @@ import { createAccount } from '../support/accounts';
 import { createClient, createJob, getLocalTime } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseOption } from '../support/job-editor';
-import { openTab } from '../support/message-steps';
+import { chooseOption, openTab } from '../support/screen-steps';
 
 test('roster', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.coordinator);

@@ -1,8 +1,7 @@
 import { createClient, createJob, getLocalTime, getTimeFromNow } from '../support/builders';
-import { captureState } from '../support/capture-state';
+import { captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
 import { openRoute } from '../support/schedule-steps';
-import { expectText } from '../support/visit-steps';
 
 const CLIENT = {
   name: 'Tuan Pham',
@@ -18,32 +17,26 @@ test('route from the permission request to arrival', async ({ coordinator, worke
   });
   await phone.setPosition(client, { distanceM: 900 });
   await openRoute(phone, job);
-  await expectText(phone, 'See how far it is');
-  await captureState(phone, 'route-no-permission');
+  await captureWithText(phone, 'See how far it is', 'route-no-permission');
 
   await phone.pressButton('Allow location');
-  await expectText(phone, "We couldn't find you");
-  await captureState(phone, 'route-no-fix');
+  await captureWithText(phone, "We couldn't find you", 'route-no-fix');
 
   await phone.setDeviceState({ fixFailure: null });
   const releaseRequests = await phone.stallRequests(`POST /jobs/${job.id}/route`);
   await phone.pressButton('Try location again');
-  await expectText(phone, 'Finding a route');
-  await captureState(phone, 'route-loading');
+  await captureWithText(phone, 'Finding a route', 'route-loading');
 
   await releaseRequests();
-  await expectText(phone, /^Arrive /);
-  await captureState(phone, 'route');
+  await captureWithText(phone, /^Arrive /, 'route');
 
   await phone.failRequests(`POST /jobs/${job.id}/route`, 409, 'route_unavailable');
   await phone.pressButton('Update my position');
-  await expectText(phone, "We couldn't get a route.");
-  await captureState(phone, 'route-straight-line');
+  await captureWithText(phone, "We couldn't get a route.", 'route-straight-line');
 
   await phone.setPosition(client);
   await phone.pressButton('Update my position');
-  await expectText(phone, "You've arrived");
-  await captureState(phone, 'route-arrived');
+  await captureWithText(phone, "You've arrived", 'route-arrived');
 });
 
 test('late route without a map', async ({ coordinator, worker, openPhone }) => {
@@ -51,8 +44,7 @@ test('late route without a map', async ({ coordinator, worker, openPhone }) => {
   const job = await createJob(coordinator, { worker, client, start: getTimeFromNow(0) });
   const phone = await openPhone(worker, { state: { hasMap: false, fixDistanceM: 4000 } });
   await openRoute(phone, job);
-  await expectText(phone, /min late$/);
-  await captureState(phone, 'route-late-no-map');
+  await captureWithText(phone, /min late$/, 'route-late-no-map');
 });
 
 test('route to a client without coordinates', async ({ coordinator, worker, openPhone }) => {
@@ -64,14 +56,12 @@ test('route to a client without coordinates', async ({ coordinator, worker, open
   const job = await createJob(coordinator, { worker, client });
   const phone = await openPhone(worker);
   await openRoute(phone, job);
-  await expectText(phone, 'Not on the map yet');
-  await captureState(phone, 'route-no-coordinates');
+  await captureWithText(phone, 'Not on the map yet', 'route-no-coordinates');
 });
 
 test('route while locating', async ({ coordinator, worker, openPhone }) => {
   const job = await createJob(coordinator, { worker });
   const phone = await openPhone(worker, { state: { fixDelayMs: 60_000 } });
   await openRoute(phone, job);
-  await expectText(phone, 'Finding your location');
-  await captureState(phone, 'route-locating');
+  await captureWithText(phone, 'Finding your location', 'route-locating');
 });

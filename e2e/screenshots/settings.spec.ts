@@ -4,8 +4,7 @@ import { LOCK_TITLE } from '../support/account-steps';
 import { createClient, createJob } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { fillField } from '../support/people';
-import { expectHeading, toggleSetting } from '../support/screen-steps';
+import { expectHeading, fillField, toggleSetting } from '../support/screen-steps';
 import {
   completeCheckIn,
   disconnectAfterLoad,

@@ -5,8 +5,7 @@ import { expect } from '@playwright/test';
 import { createSignInLink, inviteWorker, savePassword } from '../support/account-steps';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { fillField } from '../support/people';
-import { expectHeading } from '../support/screen-steps';
+import { expectHeading, fillField } from '../support/screen-steps';
 
 const SIGN_IN_FAILURES = [
   ['wrong-password', 401, 'invalid_credentials', "That e-mail or password isn't right."],

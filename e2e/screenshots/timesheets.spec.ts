@@ -2,10 +2,9 @@ import { createAccount } from '../support/accounts';
 import { getLocalTime, queryEvent } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseDate } from '../support/screen-steps';
+import { chooseDate, expectText } from '../support/screen-steps';
 import { openMyHours } from '../support/timesheet-steps';
 import { createCorrection, createOpenVisit, createVisit } from '../support/visit-builders';
-import { expectText } from '../support/visit-steps';
 
 test('hours and timesheets with demo data', async ({ demo, openPhone }) => {
   const workerPhone = await openPhone(demo.worker);

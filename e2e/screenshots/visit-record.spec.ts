@@ -12,10 +12,7 @@ import {
 } from '../support/builders';
 import { captureState } from '../support/capture-state';
 import { test } from '../support/fixtures';
-import { chooseOption } from '../support/job-editor';
-import { openTab } from '../support/message-steps';
-import { fillField } from '../support/people';
-import { scrollToHeading } from '../support/screen-steps';
+import { chooseOption, fillField, openTab, scrollToHeading } from '../support/screen-steps';
 
 test('a completed visit', async ({ demo, openPhone }) => {
   const range = buildRangeQuery(getLocalTime('00:00'), new Date());

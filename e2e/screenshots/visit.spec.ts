@@ -2,15 +2,9 @@ import type { FakeDeviceState } from '../../dev/fakes/fake-device-state';
 import { createClient, createJob, getLocalTime, getTimeFromNow } from '../support/builders';
 import { captureState, captureWithText } from '../support/capture-state';
 import { test } from '../support/fixtures';
+import { chooseOption, expectText } from '../support/screen-steps';
 import { createOpenVisit } from '../support/visit-builders';
-import {
-  expectText,
-  fillVisitNote,
-  markTaskDone,
-  markTaskNotDone,
-  selectReason,
-  suspendUntil,
-} from '../support/visit-steps';
+import { fillVisitNote, markTaskDone, markTaskNotDone, suspendUntil } from '../support/visit-steps';
 
 const TASKS = ['Help with shower', 'Prepare breakfast', 'Short walk in the garden'] as const;
 
@@ -44,7 +38,7 @@ test('check-in outcomes', async ({ coordinator, worker, openPhone }) => {
 
   await phone.setDeviceState({ fixFailure: null, fixDistanceM: 900, fixAccuracyM: 12 });
   await phone.pressButton('Check in');
-  await selectReason(phone, 'Client is elsewhere');
+  await chooseOption(phone, 'Reason', 'Client is elsewhere');
   await captureWithText(phone, "You're not at the home", 'check-in-outside');
 
   await phone.setDeviceState({ isStorageFull: true });
@@ -104,7 +98,7 @@ test('visit completion', async ({ coordinator, worker, openPhone }) => {
   await phone.pressButton('Confirm check-out');
   await captureWithText(phone, "2 tasks aren't marked", 'completion-unmarked-tasks');
   await phone.pressButton('Check out anyway');
-  await selectReason(phone, 'Another reason');
+  await chooseOption(phone, 'Reason', 'Another reason');
   await phone.pressButton('Confirm check-out');
   await captureWithText(phone, 'Add a few words for the office.', 'check-out-outside');
 });

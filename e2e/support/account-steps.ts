@@ -1,7 +1,7 @@
 import type { Worker } from '../../src/services/api/generated/types.gen';
 import { type Account, createEmailAddress } from './accounts';
-import { fillField } from './people';
 import type { Phone } from './phone';
+import { fillField } from './screen-steps';
 import { listMail, waitForMail } from './server';
 
 export const LOCK_TITLE = 'Doorstep is locked';

@@ -140,9 +140,26 @@ export function createMessage(
 
 /** Returns the organisation's jobs from two days before `time` to 90 days after it, by start. */
 export async function listJobs(coordinator: Account, time = new Date()): Promise<JobSummary[]> {
-  const query = new URLSearchParams({
-    from: moment(time).subtract(2, 'days').toISOString(),
-    to: moment(time).add(90, 'days').toISOString(),
-  });
+  const query = buildRangeQuery(
+    moment(time).subtract(2, 'days').toDate(),
+    moment(time).add(90, 'days').toDate(),
+  );
   return (await coordinator.api.get<JobSummaryList>(`/job-summaries?${query}`)).results;
+}
+
+/** Creates a series of one-hour jobs, by default weekly on the weekday of `start`. */
+export function createSeries(
+  coordinator: Account,
+  options: { client: { id: string }; worker: { id: string }; start: Date; weekdays?: number[] },
+) {
+  const { client, worker, start, weekdays = [moment(start).isoWeekday() - 1] } = options;
+  return coordinator.api.post('/series', {
+    client_id: client.id,
+    worker_id: worker.id,
+    scheduled_start: start,
+    scheduled_end: moment(start).add(1, 'hour'),
+    time_zone: process.env.E2E_TIME_ZONE,
+    interval_weeks: 1,
+    weekdays,
+  });
 }

@@ -7,7 +7,7 @@ import { findClippedLabels } from './layout/find-clipped-labels';
 import { findControlProblems } from './layout/find-control-problems';
 import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from './layout/variants';
 import type { Phone } from './phone';
-import { expectText } from './visit-steps';
+import { expectText } from './screen-steps';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 

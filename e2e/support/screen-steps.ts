@@ -28,3 +28,21 @@ export async function chooseTime(phone: Phone, fieldLabel: 'Start' | 'End', time
   await phone.pressButton(new RegExp(`^${fieldLabel}, `));
   await phone.confirmPicker('time', getLocalTime(time));
 }
+
+export async function fillField(phone: Phone, name: string, text: string): Promise<void> {
+  await phone.page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function chooseOption(phone: Phone, fieldLabel: string, optionName: string) {
+  await phone.pressButton(new RegExp(`^${fieldLabel}, `));
+  await phone.page.getByRole('option', { name: optionName }).click();
+}
+
+/** A tab's accessible name ends with its badge count, so `name` is a prefix. */
+export function openTab(phone: Phone, name: string): Promise<void> {
+  return phone.page.getByRole('tab', { name }).click();
+}
+
+export async function expectText(phone: Phone, text: string | RegExp): Promise<void> {
+  await expect(phone.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}

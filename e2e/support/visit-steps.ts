@@ -14,21 +14,12 @@ export async function waitForJobStatus(
   return fetchJob(account, job);
 }
 
-export async function expectText(phone: Phone, text: string | RegExp): Promise<void> {
-  await expect(phone.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
 /** Checks in from the Schedule, inside the geofence, and returns to the Schedule. */
 export async function completeCheckIn(phone: Phone): Promise<void> {
   await phone.pressButton('Check in');
   await phone.pressButton('Confirm check-in');
   await expect(phone.page.getByRole('button', { name: 'Confirm check-in' })).toBeHidden();
   await phone.pressButton('Back');
-}
-
-export async function selectReason(phone: Phone, reason: string): Promise<void> {
-  await phone.pressButton(/^Reason, /);
-  await phone.page.getByRole('option', { name: reason }).click();
 }
 
 export function markTaskDone(phone: Phone, label: string): Promise<void> {

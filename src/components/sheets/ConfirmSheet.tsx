@@ -1,10 +1,9 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../buttons/PillButton';
 import { TextButton } from '../buttons/TextButton';
-import { NoticeCard } from '../cards/NoticeCard';
+import { ErrorNotice } from '../feedback/ErrorNotice';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 
 export interface ConfirmSheetProps extends SheetProps {
@@ -51,9 +50,7 @@ export function ConfirmSheet({
       }
     >
       {children}
-      {errorMessage ? (
-        <NoticeCard isAlert tone="danger" icon={TriangleAlert} message={errorMessage} />
-      ) : null}
+      <ErrorNotice message={errorMessage} />
     </BottomSheet>
   );
 }

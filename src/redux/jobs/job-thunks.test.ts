@@ -9,7 +9,7 @@ import {
 } from '../../../dev/testing/test-runtime';
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import { enqueueOutboxItems } from '../outbox/outbox-thunks';
-import { synchronize } from '../sync/sync-thunks';
+import { synchronizeData } from '../sync/sync-thunks';
 import { selectJob, selectScheduleJobs } from './job-selectors';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -91,7 +91,7 @@ it('keeps a job that the server no longer returns while the outbox references it
   await enqueueCheckIn(runtime, job.id);
   runtime.server.data.jobs = [];
 
-  await runtime.store.dispatch(synchronize());
+  await runtime.store.dispatch(synchronizeData());
 
   expect(selectJob(runtime.store.getState(), job.id)?.status).toBe('in_progress');
 });
@@ -155,7 +155,7 @@ it('keeps the identity of a job that neither the outbox nor a refetch changed', 
   const projectedJob = selectJob(runtime.store.getState(), otherJob.id);
 
   await enqueueCheckIn(runtime, changedJob.id);
-  await runtime.store.dispatch(synchronize());
+  await runtime.store.dispatch(synchronizeData());
 
   expect(selectJob(runtime.store.getState(), otherJob.id)).toBe(projectedJob);
 });

@@ -7,7 +7,7 @@ import {
 } from '../../../dev/testing/test-runtime';
 import { selectTodayJobSummaries } from '../job-summaries/job-summary-selectors';
 import { themeChanged } from '../preferences/preferences-slice';
-import { synchronize } from '../sync/sync-thunks';
+import { synchronizeData } from '../sync/sync-thunks';
 import { changeProfileSettings } from './profile-thunks';
 import { signInWithTokens, signOut } from './session-thunks';
 
@@ -39,7 +39,7 @@ it('adopts a setting that was changed on another device', async () => {
   const { server, store } = await startTestRuntime();
   server.data.profiles = [buildProfile({ large_ui: true })];
 
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeData());
 
   expect(store.getState().preferences.large_ui).toBe(true);
 });
@@ -64,7 +64,7 @@ it("loads the new role's data when the profile's role changes", async () => {
   const { server, store } = await startTestRuntime({ jobSummaries: [buildJobSummary()] });
   server.data.profiles = [buildProfile({ role: 'coordinator' })];
 
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeData());
 
   expect(selectTodayJobSummaries(store.getState())).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import type { AccessLossReason } from '../../services/api/session-client';
 import { baseApi } from '../api/base-api';
 import type { AppThunk } from '../app-thunk';
 import { passwordResetRequested } from '../preferences/preferences-slice';
-import { synchronize } from '../sync/sync-thunks';
+import { synchronizeData } from '../sync/sync-thunks';
 import { syncProfile } from './profile-thunks';
 import { selectProfile } from './session-selectors';
 import { magicLinkConsumed, sessionEnded, sessionStarted } from './session-slice';
@@ -26,7 +26,7 @@ function activateSession(profile: Profile): AppThunk {
       }),
     );
     flushPersistedState();
-    dispatch(synchronize());
+    dispatch(synchronizeData());
   };
 }
 

@@ -41,7 +41,7 @@ export function refetchAll(): AppThunk<Promise<void>> {
 }
 
 /** Reconnects, sends the outbox without waiting for its backoff, and refetches. Never rejects. */
-export function synchronize(): AppThunk<Promise<void>> {
+export function synchronizeData(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { sessions }) => {
     const session = sessions.findSession();
     session?.live.ensureConnected();
@@ -71,7 +71,7 @@ export function applyLiveStatus(isLive: boolean): AppThunk {
   return dispatch => {
     dispatch(liveStatusChanged(isLive));
     if (isLive) {
-      dispatch(synchronize());
+      dispatch(synchronizeData());
     }
   };
 }

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../device/subscription';
 import { MINUTE_MS } from '../../domain/time';
 import type { AppDispatch } from '../app-thunk';
 import { reachabilityChanged } from './sync-slice';
-import { refetchIfStale, synchronize } from './sync-thunks';
+import { refetchIfStale, synchronizeData } from './sync-thunks';
 
 /** Synchronizes on reconnect and on resume, and checks for stale data every minute. */
 export function startSyncTriggers(device: Device, dispatch: AppDispatch): Unsubscribe {
@@ -15,14 +15,14 @@ export function startSyncTriggers(device: Device, dispatch: AppDispatch): Unsubs
       wasOnline = isOnline;
       dispatch(reachabilityChanged(isOnline));
       if (isOnline) {
-        dispatch(synchronize());
+        dispatch(synchronizeData());
       }
     }
   });
 
   const removeStateListener = device.appLifecycle.addStateListener(state => {
     if (state === 'active') {
-      dispatch(synchronize());
+      dispatch(synchronizeData());
     } else {
       // Timers stop in the background, and the system can end the process there.
       dispatch((_dispatch, _getState, { flushPersistedState }) => flushPersistedState());

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
@@ -17,7 +18,6 @@ import { recordPhotoDraft, removePhotoDraft } from '../../redux/attachments/atta
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectJob } from '../../redux/jobs/job-selectors';
 import { getErrorMessage } from '../../services/api/error-message';
-import { ErrorNotice } from '../visit/ErrorNotice';
 import { AttachmentImage } from './AttachmentImage';
 import { CameraFailureSheet } from './CameraFailureSheet';
 import { toJpegSource } from './useAttachmentSource';

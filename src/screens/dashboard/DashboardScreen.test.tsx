@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
+import { advanceClock } from '../../../dev/testing/advance-clock';
 import {
   buildClient,
   buildCoordinatorProfile,
@@ -63,7 +64,7 @@ it('renders only the late row when the clock advances', async () => {
   await renderDashboard([buildLateJob(), buildJobSummary()]);
   renderRow.mockClear();
 
-  await flushUpdates(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceClock(MINUTE_MS);
 
   expect(renderRow.mock.calls.map(([props]) => props.delayMinutes)).toEqual([21]);
 });
@@ -75,7 +76,7 @@ it.each([
   await renderDashboard([buildJobSummary(buildFields())]);
   expect(screen.queryByRole('heading', { name })).toBeNull();
 
-  await flushUpdates(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  await advanceClock(MINUTE_MS);
 
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });

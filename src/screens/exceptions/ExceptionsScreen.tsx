@@ -35,8 +35,8 @@ import { useIsListShifting } from './useIsListShifting';
 export function ExceptionsScreen(): ReactElement {
   const { t } = useTranslation('exceptions');
   const today = useToday();
-  const synchronize = useSynchronize();
-  const listProps = useListProps(usePullToRefresh(synchronize));
+  const synchronizeData = useSynchronize();
+  const listProps = useListProps(usePullToRefresh(synchronizeData));
   const [review, setReview] = useState<ReviewStatus>('pending');
   const [dateFilter, setDateFilter] = useState<DateFilter>(ANY_DATE);
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
@@ -62,7 +62,7 @@ export function ExceptionsScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (query.isError) {
-      return <LoadErrorState error={query.error} onRetry={synchronize} />;
+      return <LoadErrorState error={query.error} onRetry={synchronizeData} />;
     }
     if (query.currentData === undefined) {
       return <SkeletonList variant="cards" />;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -7,12 +7,5 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
  * where the second tap of a double tap would accept an event that nobody has read.
  */
 export function useIsListShifting(rowCount: number): boolean {
-  const [settledRowCount, setSettledRowCount] = useState(rowCount);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledRowCount(rowCount), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [rowCount]);
-
-  return rowCount < settledRowCount;
+  return rowCount < useDebouncedValue(rowCount, DOUBLE_TAP_INTERVAL_MS);
 }

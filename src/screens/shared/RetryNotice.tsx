@@ -11,10 +11,10 @@ import { useSynchronize } from '../../hooks/useSynchronize';
 export function RetryNotice({ title }: { title: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const synchronize = useSynchronize();
+  const synchronizeData = useSynchronize();
 
   return isOffline ? null : (
-    <NoticeCard icon={RefreshCw} tone="warning" title={title} onPress={synchronize}>
+    <NoticeCard icon={RefreshCw} tone="warning" title={title} onPress={synchronizeData}>
       <Typography variant="label">{t('actions.tryAgain')}</Typography>
     </NoticeCard>
   );

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { NoticeCard } from '../../components/cards/NoticeCard';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { IconText } from '../../components/texts/IconText';
 import { Typography } from '../../components/texts/Typography';
 import type { Period } from '../../services/timesheets/period';
-import { ErrorNotice } from '../visit/ErrorNotice';
 import { formatPeriod } from './period-title';
 import { useExport } from './useExport';
 

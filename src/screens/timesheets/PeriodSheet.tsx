@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { DatePicker } from '../../components/inputs/DatePicker';
 import { PickerField } from '../../components/inputs/PickerField';
 import { Grid } from '../../components/layout/Grid';
@@ -18,7 +19,6 @@ import {
   type Period,
   PERIOD_PRESETS,
 } from '../../services/timesheets/period';
-import { ErrorNotice } from '../visit/ErrorNotice';
 
 /** Fits a date with its year on one line. */
 const MIN_FIELD_WIDTH = 160;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { NoticeCard } from '../../components/cards/NoticeCard';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -22,7 +23,6 @@ import { SyncBanner } from '../shared/SyncBanner';
 import { ChainToggle } from './ChainToggle';
 import { CheckOutFooter } from './CheckOutFooter';
 import { CompletionFields } from './CompletionFields';
-import { ErrorNotice } from './ErrorNotice';
 import { RemainingTasksCard } from './RemainingTasksCard';
 import { useCompletionNote } from './useCompletionNote';
 import { useRecordEvent } from './useRecordEvent';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { useToast } from '../../components/feedback/toast-context';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { MapPanelScreen } from '../../components/maps/MapPanelScreen';
@@ -20,7 +21,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import type { EventKind, Job } from '../../services/api/generated/types.gen';
 import { buildLocationMap } from '../shared/location-map';
-import { ErrorNotice } from './ErrorNotice';
 import { ExceptionFields } from './ExceptionFields';
 import { LocationActions } from './LocationActions';
 import { LocationRationale } from './LocationRationale';

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../components/buttons/PillButton';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import type { TimedTransition } from '../../domain/back-to-back';
 import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getErrorMessage } from '../../services/api/error-message';
-import { ErrorNotice } from './ErrorNotice';
 import { PromptJobCard } from './PromptJobCard';
 import { useRecordTransition } from './useRecordTransition';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../../components/buttons/TextButton';
 import { SkeletonList } from '../../../components/feedback/SkeletonList';
@@ -40,8 +40,7 @@ export function PeopleList<Person extends { id: string }>({
   onAdd,
 }: PeopleListProps<Person>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
-  const { colors, scale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors, textScale } = useTheme();
   const listProps = useListProps(usePullToRefresh(query.refetch));
   const hasFailed = Boolean(query.error) && !query.isFetching;
   // The previous filter's rows stay while the next load, but not after that load fails.
@@ -87,7 +86,7 @@ export function PeopleList<Person extends { id: string }>({
       onEndReached={loadNextPage}
       ListHeaderComponent={
         <Row isWrapping style={styles.header}>
-          <View style={[styles.search, { flexBasis: MIN_SEARCH_WIDTH * scale * fontScale }]}>
+          <View style={[styles.search, { flexBasis: MIN_SEARCH_WIDTH * textScale }]}>
             <SearchField
               label={t(`${section}.search`)}
               value={filter.searchText}
@@ -95,7 +94,7 @@ export function PeopleList<Person extends { id: string }>({
             />
           </View>
           <SelectableChip
-            role="radio"
+            role="checkbox"
             label={t(`${section}.inactive`)}
             isSelected={isInactive}
             onPress={() => filter.setStatus(isInactive ? 'active' : 'inactive')}

@@ -1,9 +1,5 @@
 import type { Phone } from './phone';
 
-export async function fillField(phone: Phone, name: string, text: string): Promise<void> {
-  await phone.page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
 export async function openPeople(
   phone: Phone,
   section: 'Clients' | 'Workers' = 'Clients',
