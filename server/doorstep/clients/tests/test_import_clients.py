@@ -153,6 +153,10 @@ def test_dry_run_saves_nothing(run_import):
     assert not Client.objects.exists()
 
 
+def test_output_names_the_rows_that_were_read(run_import):
+    assert "Reading clients from rows 4 to 4." in run_import("Clients\n\n" + MINIMAL_CSV)
+
+
 def test_progress_is_reported(run_import):
     text = "name,address\n" + "".join(f"Client {index},7 Elm St\n" for index in range(600))
 

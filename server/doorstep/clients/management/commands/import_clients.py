@@ -34,7 +34,12 @@ class Command(BaseCommand):
             raise CommandError(f"Organisation {org_id} does not exist.")
         text = _read_text(options["file"], options["encoding"])
         try:
-            rows = validate_rows(read_rows(text, options["ignore_column"]), self._report_progress)
+            cells_by_row = read_rows(text, options["ignore_column"])
+            self.stdout.write(
+                f"Reading clients from rows {min(cells_by_row)} to {max(cells_by_row)}. "
+                "Anything above the header is ignored."
+            )
+            rows = validate_rows(cells_by_row, self._report_progress)
         except InvalidFileError as error:
             raise CommandError(_format_errors(error.messages)) from error
 
