@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { callOperation } from './stack';
 
-export interface Mail {
+interface Mail {
   subject: string;
   text: string;
   html: string;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import type { Job } from '../../src/services/api/generated/types.gen';
 import type { Account } from './accounts';
 import { createClient, createEvent, createJob, getLocalTime } from './builders';

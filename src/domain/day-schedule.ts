@@ -4,7 +4,7 @@ import { type DateRange, intersectsRange, isOpenOrInRange } from './date-range';
 import { calculateDistanceM, getConfirmedCoordinates } from './geofence';
 import { isFinalStatus } from './job-status';
 
-export type JobPhase = 'active' | 'upcoming' | 'finished';
+type JobPhase = 'active' | 'upcoming' | 'finished';
 
 /** Attendance outranks status, because a worker can be checked in to a missed or cancelled job. */
 export function getJobPhase(job: Job): JobPhase {

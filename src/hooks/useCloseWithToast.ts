@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useToast } from '../components/feedback/toast-context';
 
 /** Returns a function that confirms a write and closes the screen, unless the user has left it. */

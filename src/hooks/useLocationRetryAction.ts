@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+
 import { useToast } from '../components/feedback/toast-context';
 import type { IconComponent } from '../components/icons/Icon';
 import { useDevice } from '../device/device-context';

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+
 import { useGetWorkerQuery } from '../redux/api/workers-api';
 
 /** Returns undefined for an empty `workerId`, and until the worker has loaded. */

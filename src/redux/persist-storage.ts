@@ -2,7 +2,7 @@ import type { Storage } from 'redux-persist';
 
 import type { KeyValueStore } from '../device/encrypted-storage';
 
-export interface PersistStorage extends Storage {
+interface PersistStorage extends Storage {
   /**
    * Repeats the last write if it failed, which redux-persist does only after another state change.
    * Returns false if it fails again.

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+
 import { NoticeCard } from '../cards/NoticeCard';
 
 export function ErrorNotice({ message }: { message: string | undefined }): ReactNode {

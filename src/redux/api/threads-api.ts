@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Thread, UnreadCount } from '../../services/api/generated/types.gen';
 import { zThreadList, zUnreadCount } from '../../services/api/generated/zod.gen';
 import { buildPageRequest, type Page } from '../../services/api/pagination';

@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { IconComponent } from '../../components/icons/Icon';
 import { TimelineRow } from '../../components/list-items/TimelineRow';
 import { Typography } from '../../components/texts/Typography';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { PillButton } from '../../components/buttons/PillButton';
 import { Row } from '../../components/layout/Row';
 import { BottomSheet } from '../../components/sheets/BottomSheet';

@@ -7,6 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Chip } from '../../components/badges/Chip';
 import { Card } from '../../components/cards/Card';
 import { Icon } from '../../components/icons/Icon';

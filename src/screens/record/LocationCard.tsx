@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '../../components/cards/Card';
 import { ListRow } from '../../components/list-items/ListRow';
 import { useDevice } from '../../device/device-context';

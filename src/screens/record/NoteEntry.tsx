@@ -5,6 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Chip } from '../../components/badges/Chip';
 import { TextButton } from '../../components/buttons/TextButton';
 import { Card } from '../../components/cards/Card';

@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Icon, type IconComponent } from '../../components/icons/Icon';
 import { ListGroup } from '../../components/list-items/ListGroup';

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { NoticeCard } from '../../components/cards/NoticeCard';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
 import { SectionHeader } from '../../components/headers/SectionHeader';

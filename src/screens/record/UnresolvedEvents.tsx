@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Card } from '../../components/cards/Card';
 import { Row } from '../../components/layout/Row';
 import { Typography } from '../../components/texts/Typography';

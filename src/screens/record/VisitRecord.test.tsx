@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
+
 import {
   buildCoordinatorProfile,
   buildEvent,

@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { JobStatusChip } from '../../components/badges/JobStatusChip';
 import { PillButton } from '../../components/buttons/PillButton';
 import { TextButton } from '../../components/buttons/TextButton';

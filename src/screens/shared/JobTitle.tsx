@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Typography } from '../../components/texts/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Job } from '../../services/api/generated/types.gen';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { DeliveryStatus } from '../../components/feedback/DeliveryStatus';
 import type { Delivery } from '../../domain/outbox-projection';
 import { useAppDispatch } from '../../redux/hooks';

@@ -1,4 +1,5 @@
 import moment from 'moment';
+
 import type { DateRange } from '../../domain/date-range';
 
 /** An ISO 8601 timestamp, a `YYYY-MM-DD` local date, epoch milliseconds or a Date. */
