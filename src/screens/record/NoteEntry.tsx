@@ -16,6 +16,7 @@ import { Typography } from '../../components/texts/Typography';
 import type { ProjectedJob } from '../../domain/outbox-projection';
 import { listRecordedVisits } from '../../domain/recorded-visit';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useProfile } from '../../hooks/useProfile';
 import type { Correction, Job } from '../../services/api/generated/types.gen';
 import { isVoidingCorrection } from '../../services/corrections/correction-form';
 import type { Tone } from '../../themes/tones';
@@ -31,6 +32,7 @@ interface NoteEntryProps {
 
 export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElement {
   const { t } = useTranslation('record', { keyPrefix: 'note' });
+  const canResolve = useProfile().role === 'coordinator';
   const [isResolving, setIsResolving] = useState(false);
   const { correction, concern } = note;
   const isOpenConcern =
@@ -57,12 +59,14 @@ export function NoteEntry({ note, job, ...rowProps }: NoteEntryProps): ReactElem
       {isOpenConcern && (
         <Row isWrapping justify="space-between">
           <Chip icon={TriangleAlert} tone="danger" label={t('open')} />
-          <TextButton
-            isCompact
-            icon={Check}
-            label={t('resolve')}
-            onPress={() => setIsResolving(true)}
-          />
+          {canResolve && (
+            <TextButton
+              isCompact
+              icon={Check}
+              label={t('resolve')}
+              onPress={() => setIsResolving(true)}
+            />
+          )}
         </Row>
       )}
       {isResolving && (

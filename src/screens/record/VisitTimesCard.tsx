@@ -90,7 +90,7 @@ export function VisitTimesCard({
 
 function TimesColumn({ label, value, detail }: TimesText & { label: string }): ReactElement {
   return (
-    <View accessible>
+    <View accessible style={styles.column}>
       <Typography variant="caption" color="textSecondary">
         {label}
       </Typography>
@@ -106,4 +106,5 @@ function TimesColumn({ label, value, detail }: TimesText & { label: string }): R
 
 const styles = StyleSheet.create({
   times: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  column: { paddingEnd: spacing.xs },
 });

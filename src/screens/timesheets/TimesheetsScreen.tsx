@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +45,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
   const rows = timesheets.filter(({ worker_name }) => matchesSearch(worker_name, searchText));
 
   const exportButton = (
-    <TextButton icon={Download} label={t('export.action')} onPress={() => setIsExportOpen(true)} />
+    <TextButton label={t('export.action')} onPress={() => setIsExportOpen(true)} />
   );
   const listHeader = (
     <Column gap="md" style={styles.header}>
@@ -64,7 +63,12 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
     </Column>
   );
   const emptyList = hasTimesheets ? (
-    <EmptyState icon={SearchX} tone="neutral" title={t('noMatches')} />
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('noMatches')}
+      message={t('noMatchesMessage')}
+    />
   ) : (
     <TimesheetPlaceholder
       query={query}

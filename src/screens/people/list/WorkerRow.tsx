@@ -4,8 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/badges/Avatar';
-import { Chip } from '../../../components/badges/Chip';
 import { ListRow } from '../../../components/list-items/ListRow';
+import { IconText } from '../../../components/texts/IconText';
 import { useProfile } from '../../../hooks/useProfile';
 import type { Worker } from '../../../services/api/generated/types.gen';
 
@@ -21,8 +21,11 @@ export const WorkerRow = memo(({ worker }: { worker: Worker }): ReactElement => 
       title={isOwnAccount ? t('workers.ownName', { name }) : name}
       subtitle={t(`roles.${worker.role}.label`)}
       leading={<Avatar name={name} size="sm" />}
-      trailing={isInvited && <Chip icon={Mail} tone="info" label={t('workers.invited')} />}
       onPress={() => navigation.navigate('WorkerEditor', { workerId: worker.id })}
-    />
+    >
+      {isInvited && (
+        <IconText icon={Mail} color="info" weight="medium" text={t('workers.invited')} />
+      )}
+    </ListRow>
   );
 });
