@@ -18,7 +18,7 @@ test('new job', async ({ coordinator, worker, openPhone }) => {
   await createClient(coordinator, { name: 'Tuan Pham', address: '8 Bastings Street, Northcote' });
   await chooseTime(phone, 'End', '06:00');
   await phone.pressButton('Save job');
-  await captureWithText(phone, 'Some details above need fixing.', 'job-editor-invalid');
+  await captureWithText(phone, 'Some details need fixing.', 'job-editor-invalid');
 
   await phone.pressButton(/^Client, /);
   await captureWithText(phone, 'Tuan Pham', 'job-editor-client-picker');
