@@ -82,7 +82,7 @@ export function PillButton({
   );
 }
 
-const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ isNarrow, radii, sizes, spacing }) => ({
   container: { maxWidth: '100%', gap: spacing.sm },
   button: {
     minHeight: sizes.control,
@@ -90,9 +90,9 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: isNarrow ? spacing.md + spacing.xxs : spacing.lg + spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
   },
-  compact: { minHeight: sizes.tapTarget },
+  compact: { minHeight: sizes.tapTarget, paddingHorizontal: spacing.lg + spacing.xs },
 }));

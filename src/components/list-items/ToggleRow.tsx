@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useAnimatedTransition } from '../../themes/motion';
-import { createThemedStyles } from '../../themes/theme-context';
+import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_DIAMETER = 26;
@@ -14,7 +14,8 @@ interface ToggleRowProps extends Omit<ListRowProps, 'accessory' | 'onPress'> {
   onChange(value: boolean): void;
 }
 
-export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps): ReactElement {
+export function ToggleRow({ value, onChange, icon, ...rowProps }: ToggleRowProps): ReactElement {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const translateX = useAnimatedTransition(value ? THUMB_TRAVEL : 0);
 
@@ -22,6 +23,7 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps): Rea
     <ListRow
       titleWeight="medium"
       {...rowProps}
+      icon={isNarrow ? undefined : icon}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
+import { useDevice } from '../../device/device-context';
 import type { MapViewProps } from '../../device/map-view';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
 import { FloatingHeader } from '../headers/FloatingHeader';
@@ -30,6 +31,7 @@ export function MapPanelScreen({
   scrollRef,
   children,
 }: MapPanelScreenProps): ReactElement {
+  const { MapView } = useDevice();
   const { radii, sizes } = useTheme();
   const styles = useStyles();
   const keyboardOffset = usePanelKeyboardOffset();
@@ -50,10 +52,12 @@ export function MapPanelScreen({
         style={[styles.map, { minHeight: headerHeight + bottomInset }]}
         onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
       >
-        <MapSurface
-          {...(hasSpaceForPins ? map : removeMapContent(map))}
-          insets={{ top: headerHeight, bottom: bottomInset }}
-        />
+        {(hasSpaceForPins || MapView !== null) && (
+          <MapSurface
+            {...(hasSpaceForPins ? map : removeMapContent(map))}
+            insets={{ top: headerHeight, bottom: bottomInset }}
+          />
+        )}
         <View style={styles.mapAction}>{mapAction}</View>
       </View>
       <BottomPanel footer={footer} scrollRef={scrollRef}>

@@ -8,6 +8,7 @@ import {
   type LocationOutcome,
   requiresReason,
 } from '../../domain/location-outcome';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { LocationReader } from '../../hooks/useLocationReading';
 import { useLocationRetryAction } from '../../hooks/useLocationRetryAction';
 import type { EventKind } from '../../services/api/generated/types.gen';
@@ -29,12 +30,19 @@ export function LocationActions({
 }: LocationActionsProps): ReactElement {
   const { t } = useTranslation('visit');
   const retryAction = useLocationRetryAction(location, outcome);
+  const guardStyle = useDoubleTapGuard();
 
   if (outcome !== null && isPoorGpsOutcome(outcome)) {
     return (
       <>
         <PillButton {...retryAction} />
-        <PillButton label={t(`${kind}.confirmPoorGps`)} variant="secondary" onPress={onConfirm} />
+        <PillButton
+          label={t(`${kind}.confirmPoorGps`)}
+          variant="secondary"
+          onPress={onConfirm}
+          // A check-out arrives with its reading, so this button is shown at once.
+          style={kind === 'check_out' && guardStyle}
+        />
       </>
     );
   }

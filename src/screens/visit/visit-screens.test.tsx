@@ -75,6 +75,17 @@ describe('check-out', () => {
     expect(getEvents()).toEqual([]);
   });
 
+  it('ignores a press just after the worker returns from the signature', async () => {
+    const { getEvents } = await launchApp('09:50', [openVisit]);
+    await openCompletion();
+    await pressControl('Signature');
+
+    await pressControl('Back');
+    await pressControl('Confirm check-out');
+
+    expect(getEvents()).toEqual([]);
+  });
+
   it('refreshes a stale fix before it records', async () => {
     const { controls, getEvents } = await launchApp('09:50', [openVisit]);
     await openCompletion();
