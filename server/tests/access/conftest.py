@@ -3,12 +3,7 @@ from django.db import transaction
 
 from doorstep.accounts.tests.api_clients import create_bearer_client, create_token_pair
 from doorstep.accounts.tests.factories import CoordinatorFactory, WorkerFactory
-from tests.access.records import build_bodies, create_records
-
-
-@pytest.fixture
-def records(db):
-    return create_records()
+from tests.access.records import build_bodies
 
 
 @pytest.fixture

@@ -2,7 +2,6 @@ import pytest
 from django.db import connection, transaction
 
 from doorstep.accounts.tests.api_clients import create_api_client
-from tests.access.conftest import records  # noqa: F401
 from tests.fuzzing.api_request import create_valid_requests
 from tests.fuzzing.schema import OPERATIONS, validate_response
 
@@ -13,12 +12,12 @@ def operation(request):
 
 
 @pytest.fixture
-def valid_requests(operation, records):  # noqa: F811
+def valid_requests(operation, records):
     return create_valid_requests(operation, records)
 
 
 @pytest.fixture
-def send_and_validate(operation, records, django_capture_on_commit_callbacks):  # noqa: F811
+def send_and_validate(operation, records, django_capture_on_commit_callbacks):
     """Send a request as each role, hold the replies to the schema, and return their statuses."""
     api_clients = [create_api_client(records.worker), create_api_client(records.coordinator)]
 

@@ -1,8 +1,6 @@
 """Each `version_*` directory is a backup made by that version. Never edit or regenerate one."""
 
-import csv
 from hashlib import sha256
-from io import StringIO
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -15,6 +13,7 @@ from doorstep.accounts.tests.api_clients import create_api_client
 from doorstep.jobs.models import Job
 from doorstep.reports.export_stream import generate_csv_chunks
 from doorstep.reports.selectors import find_visits
+from doorstep.reports.tests.builders import parse_csv
 from doorstep.visits.tests.factories import build_event_payload
 
 pytestmark = pytest.mark.django_db
@@ -67,7 +66,7 @@ def test_export_is_unchanged(expected):
 
     content = b"".join(generate_csv_chunks(visits, ZoneInfo(export["time_zone"])))
 
-    rows = list(csv.DictReader(StringIO(content.decode("utf-8-sig"))))
+    rows = parse_csv(content)
     assert remove_new_fields(rows, export["rows"]) == export["rows"]
 
 
