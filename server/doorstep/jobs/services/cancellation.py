@@ -12,7 +12,7 @@ from doorstep.jobs.selectors.scope import lock_job
 from doorstep.jobs.selectors.unfinished import build_participant_filter, get_future_jobs
 from doorstep.jobs.services.changes import save_audited_job_changes
 from doorstep.jobs.validation import require_status
-from doorstep.visits.models import Visit
+from doorstep.visits.models import Attachment, Visit, VisitNote
 
 
 @transaction.atomic
@@ -50,9 +50,16 @@ def delete_job(*, coordinator: Profile, job_id: UUID) -> None:
 
 
 def delete_jobs(jobs: Sequence[Job], *, coordinator: Profile) -> None:
-    """Soft-delete the locked `jobs`."""
+    """Soft-delete the locked `jobs`. One with a note or file is cancelled, so it stays visible."""
     require_status(jobs, [JobStatus.SCHEDULED], operation="delete")
     if visit := Visit.objects.filter(job__in=jobs).first():
         raise InvalidTransitionError(f"Cannot delete job {visit.job_id}: it has a recorded visit.")
+    recorded_job_ids = {
+        *VisitNote.objects.filter(job__in=jobs).values_list("job_id", flat=True),
+        *Attachment.objects.filter(job__in=jobs).values_list("job_id", flat=True),
+    }
+    recorded_jobs = [job for job in jobs if job.id in recorded_job_ids]
+    cancel_jobs(recorded_jobs, coordinator=coordinator, cancellation_reason="")
+    empty_jobs = [job for job in jobs if job.id not in recorded_job_ids]
     new_values = {"deleted_at": timezone.now()}
-    save_audited_job_changes(jobs, new_values, author=coordinator, action=AuditAction.DELETED)
+    save_audited_job_changes(empty_jobs, new_values, author=coordinator, action=AuditAction.DELETED)

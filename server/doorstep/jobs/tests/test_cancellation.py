@@ -1,7 +1,7 @@
 import pytest
 
 from doorstep.jobs.tests.helpers import update_row
-from doorstep.visits.tests.factories import VisitEventFactory
+from doorstep.visits.tests.factories import AttachmentFactory, VisitEventFactory, VisitNoteFactory
 from tests.responses import get_error, get_invalid_fields
 
 CANCELLATION = {"cancellation_reason": "In hospital"}
@@ -54,3 +54,12 @@ def test_scheduled_job_with_an_event_cannot_be_deleted(coordinator_api_client, j
     response = coordinator_api_client.delete(f"/jobs/{job.id}")
 
     assert get_error(response) == (409, "invalid_transition")
+
+
+@pytest.mark.parametrize("record_factory", [VisitNoteFactory, AttachmentFactory])
+def test_deleting_a_job_with_a_record_cancels_it(coordinator_api_client, job, record_factory):
+    record_factory(job=job)
+
+    coordinator_api_client.delete(f"/jobs/{job.id}")
+
+    assert coordinator_api_client.get(f"/jobs/{job.id}").data["status"] == "cancelled"

@@ -23,6 +23,7 @@ export function JobRemovalActions({ job, onRemoved }: JobRemovalActionsProps): R
   const [cancellationStep, setCancellationStep] = useState<CancellationStep>(null);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
   const [deleteJob, deletion] = useDeleteJobMutation();
+  const hasRecords = job.notes.length > 0 || job.attachments.length > 0;
 
   function closeDeleteSheet(): void {
     setIsDeleteSheetVisible(false);
@@ -46,12 +47,14 @@ export function JobRemovalActions({ job, onRemoved }: JobRemovalActionsProps): R
           titleColor="danger"
           onPress={() => setCancellationStep(job.series_id ? 'scope' : 'job')}
         />
-        <ListRow
-          icon={Trash}
-          title={t('deletion.action')}
-          titleColor="danger"
-          onPress={() => setIsDeleteSheetVisible(true)}
-        />
+        {!hasRecords && (
+          <ListRow
+            icon={Trash}
+            title={t('deletion.action')}
+            titleColor="danger"
+            onPress={() => setIsDeleteSheetVisible(true)}
+          />
+        )}
       </ListGroup>
       <CancelJobSheets
         job={job}
