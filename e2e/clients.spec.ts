@@ -125,7 +125,7 @@ test('an archived client is found by the filter and restored', async ({
   const phone = await openPhone(coordinator);
   await openPeople(phone);
 
-  await phone.page.getByRole('radio', { name: 'Archived' }).click();
+  await phone.page.getByRole('checkbox', { name: 'Archived' }).click();
   await phone.pressButton(/Margaret Hale/);
   await phone.pressButton('Restore');
 

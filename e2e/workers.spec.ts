@@ -75,7 +75,7 @@ test('a re-enabled worker can sign in again', async ({ coordinator, worker, open
   await coordinator.api.patch(`/workers/${worker.id}`, { active: false });
   const phone = await openPhone(coordinator);
   await openPeople(phone, 'Workers');
-  await phone.page.getByRole('radio', { name: 'Disabled' }).click();
+  await phone.page.getByRole('checkbox', { name: 'Disabled' }).click();
   await phone.pressButton(/Maya Okafor/);
 
   await phone.pressButton('Re-enable');

@@ -79,7 +79,7 @@ test('workers', async ({ demo, openPhone }) => {
   await captureState(phone, 'worker-editor-invited');
   await phone.pressButton('Back');
 
-  await page.getByRole('radio', { name: 'Disabled' }).click();
+  await page.getByRole('checkbox', { name: 'Disabled' }).click();
   await phone.pressButton(/Owen Pryce/);
   await expect(page.getByText('This account is disabled')).toBeVisible();
   await captureState(phone, 'worker-editor-disabled');
@@ -119,6 +119,6 @@ test('archiving and disabling', async ({ coordinator, worker, openPhone }) => {
 
   await phone.pressButton('Back');
   await phone.stallRequests('/clients');
-  await page.getByRole('radio', { name: 'Archived' }).click();
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
   await captureState(phone, 'clients-loading');
 });
