@@ -109,6 +109,7 @@ export function PeopleList<Person extends { id: string }>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  search: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would zero the basis, and the chip would never wrap.
+  search: { flexGrow: 1, maxWidth: '100%' },
   spinner: { padding: spacing.lg },
 });
