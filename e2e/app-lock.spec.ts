@@ -70,3 +70,22 @@ test('a phone with no screen lock opens by password and keeps its outbox', async
 
   await expect(phone.page.getByRole('button', { name: /1 update/ })).toBeVisible();
 });
+
+test('unlocking by password revokes the previous session and stays live', async ({
+  coordinator,
+  worker,
+  openPhone,
+}) => {
+  const phone = await openPhone(worker, { state: { unlockResult: 'unavailable' } });
+  await phone.restartApp();
+  await phone.pressButton('Use my password');
+  await fillField(phone, 'Password', worker.password);
+
+  const logoutResponse = phone.page.waitForResponse('**/auth/logout');
+  await phone.pressButton('Unlock');
+
+  const previousToken = (await logoutResponse).request().postDataJSON();
+  await expect(worker.api.post('/auth/refresh', previousToken)).rejects.toThrow('401');
+  await createJob(coordinator, { worker });
+  await expectText(phone, 'Margaret Hale');
+});

@@ -59,9 +59,8 @@ export function signInWithTokens(tokens: TokenPair): AppThunk<Promise<void>> {
       { path: '/me', schema: zProfile },
       { accessToken: tokens.access },
     );
-    const session = sessions.findSession();
-    if (session?.userId === profile.id) {
-      session.api.setTokens(tokens);
+    if (sessions.findSession()?.userId === profile.id) {
+      await sessions.replaceTokens(tokens);
       return;
     }
     dispatch(signOut());

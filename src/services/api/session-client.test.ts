@@ -20,7 +20,7 @@ function createTestClient() {
       onReachabilityChange: jest.fn(),
     }),
     tokens: server.issueTokens(WORKER_ID),
-    onTokensChange: jest.fn(),
+    persistTokens: jest.fn(),
     onAccessLoss,
   });
   const fetchProfile = () => client.sendRequest({ path: '/me', schema: zProfile });

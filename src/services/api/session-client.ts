@@ -11,7 +11,8 @@ export type AccessLossReason = 'session_expired' | 'access_denied';
 
 export interface SessionClient extends ApiClient {
   getTokens(): TokenPair;
-  setTokens(tokens: TokenPair): void;
+  /** Takes effect at once. Resolves to whether `tokens` were persisted, and never rejects. */
+  setTokens(tokens: TokenPair): Promise<boolean>;
   /** Concurrent calls share one request. Does nothing once `rejectedToken` has been replaced. */
   refreshAccessToken(rejectedToken: string): Promise<void>;
   /** Rejects the requests in flight, and all later ones, with code `cancelled`. */
@@ -25,7 +26,7 @@ export interface SessionClient extends ApiClient {
 export function createSessionClient(options: {
   httpClient: HttpClient;
   tokens: TokenPair;
-  onTokensChange(tokens: TokenPair): void;
+  persistTokens(tokens: TokenPair): Promise<boolean>;
   onAccessLoss(reason: AccessLossReason): void;
 }): SessionClient {
   const abortController = new AbortController();
@@ -33,9 +34,9 @@ export function createSessionClient(options: {
   let pendingRefresh: Promise<void> | null = null;
   let accessTokenRequestedAtMs = 0;
 
-  function setTokens(newTokens: TokenPair): void {
+  function setTokens(newTokens: TokenPair): Promise<boolean> {
     tokens = newTokens;
-    options.onTokensChange(tokens);
+    return options.persistTokens(tokens);
   }
 
   async function sendAttempt<Result>(request: ApiRequest<Result>): Promise<Result> {

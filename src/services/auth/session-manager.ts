@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Device } from '../../device/device';
 import { createAppError } from '../api/app-error';
+import type { TokenPair } from '../api/generated/types.gen';
 import type { HttpClient } from '../api/http-client';
 import type { Transport } from '../api/transport';
 import { openUserStores, type UserStores } from '../storage/user-stores';
@@ -17,6 +18,8 @@ export interface SessionManager {
   restoreSession(): Promise<void>;
   /** Precondition: no session is open. */
   startSession(credentials: Credentials): Promise<void>;
+  /** Gives the open session the tokens of a new sign-in, and revokes its previous ones. */
+  replaceTokens(tokens: TokenPair): Promise<void>;
   /** Clears the tokens, the cache and all notifications. Keeps the outbox and the drafts. */
   endSession(): void;
 }
@@ -35,6 +38,23 @@ export function createSessionManager(options: {
     device.crashReporter.reportError(error);
   }
 
+  function getSession(): Session {
+    if (session === null) {
+      throw createAppError('cancelled', 'No user is signed in.');
+    }
+    return session;
+  }
+
+  async function persistCredentials(credentials: Credentials): Promise<boolean> {
+    try {
+      await credentialStore.writeCredentials(credentials);
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    }
+  }
+
   function openSession({ userId, tokens }: Credentials, stores: UserStores): void {
     // Two sign-ins can overlap, and an outbox file must have one writer.
     session?.close();
@@ -46,27 +66,20 @@ export function createSessionManager(options: {
       httpClient,
       transport,
       listeners,
-      onTokensChange: newTokens =>
-        credentialStore.writeCredentials({ userId, tokens: newTokens }).catch(reportError),
+      persistTokens: newTokens => persistCredentials({ userId, tokens: newTokens }),
     });
   }
 
   function revokeRefreshToken(refresh: string): void {
     httpClient
       .sendRequest({ method: 'POST', path: '/auth/logout', body: { refresh }, schema: z.unknown() })
-      // Signing out works offline: the only copy of the token is deleted either way.
+      // Best effort: the only copy of the token is deleted either way.
       .catch(() => undefined);
   }
 
   return {
     findSession: () => session,
-
-    getSession() {
-      if (session === null) {
-        throw createAppError('cancelled', 'No user is signed in.');
-      }
-      return session;
-    },
+    getSession,
 
     async restoreSession() {
       const credentials = await credentialStore.readCredentials();
@@ -79,6 +92,16 @@ export function createSessionManager(options: {
       const stores = await openUserStores(device.encryptedStorage, credentials.userId);
       await credentialStore.writeCredentials(credentials);
       openSession(credentials, stores);
+    },
+
+    async replaceTokens(tokens) {
+      const { api } = getSession();
+      const previousTokens = api.getTokens();
+      const isPersisted = await api.setTokens(tokens);
+      // After a failed keychain write, the next launch restores `previousTokens`.
+      if (isPersisted) {
+        revokeRefreshToken(previousTokens.refresh);
+      }
     },
 
     endSession() {

@@ -44,13 +44,13 @@ export function createSession(options: {
   httpClient: HttpClient;
   transport: Transport;
   listeners: SessionListeners;
-  onTokensChange(tokens: TokenPair): void;
+  persistTokens(tokens: TokenPair): Promise<boolean>;
 }): Session {
   const { userId, tokens, stores, apiUrl, httpClient, transport, listeners } = options;
   const api = createSessionClient({
     httpClient,
     tokens,
-    onTokensChange: options.onTokensChange,
+    persistTokens: options.persistTokens,
     onAccessLoss: listeners.onAccessLoss,
   });
   const outbox = createOutbox({ api, storage: openOutboxStorage(stores), listeners });
