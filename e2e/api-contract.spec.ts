@@ -152,6 +152,22 @@ for (const implementation of ['fake', 'real'] as const) {
       expect((await listPending()).results).toEqual([]);
     });
 
+    test('counts a query as answered after a later note', async ({ coordinator, worker }) => {
+      const event = buildEventFields(await createJob(coordinator, worker), 'check_in', -37.78);
+      const note = { job_id: event.job_id, body: 'At the chemist.' };
+      const data = { review: 'queried', review_comment: 'Where were you?' };
+      const fetchCounts = () =>
+        parseResponse(coordinator.http.get('/exceptions/counts'), 200, schemas.zExceptionCounts);
+
+      await postRecord(worker, '/events', event);
+      await postRecord(worker, '/notes', note);
+      await coordinator.http.post(`/events/${event.id}/review`, { data });
+      expect(await fetchCounts()).toEqual({ pending: 0, queried: 1, answered: 0 });
+
+      await postRecord(worker, '/notes', note);
+      expect(await fetchCounts()).toEqual({ pending: 0, queried: 1, answered: 1 });
+    });
+
     test('stores a repeated message once', async ({ coordinator, worker }) => {
       const data = {
         client_msg_id: randomUUID(),

@@ -29,7 +29,11 @@ test('a flagged check-in is queried, answered and accepted', async ({
     results: [{ body: 'Where did you meet Margaret?', job_id: job.id }],
   });
 
+  await openTab(phone, 'Pending');
+  await expect(page.getByRole('tab', { name: 'Review', exact: true })).toBeVisible();
   await createNote(worker, job, 'At the pharmacy.');
+  await expect(page.getByRole('tab', { name: 'Review, 1' })).toBeVisible();
+  await phone.pressButton(/1 query has a reply/);
   await phone.pressButton(/At the pharmacy/);
   await phone.pressButton('Accept with a comment');
   await page.getByLabel('Comment', { exact: true }).fill('Margaret confirmed it.');

@@ -3770,7 +3770,11 @@ components:
           type: integer
         queried:
           type: integer
+        answered:
+          type: integer
+          description: The `queried` events with a `latest_reply`.
       required:
+      - answered
       - pending
       - queried
     ExceptionReason:

@@ -16,6 +16,8 @@ export interface Organisation {
   readMessageIds: Set<string>;
   /** Ids of the stored events, task results and notes, by which a replay is detected. */
   visitRecordIds: Set<string>;
+  /** By event id, the number of notes that its job had when the event was last queried. */
+  noteCountsAtQuery: Map<string, number>;
 }
 
 export interface Account {

@@ -43,6 +43,7 @@ export function createOrganisationAccounts(logins: Login[]): Account[] {
     messages: [],
     readMessageIds: new Set(),
     visitRecordIds: new Set(),
+    noteCountsAtQuery: new Map(),
   };
   return logins.map(({ email, password, role, display_name }) => {
     const profile = buildProfile({

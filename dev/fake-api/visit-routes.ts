@@ -1,5 +1,11 @@
+import { listQueriedEvents } from '../../src/domain/job-detail';
 import type { VisitItem } from '../../src/domain/outbox-item';
-import type { FlaggedEvent, Job } from '../../src/services/api/generated/types.gen';
+import type {
+  FlaggedEvent,
+  Job,
+  QueryReply,
+  VisitEvent,
+} from '../../src/services/api/generated/types.gen';
 import {
   zEventReviewRequest,
   zEventWriteRequest,
@@ -7,6 +13,7 @@ import {
   zTaskResultWriteRequest,
 } from '../../src/services/api/generated/zod.gen';
 import { applyVisitRecord } from '../testing/job-updates';
+import { buildExceptionCounts } from '../testing/review-builders';
 import { listVisibleJobs, saveJob } from './jobs';
 import { buildPage, getRow, matchesFilter, type RouteContext, type Routes } from './route';
 
@@ -39,16 +46,24 @@ function storeVisitRecord(
   return saveJob(context, applyVisitRecord(job, table, payload, context.profile));
 }
 
+function findLatestReply(event: VisitEvent, notesSinceQuery: Job['notes']): QueryReply | null {
+  const note = notesSinceQuery.filter(({ author_id }) => author_id === event.worker_id).at(-1);
+  return note ? { body: note.body, occurred_at: note.occurred_at } : null;
+}
+
 function listFlaggedEvents({ organisation }: RouteContext, review?: string): FlaggedEvent[] {
   return organisation.jobs
-    .flatMap(({ events, client, scheduled_start, scheduled_end }) =>
+    .flatMap(({ events, notes, client, scheduled_start, scheduled_end }) =>
       events.map(event => ({
         ...event,
         client_id: client.id,
         client_name: client.name,
         scheduled_start,
         scheduled_end,
-        latest_reply: null,
+        latest_reply: findLatestReply(
+          event,
+          notes.slice(organisation.noteCountsAtQuery.get(event.id) ?? notes.length),
+        ),
       })),
     )
     .filter(event => event.review !== 'none' && matchesFilter(event.review, review))
@@ -68,21 +83,26 @@ export const visitRoutes: Routes = {
     const { job_id } = getRow(tasks, fields.task_id);
     return storeVisitRecord(context, 'task_results', { ...fields, job_id });
   },
-  'post /notes': context =>
-    storeVisitRecord(context, 'notes', zNoteWriteRequest.parse(context.body)),
+  'post /notes': context => {
+    const job = storeVisitRecord(context, 'notes', zNoteWriteRequest.parse(context.body));
+    for (const event of listQueriedEvents(job, context.profile.id)) {
+      context.publishChange('exception', event.id);
+    }
+    return job;
+  },
 };
 
 export const coordinatorVisitRoutes: Routes = {
   'get /exceptions': context => buildPage(listFlaggedEvents(context, context.query.review)),
-  'get /exceptions/counts': context => ({
-    pending: listFlaggedEvents(context, 'pending').length,
-    queried: listFlaggedEvents(context, 'queried').length,
-  }),
+  'get /exceptions/counts': context => buildExceptionCounts(listFlaggedEvents(context)),
   'post /events/:id/review': context => {
     const changes = zEventReviewRequest.parse(context.body);
     const event = getRow(listFlaggedEvents(context), context.id);
     const job = getRow(context.organisation.jobs, event.job_id);
     Object.assign(getRow(job.events, event.id), changes);
+    if (changes.review === 'queried') {
+      context.organisation.noteCountsAtQuery.set(event.id, job.notes.length);
+    }
     saveJob(context, job);
     context.publishChange('exception', event.id);
     return { ...event, ...changes };

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type {
+  ExceptionCounts,
   FlaggedEvent,
   OpenConcern,
   SeriesConflict,
@@ -24,6 +25,23 @@ export function buildFlaggedEvent(overrides: Partial<FlaggedEvent> = {}): Flagge
     scheduled_end: getTimeFromNow(60),
     latest_reply: null,
     ...overrides,
+  };
+}
+
+export function buildAnsweredEvent(): FlaggedEvent {
+  return buildFlaggedEvent({
+    review: 'queried',
+    review_comment: 'Where were you?',
+    latest_reply: { body: 'At the chemist.', occurred_at: getTimeFromNow(0) },
+  });
+}
+
+export function buildExceptionCounts(events: FlaggedEvent[]): ExceptionCounts {
+  const queriedEvents = events.filter(event => event.review === 'queried');
+  return {
+    pending: events.filter(event => event.review === 'pending').length,
+    queried: queriedEvents.length,
+    answered: queriedEvents.filter(event => event.latest_reply !== null).length,
   };
 }
 

@@ -78,6 +78,9 @@ test('exceptions with long names', async ({ organisation, coordinator, openPhone
   await createNote(worker, job, 'Yes, the one with the green gate.');
   const phone = await openPhone(coordinator);
   await openTab(phone, 'Review');
+  await expect(phone.page.getByText('1 query has a reply')).toBeVisible();
+  await captureState(phone, 'exceptions-replies');
+
   await openTab(phone, 'Queried');
   await expect(phone.page.getByText(/Use this location/)).toBeVisible();
   await captureState(phone, 'exceptions-queried');

@@ -40,7 +40,7 @@ export function CoordinatorTabs(): ReactElement {
         options={{
           title: t('tabs.exceptions'),
           tabBarIcon: createTabIcon(Flag),
-          tabBarBadge: exceptionCounts?.pending,
+          tabBarBadge: exceptionCounts && exceptionCounts.pending + exceptionCounts.answered,
         }}
       />
       <Tab.Screen

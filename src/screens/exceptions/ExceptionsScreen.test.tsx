@@ -4,7 +4,11 @@ import { buildCoordinatorProfile } from '../../../dev/testing/api-builders';
 import { pressControl } from '../../../dev/testing/press-control';
 import { renderApp } from '../../../dev/testing/render-app';
 import { flushUpdates } from '../../../dev/testing/render-with-store';
-import { buildFlaggedEvent } from '../../../dev/testing/review-builders';
+import {
+  buildAnsweredEvent,
+  buildExceptionCounts,
+  buildFlaggedEvent,
+} from '../../../dev/testing/review-builders';
 import {
   buildErrorResponse,
   buildPageResponse,
@@ -20,17 +24,20 @@ const STORE_NOTIFICATION_DELAY_MS = 20;
 
 async function renderExceptions(events: FlaggedEvent[]) {
   const server = createTestServer();
-  server.setHandler('GET /exceptions', () => buildPageResponse(events));
+  let currentEvents = events;
+  server.setHandler('GET /exceptions', ({ query }) =>
+    buildPageResponse(currentEvents.filter(event => event.review === query.review)),
+  );
   server.setHandler('GET /exceptions/counts', () => ({
     status: 200,
-    body: { pending: events.length, queried: 0 },
+    body: buildExceptionCounts(currentEvents),
   }));
   await renderApp({ profile: buildCoordinatorProfile(), server });
   await pressControl(`Review, ${events.length}`, 'tab');
   await screen.findByText('Select');
 
   async function publishEvents(newEvents: FlaggedEvent[]) {
-    server.setHandler('GET /exceptions', () => buildPageResponse(newEvents));
+    currentEvents = newEvents;
     await flushUpdates(() => server.publishChange('exception', []));
     await flushUpdates(() => jest.advanceTimersByTime(STORE_NOTIFICATION_DELAY_MS));
   }
@@ -65,6 +72,39 @@ it.each(['GET /exceptions', 'GET /exceptions/counts'])(
     });
   },
 );
+
+it('adds an answered query to the badge when a frame arrives', async () => {
+  const pendingEvent = buildFlaggedEvent();
+  const { publishEvents } = await renderExceptions([pendingEvent]);
+
+  await publishEvents([
+    pendingEvent,
+    buildAnsweredEvent(),
+    buildFlaggedEvent({ review: 'queried' }),
+  ]);
+
+  expect(await screen.findByRole('tab', { name: 'Review, 2' })).toBeOnTheScreen();
+});
+
+it('shows no replies notice for an unanswered query', async () => {
+  const { publishEvents } = await renderExceptions([buildFlaggedEvent()]);
+
+  await publishEvents([buildFlaggedEvent({ review: 'queried' })]);
+  await screen.findByRole('tab', { name: 'Queried 1' });
+
+  expect(screen.queryByText(/under Queried/)).toBeNull();
+});
+
+it('opens the queried events of all dates from the replies notice', async () => {
+  await renderExceptions([buildFlaggedEvent(), buildAnsweredEvent()]);
+  await pressControl('Any date');
+  await pressControl('Yesterday', 'radio');
+
+  await pressControl(/1 query has a reply/);
+
+  expect(await screen.findByText('At the chemist.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Any date' })).toBeOnTheScreen();
+});
 
 it('shows no pending event while the accepted events load', async () => {
   const { server } = await renderExceptions([buildFlaggedEvent()]);

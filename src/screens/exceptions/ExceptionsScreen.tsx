@@ -26,6 +26,7 @@ import { DateFilterButton } from './DateFilterButton';
 import { ExceptionCard } from './ExceptionCard';
 import { ExceptionSheet } from './ExceptionSheet';
 import { NoExceptions } from './NoExceptions';
+import { RepliesNotice } from './RepliesNotice';
 import { ReviewSegments } from './ReviewSegments';
 import { SelectionControls } from './SelectionControls';
 import type { OpenExceptionSheet } from './sheet-props';
@@ -53,6 +54,11 @@ export function ExceptionsScreen(): ReactElement {
   function changeReview(newReview: ReviewStatus): void {
     selection.endSelection();
     setReview(newReview);
+  }
+
+  function showReplies(): void {
+    changeReview('queried');
+    setDateFilter(ANY_DATE);
   }
 
   function finishBulkAcceptance(newSkippedIds: string[]): void {
@@ -105,6 +111,7 @@ export function ExceptionsScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="xs" style={styles.listHeader}>
             <ReviewSegments value={review} range={range} onChange={changeReview} />
+            {review !== 'queried' && <RepliesNotice onPress={showReplies} />}
             {query.isError && events.length > 0 && <RetryNotice title={t('refreshFailed')} />}
             <Row isWrapping justify="space-between">
               <DateFilterButton value={dateFilter} today={today} onChange={setDateFilter} />

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, F, Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from doorstep.accounts.models import Profile
 from doorstep.audit.models import AuditAction, AuditEntry
@@ -56,10 +56,13 @@ def count_exceptions(coordinator: Profile, query: Mapping[str, Any]) -> dict[str
     events = VisitEvent.objects.filter(
         build_event_time_filter(query), org_id=coordinator.org_id, review__in=UNRESOLVED_REVIEWS
     )
-    return events.aggregate(
-        pending=Count("id", filter=Q(review=Review.PENDING)),
-        queried=Count("id", filter=Q(review=Review.QUERIED)),
-    )
+    queried_rows = events.filter(review=Review.QUERIED).values("id", "job_id", "worker_id")
+    queried_events = build_flagged_events([dict(row) for row in queried_rows])
+    return {
+        "pending": events.filter(review=Review.PENDING).count(),
+        "queried": len(queried_events),
+        "answered": sum(event["latest_reply"] is not None for event in queried_events),
+    }
 
 
 def _get_query_times(job_ids: Sequence[UUID]) -> dict[UUID, datetime]:

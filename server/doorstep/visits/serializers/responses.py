@@ -101,6 +101,7 @@ class FlaggedEventSerializer(VisitEventSerializer):
 class ExceptionCountsSerializer(serializers.Serializer[Any]):
     pending = serializers.IntegerField()
     queried = serializers.IntegerField()
+    answered = serializers.IntegerField(help_text="The `queried` events with a `latest_reply`.")
 
 
 class AcceptanceResultSerializer(serializers.Serializer[Any]):

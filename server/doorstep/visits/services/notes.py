@@ -35,19 +35,19 @@ def record_note(
     concern: str | None = None,
 ) -> WriteResult:
     job = lock_job_for_visit_write(job_id=job_id, sender=sender, allow_coordinator=True)
+    # Both topics are published for a replay too, in case the first request's frames were lost.
     if concern:
-        # Published for a replay too, in case the first request's frame was lost.
         publish_change(topic="concern", ids=[id], org_id=job.org_id)
-    if replay := find_replay(VisitNote.objects, record_id=id, sender=sender):
-        return replay
-
-    result = _save_note(job, sender, id=id, body=body, occurred_at=occurred_at, concern=concern)
-    _publish_handover_change(job)
     # The note is the `latest_reply` of the sender's queried events.
     queried_events = job.events.filter(worker=sender, review=Review.QUERIED)
     publish_change(
         topic="exception", ids=queried_events.values_list("id", flat=True), org_id=job.org_id
     )
+    if replay := find_replay(VisitNote.objects, record_id=id, sender=sender):
+        return replay
+
+    result = _save_note(job, sender, id=id, body=body, occurred_at=occurred_at, concern=concern)
+    _publish_handover_change(job)
     return result
 
 

@@ -49,7 +49,52 @@ def test_counts_cover_the_organisations_unresolved_events(coordinator_api_client
         VisitEventFactory(job=job, review=review)
     VisitEventFactory(review="pending")
 
-    assert coordinator_api_client.get("/exceptions/counts").data == {"pending": 2, "queried": 1}
+    response = coordinator_api_client.get("/exceptions/counts")
+
+    assert response.data == {"pending": 2, "queried": 1, "answered": 0}
+
+
+@pytest.mark.parametrize(
+    ("action_names", "expected_count"),
+    [
+        (["query"], 0),
+        (["query", "worker_note"], 1),
+        (["query", "worker_note", "worker_note"], 1),
+        (["worker_note", "query"], 0),
+        (["query", "coordinator_note"], 0),
+        (["query", "worker_note", "second_query"], 0),
+        (["query", "worker_note", "accept"], 0),
+    ],
+)
+def test_answered_counts_queried_events_with_a_reply(
+    post_review, worker_api_client, coordinator_api_client, job, event, action_names, expected_count
+):
+    actions = {
+        "query": lambda: post_review(event, "queried", "Where were you?"),
+        "second_query": lambda: post_review(event, "queried", "Which shop?"),
+        "accept": lambda: post_review(event),
+        "worker_note": lambda: worker_api_client.post("/notes", build_note_payload(job)),
+        "coordinator_note": lambda: coordinator_api_client.post("/notes", build_note_payload(job)),
+    }
+    for action_name in action_names:
+        assert actions[action_name]().status_code in (200, 201)
+
+    assert coordinator_api_client.get("/exceptions/counts").data["answered"] == expected_count
+
+
+@pytest.mark.parametrize("is_replay", [False, True])
+def test_reply_is_published_to_coordinators(
+    post_review, worker_api_client, job, event, coordinator, capture_frames, is_replay
+):
+    post_review(event, "queried", "Where were you?")
+    payload = build_note_payload(job)
+    if is_replay:
+        worker_api_client.post("/notes", payload)
+
+    with capture_frames(coordinator) as frames:
+        worker_api_client.post("/notes", payload)
+
+    assert {"type": "exception.changed", "ids": [str(event.id)]} in frames
 
 
 def test_counts_can_be_limited_to_a_range(coordinator_api_client, job, event):
@@ -58,7 +103,7 @@ def test_counts_can_be_limited_to_a_range(coordinator_api_client, job, event):
 
     response = coordinator_api_client.get("/exceptions/counts", query)
 
-    assert response.data == {"pending": 1, "queried": 0}
+    assert response.data == {"pending": 1, "queried": 0, "answered": 0}
 
 
 def test_flagged_event_is_published_to_coordinators(post_event, job, coordinator, capture_frames):
