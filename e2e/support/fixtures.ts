@@ -14,6 +14,9 @@ import { exposeStore } from './expose-store';
 import { Phone } from './phone';
 import { getStack } from './stack';
 
+// The app reports a failed cache write, and one can fall due while a test has the storage full.
+const CACHE_WRITE_FAILURE = /"persist:cache".*isStorageFull is true/;
+
 interface PhoneOptions {
   state?: Partial<FakeDeviceState>;
   /** The phone's clock at launch. It runs at normal speed from there. */
@@ -76,7 +79,9 @@ export const test = base.extend<Fixtures>({
       return phone;
     });
     await Promise.all(phones.map(phone => phone.page.context().close()));
-    const pageErrors = phones.flatMap(phone => phone.takePageErrors());
+    const pageErrors = phones
+      .flatMap(phone => phone.takePageErrors())
+      .filter(error => !CACHE_WRITE_FAILURE.test(error.message));
     expect(
       pageErrors.map(error => error.stack || error.message),
       'page errors',
