@@ -2,6 +2,7 @@ const DISMISSAL_DURATION_MS = 450;
 
 /** Each entry schedules the presentation of one modal. The first is presented or about to be. */
 const queue: (() => void)[] = [];
+const dismissalListeners = new Set<() => void>();
 let lastDismissalTimeMs = Number.NEGATIVE_INFINITY;
 
 /**
@@ -34,9 +35,16 @@ export function enqueueModal(presentModal: () => void): () => void {
     queue.splice(index, 1);
     if (index === 0) {
       lastDismissalTimeMs = Date.now();
+      dismissalListeners.forEach(listener => listener());
       queue[0]?.();
     }
   };
+}
+
+/** Calls `listener` whenever a modal starts to close. Returns a function that unsubscribes. */
+export function subscribeToModalDismissal(listener: () => void): () => void {
+  dismissalListeners.add(listener);
+  return () => dismissalListeners.delete(listener);
 }
 
 /** Resolves once no modal is on screen, so that a system sheet can be presented. */

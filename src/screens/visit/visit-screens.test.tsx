@@ -86,6 +86,22 @@ describe('check-out', () => {
     expect(getEvents()).toEqual([]);
   });
 
+  it.each([
+    ['ignores a press just after', 0, false],
+    ['accepts a press one second after', 1000, true],
+  ])('%s a sheet closes', async (_name, delayMs, isAccepted) => {
+    await launchApp('09:50', [{ ...openVisit, tasks: [buildTask()] }]);
+    await openCompletion();
+    await pressControl('Confirm check-out');
+
+    await pressControl('Back to tasks');
+    await advanceClock(delayMs);
+    await pressControl('Confirm check-out');
+    await advanceClock(1000);
+
+    expect(screen.queryByText("1 task isn't marked") !== null).toBe(isAccepted);
+  });
+
   it('refreshes a stale fix before it records', async () => {
     const { controls, getEvents } = await launchApp('09:50', [openVisit]);
     await openCompletion();
