@@ -35,6 +35,29 @@ test('a note on a finished visit keeps its draft across a restart', async ({
   await expect(phone.page.getByRole('button', { name: 'Add a note' })).toBeVisible();
 });
 
+test('the draft of a deleted job is sent from the Sync screen', async ({
+  coordinator,
+  worker,
+  openPhone,
+}) => {
+  const job = await createJob(coordinator, { worker });
+  const phone = await openPhone(worker);
+  await openJobDetail(phone, job);
+  await phone.pressButton('Add a note');
+  await getNoteField(phone).fill('The gate is locked.');
+  await coordinator.api.delete(`/jobs/${job.id}`);
+
+  await phone.restartApp();
+  await phone.pressButton('Settings');
+  await phone.pressButton('Sync 1 draft not sent yet');
+  await expectText(phone, 'This job is no longer on your phone');
+  await phone.pressButton('Open draft');
+  await phone.pressButton('Save note');
+
+  await expectText(phone, 'Everything is sent');
+  await expectNotes(coordinator, job, [{ body: 'The gate is locked.' }]);
+});
+
 test('a refused note shows Not sent, lets a later check-in through and is sent by Retry', async ({
   coordinator,
   worker,

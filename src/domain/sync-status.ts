@@ -1,15 +1,16 @@
 import type { OutboxItem } from './outbox-item';
 
 export interface SyncStatus {
-  kind: OutboxItem['status'] | 'unreadable' | 'sent';
-  /** The number of items whose status is `kind`. */
+  kind: OutboxItem['status'] | 'unreadable' | 'draft' | 'sent';
+  /** The number of items whose status is `kind`, or of note drafts for 'draft'. */
   count: number;
 }
 
-/** Summarises the outbox by its most urgent content. */
+/** Summarises the outbox and the note drafts by their most urgent content. */
 export function getSyncStatus(
   items: readonly OutboxItem[],
   hasUnreadableData: boolean,
+  draftCount: number,
 ): SyncStatus {
   const rejectedCount = items.filter(item => item.status === 'rejected').length;
   if (rejectedCount > 0) {
@@ -18,5 +19,8 @@ export function getSyncStatus(
   if (items.length > 0) {
     return { kind: 'pending', count: items.length };
   }
-  return { kind: hasUnreadableData ? 'unreadable' : 'sent', count: 0 };
+  if (hasUnreadableData) {
+    return { kind: 'unreadable', count: 0 };
+  }
+  return { kind: draftCount > 0 ? 'draft' : 'sent', count: draftCount };
 }

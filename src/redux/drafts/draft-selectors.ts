@@ -5,14 +5,18 @@ import {
   getCompletionDraftKey,
   hasDraftInput,
 } from '../../domain/completion-draft';
-import { getNoteDraftKey, noteDraftSchema } from '../../domain/note-draft';
+import { getNoteDraftKey, type NoteDraft, noteDraftSchema } from '../../domain/note-draft';
 import { parseJson } from '../../services/storage/parse-json';
 import type { RootState } from '../root-state';
 
-export interface JobDraft {
+export interface JobNoteDraft extends NoteDraft {
+  kind: 'note';
+  key: string;
   jobId: string;
-  kind: 'completion' | 'note';
+  isNoAnswerReport: boolean;
 }
+
+export type JobDraft = JobNoteDraft | { kind: 'completion'; key: string; jobId: string };
 
 /** The completion and note drafts that hold input. */
 export const selectJobDrafts = createSelector([(state: RootState) => state.drafts], drafts =>
@@ -20,11 +24,17 @@ export const selectJobDrafts = createSelector([(state: RootState) => state.draft
     const jobId = key.slice(key.indexOf(':') + 1);
     if (key === getCompletionDraftKey(jobId)) {
       const draft = parseJson(json, completionDraftSchema);
-      return draft && hasDraftInput(draft) ? [{ jobId, kind: 'completion' }] : [];
+      return draft && hasDraftInput(draft) ? [{ kind: 'completion', key, jobId }] : [];
     }
-    if (key === getNoteDraftKey(jobId)) {
-      return parseJson(json, noteDraftSchema)?.body.trim() ? [{ jobId, kind: 'note' }] : [];
+    const isNoAnswerReport = key === getNoteDraftKey(jobId, { isNoAnswerReport: true });
+    if (isNoAnswerReport || key === getNoteDraftKey(jobId)) {
+      const draft = parseJson(json, noteDraftSchema);
+      return draft?.body.trim() ? [{ ...draft, kind: 'note', key, jobId, isNoAnswerReport }] : [];
     }
     return [];
   }),
+);
+
+export const selectNoteDrafts = createSelector([selectJobDrafts], drafts =>
+  drafts.filter(draft => draft.kind === 'note'),
 );

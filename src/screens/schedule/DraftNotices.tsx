@@ -17,10 +17,11 @@ import { spacing } from '../../themes/sizes';
 /** Links to the drafts that no job card leads to: those of closed visits and of earlier days. */
 export function DraftNotices(): ReactNode {
   const drafts = useAppSelector(selectJobDrafts);
-  return drafts.map(draft => <DraftNotice key={draft.kind + draft.jobId} {...draft} />);
+  return drafts.map(draft => <DraftNotice key={draft.key} draft={draft} />);
 }
 
-function DraftNotice({ jobId, kind }: JobDraft): ReactNode {
+function DraftNotice({ draft }: { draft: JobDraft }): ReactNode {
+  const { jobId, kind } = draft;
   const { t } = useTranslation(['schedule', 'visit']);
   const navigation = useNavigation();
   const { formatDayAndTimeRange } = useFormatters();
@@ -45,7 +46,12 @@ function DraftNotice({ jobId, kind }: JobDraft): ReactNode {
           subtitleColor="warning"
           hasChevron
           onPress={() =>
-            navigation.navigate(kind === 'note' ? 'NoteEditor' : 'VisitCompletion', { jobId })
+            kind === 'note'
+              ? navigation.navigate('NoteEditor', {
+                  jobId,
+                  isNoAnswerReport: draft.isNoAnswerReport,
+                })
+              : navigation.navigate('VisitCompletion', { jobId })
           }
         />
       </Card>

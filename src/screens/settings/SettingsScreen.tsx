@@ -16,7 +16,8 @@ import { ToggleRow } from '../../components/list-items/ToggleRow';
 import { Typography } from '../../components/texts/Typography';
 import { useDevice } from '../../device/device-context';
 import { useProfile } from '../../hooks/useProfile';
-import { useAppDispatch } from '../../redux/hooks';
+import { selectNoteDrafts } from '../../redux/drafts/draft-selectors';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { changeProfileSettings } from '../../redux/session/profile-thunks';
 import { formatEmail } from '../../services/format/email-format';
 import { useTheme } from '../../themes/theme-context';
@@ -34,6 +35,7 @@ const SYNC_STATUS_COLORS = {
   pending: 'warning',
   rejected: 'danger',
   unreadable: 'danger',
+  draft: 'warning',
 } as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -43,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { isLarge } = useTheme();
   const profile = useProfile();
   const syncStatus = useSyncStatus();
+  const draftCount = useAppSelector(selectNoteDrafts).length;
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   return (
@@ -56,7 +59,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle={t(`sync:status.${syncStatus.kind}`, { count: syncStatus.count })}
           subtitleColor={SYNC_STATUS_COLORS[syncStatus.kind]}
           onPress={() => navigation.navigate('Sync')}
-        />
+        >
+          {draftCount > 0 && syncStatus.kind !== 'draft' && (
+            <Typography variant="label" color={SYNC_STATUS_COLORS.draft}>
+              {t('sync:status.draft', { count: draftCount })}
+            </Typography>
+          )}
+        </SettingsRow>
       </ListGroup>
 
       <SectionHeader title={t('sections.display')} />

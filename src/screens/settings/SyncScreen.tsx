@@ -11,11 +11,14 @@ import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Screen } from '../../components/layout/Screen';
 import { useListProps } from '../../components/layout/useListProps';
 import { ListGroupItem } from '../../components/list-items/ListGroupItem';
+import type { OutboxItem } from '../../domain/outbox-item';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { type JobNoteDraft, selectNoteDrafts } from '../../redux/drafts/draft-selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectOutboxItems } from '../../redux/outbox/outbox-selectors';
 import { runManualSync } from '../../redux/sync/manual-sync-thunks';
+import { NoteDraftRow } from './NoteDraftRow';
 import { OutboxItemRow } from './OutboxItemRow';
 import { SyncSummary } from './SyncSummary';
 
@@ -28,12 +31,15 @@ export function SyncScreen(): ReactElement {
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const items = useAppSelector(selectOutboxItems);
+  const drafts = useAppSelector(selectNoteDrafts);
   const hasItems = items.length > 0;
-  const sections = SECTION_STATUSES.map(status => ({
+  const outboxSections = SECTION_STATUSES.map(status => ({
     key: status,
     title: t(`sections.${status}`),
     data: items.filter(item => item.status === status),
-  })).filter(section => section.data.length > 0);
+  }));
+  const draftSection = { key: 'draft', title: t('sections.draft'), data: drafts };
+  const sections = [...outboxSections, draftSection].filter(section => section.data.length > 0);
 
   async function runSyncWithToast(): Promise<void> {
     const result = await dispatch(runManualSync());
@@ -58,19 +64,19 @@ export function SyncScreen(): ReactElement {
         />
       }
     >
-      <SectionList
+      <SectionList<OutboxItem | JobNoteDraft, { title: string }>
         {...listProps}
         sections={sections}
         stickySectionHeadersEnabled={false}
-        keyExtractor={item => item.id}
-        ListHeaderComponent={hasItems ? SyncSummary : null}
+        keyExtractor={item => ('table' in item ? item.id : item.key)}
+        ListHeaderComponent={sections.length > 0 ? <SyncSummary isListHeader /> : null}
         ListEmptyComponent={SyncSummary}
         renderSectionHeader={({ section }) => (
           <SectionHeader isInList title={section.title} detail={section.data.length} />
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
-            <OutboxItemRow item={item} />
+            {'table' in item ? <OutboxItemRow item={item} /> : <NoteDraftRow draft={item} />}
           </ListGroupItem>
         )}
       />

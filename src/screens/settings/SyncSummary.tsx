@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -22,10 +23,11 @@ const STATUS_APPEARANCES = {
   pending: { icon: CloudUpload, tone: 'info' },
   rejected: { icon: CircleAlert, tone: 'danger' },
   unreadable: { icon: TriangleAlert, tone: 'danger' },
+  draft: { icon: NotebookPen, tone: 'warning' },
 } as const;
 
-/** The state of the outbox: a whole page when it has no items, otherwise the list's header. */
-export function SyncSummary(): ReactElement {
+/** The sync status: a whole page, or with `isListHeader` a notice above the list. */
+export function SyncSummary({ isListHeader = false }: { isListHeader?: boolean }): ReactElement {
   const { t } = useTranslation('sync');
   const { kind, count } = useSyncStatus();
   const hasUnreadableData = useAppSelector(state => state.outbox.hasUnreadableData);
@@ -34,18 +36,18 @@ export function SyncSummary(): ReactElement {
     return { title: t(`status.${statusKind}`, { count }), message: t(`explanation.${statusKind}`) };
   }
 
-  return count === 0 ? (
-    <EmptyState {...STATUS_APPEARANCES[kind]} {...getWording(kind)}>
-      <LastSyncedRow />
-    </EmptyState>
-  ) : (
+  return isListHeader ? (
     <Column gap="md">
       <NoticeCard {...STATUS_APPEARANCES[kind]} {...getWording(kind)} />
-      {hasUnreadableData && (
+      {hasUnreadableData && kind !== 'unreadable' && (
         <NoticeCard {...STATUS_APPEARANCES.unreadable} {...getWording('unreadable')} />
       )}
       <LastSyncedRow />
     </Column>
+  ) : (
+    <EmptyState {...STATUS_APPEARANCES[kind]} {...getWording(kind)}>
+      <LastSyncedRow />
+    </EmptyState>
   );
 }
 

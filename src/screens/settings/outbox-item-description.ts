@@ -8,6 +8,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { IconComponent } from '../../components/icons/Icon';
+import type { NoteDraft } from '../../domain/note-draft';
 import type { OutboxItem } from '../../domain/outbox-item';
 import { i18n } from '../../i18n/i18n';
 
@@ -17,6 +18,12 @@ interface OutboxItemDescription {
 }
 
 const t = i18n.getFixedT(null, 'sync');
+
+export function describeNote(concern: NoteDraft['concern']): OutboxItemDescription {
+  return concern === null
+    ? { icon: FileText, title: t('items.note') }
+    : { icon: TriangleAlert, title: t('items.concern') };
+}
 
 export function describeOutboxItem({ table, payload }: OutboxItem): OutboxItemDescription {
   switch (table) {
@@ -28,9 +35,7 @@ export function describeOutboxItem({ table, payload }: OutboxItem): OutboxItemDe
     case 'task_results':
       return { icon: ListChecks, title: t(`items.task.${payload.result}`) };
     case 'notes':
-      return payload.concern === null
-        ? { icon: FileText, title: t('items.note') }
-        : { icon: TriangleAlert, title: t('items.concern') };
+      return describeNote(payload.concern);
     case 'photos':
       return { icon: Camera, title: t('items.photo') };
     case 'signatures':
