@@ -4,8 +4,9 @@ import { DEV_PORTS, requireFreePorts, runDevProcesses } from './dev-processes';
 import { OUTPUT_DIRECTORY } from './paths';
 import { getServerEnvironment, runManageCommand, runPython } from './server-process';
 
-const DAPHNE_COMMAND = `server/.venv/bin/daphne --verbosity 0 --port ${DEV_PORTS.API} config.asgi:application`;
-const CELERY_COMMAND = 'server/.venv/bin/celery --quiet --app config.celery';
+// `poetry -C server install` gives console scripts an interpreter path relative to server/.
+const DAPHNE_COMMAND = `server/.venv/bin/python -m daphne --verbosity 0 --port ${DEV_PORTS.API} config.asgi:application`;
+const CELERY_COMMAND = 'server/.venv/bin/python -m celery --quiet --app config.celery';
 
 async function startDev(): Promise<void> {
   await requireFreePorts();
