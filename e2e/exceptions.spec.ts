@@ -65,7 +65,7 @@ test("a wrong address becomes the client's pin, and its events are accepted toge
   await phone.pressButton('Select all');
   await phone.pressButton('Accept 2 selected');
 
-  await expect(phone.page.getByText('Nothing to review')).toBeVisible();
+  await expect(phone.page.getByText('Nothing pending')).toBeVisible();
   expect((await fetchJob(coordinator, job)).events).toMatchObject([
     { review: 'accepted', within_fence: false },
     { review: 'accepted', within_fence: true },

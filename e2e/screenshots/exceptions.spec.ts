@@ -51,7 +51,7 @@ test('exceptions that are loading, failed or empty', async ({ coordinator, openP
   const phone = await openPhone(coordinator);
   const { page } = phone;
   await page.getByRole('tab', { name: 'Review' }).click();
-  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await expect(page.getByText('Nothing pending')).toBeVisible();
   await captureState(phone, 'exceptions-empty');
 
   await phone.failRequests('/exceptions');
