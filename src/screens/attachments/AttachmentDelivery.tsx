@@ -6,7 +6,7 @@ import type { Delivery } from '../../domain/outbox-projection';
 import { useAppSelector } from '../../redux/hooks';
 import { selectOutboxItems } from '../../redux/outbox/outbox-selectors';
 import { getErrorCodeMessage } from '../../services/api/error-message';
-import { RecordDeliveryStatus } from '../shared/RecordDeliveryStatus';
+import { RecordDeliveryStatus } from '../common/RecordDeliveryStatus';
 
 /** The status of an unsent attachment, with the reason if the server rejected it. */
 export function AttachmentDelivery({ attachment }: { attachment: Delivery }): ReactElement {

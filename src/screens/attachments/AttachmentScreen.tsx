@@ -7,7 +7,7 @@ import { sortAttachments } from '../../domain/attachments';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useJob } from '../../hooks/useJob';
 import type { ScreenProps } from '../../types/navigation';
-import { JobUnavailable } from '../shared/JobUnavailable';
+import { JobUnavailable } from '../common/JobUnavailable';
 import { getAttachmentTitle } from './attachment-title';
 import { AttachmentDelivery } from './AttachmentDelivery';
 import { AttachmentPager } from './AttachmentPager';

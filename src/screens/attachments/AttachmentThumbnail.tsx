@@ -13,7 +13,7 @@ import type { Delivery } from '../../domain/outbox-projection';
 import { isConnectionError } from '../../services/api/app-error';
 import type { Attachment } from '../../services/api/generated/types.gen';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
-import { RecordDeliveryStatus } from '../shared/RecordDeliveryStatus';
+import { RecordDeliveryStatus } from '../common/RecordDeliveryStatus';
 import { AttachmentImage } from './AttachmentImage';
 import { useAttachmentSource } from './useAttachmentSource';
 

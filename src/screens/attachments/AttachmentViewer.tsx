@@ -5,7 +5,7 @@ import { ActivityIndicator, ScrollView } from 'react-native';
 import { useListProps } from '../../components/layout/useListProps';
 import type { Attachment } from '../../services/api/generated/types.gen';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
-import { LoadErrorState } from '../shared/LoadErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 import { AttachmentImage } from './AttachmentImage';
 import { useAttachmentSource } from './useAttachmentSource';
 import { ZoomableView } from './ZoomableView';

@@ -25,7 +25,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { showSubmitError } from '../../services/api/form-errors';
 import type { Job } from '../../services/api/generated/types.gen';
 import { zSignatureWriteRequest } from '../../services/api/generated/zod.gen';
-import { FormFooter } from '../shared/FormFooter';
+import { FormFooter } from '../common/FormFooter';
 import { SignatureField } from './SignatureField';
 
 const validateForm = createFormValidator(

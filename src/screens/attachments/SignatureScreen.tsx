@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJob } from '../../hooks/useJob';
 import type { ScreenProps } from '../../types/navigation';
-import { JobUnavailable } from '../shared/JobUnavailable';
+import { JobUnavailable } from '../common/JobUnavailable';
 import { SignatureForm } from './SignatureForm';
 
 export function SignatureScreen({ route }: ScreenProps<'Signature'>): ReactElement {

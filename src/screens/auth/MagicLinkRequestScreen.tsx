@@ -22,7 +22,7 @@ import { showSubmitError } from '../../services/api/form-errors';
 import { zMagicLinkRequest } from '../../services/api/generated/zod.gen';
 import { formatEmail } from '../../services/format/email-format';
 import type { ScreenProps } from '../../types/navigation';
-import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { FormErrorNotice } from '../common/FormErrorNotice';
 import { EmailField, emailSchema } from './EmailField';
 import { FormIntroduction } from './FormIntroduction';
 

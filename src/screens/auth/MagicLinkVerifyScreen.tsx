@@ -15,7 +15,7 @@ import { signInWithMagicLink } from '../../redux/session/session-thunks';
 import { type AppError, toAppError } from '../../services/api/app-error';
 import { useTheme } from '../../themes/theme-context';
 import type { ScreenProps } from '../../types/navigation';
-import { UnsentUpdatesNotice } from '../shared/UnsentUpdatesNotice';
+import { UnsentUpdatesNotice } from '../common/UnsentUpdatesNotice';
 import { MagicLinkFailure } from './MagicLinkFailure';
 
 export function MagicLinkVerifyScreen({

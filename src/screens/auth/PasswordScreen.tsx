@@ -19,7 +19,7 @@ import type { PasswordChangeRequest } from '../../services/api/generated/types.g
 import { zPasswordChangeRequest } from '../../services/api/generated/zod.gen';
 import { getFirstName } from '../../services/format/names';
 import type { ScreenProps } from '../../types/navigation';
-import { FormFooter } from '../shared/FormFooter';
+import { FormFooter } from '../common/FormFooter';
 import { FormIntroduction } from './FormIntroduction';
 import { PasswordField } from './PasswordField';
 

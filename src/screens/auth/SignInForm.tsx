@@ -14,7 +14,7 @@ import { signInWithPassword } from '../../redux/session/session-thunks';
 import { showSubmitError } from '../../services/api/form-errors';
 import type { LoginRequest } from '../../services/api/generated/types.gen';
 import { zLoginRequest } from '../../services/api/generated/zod.gen';
-import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { FormErrorNotice } from '../common/FormErrorNotice';
 import { EmailField, emailSchema } from './EmailField';
 import { PasswordField } from './PasswordField';
 

@@ -8,7 +8,7 @@ import { usePagedRows } from '../../hooks/usePagedRows';
 import { useListConcernsInfiniteQuery } from '../../redux/api/concerns-api';
 import { useAppSelector } from '../../redux/hooks';
 import type { OpenConcern } from '../../services/api/generated/types.gen';
-import { RetryNotice } from '../shared/RetryNotice';
+import { RetryNotice } from '../common/RetryNotice';
 import { ConcernCard } from './ConcernCard';
 import { ResolveConcernSheet } from './ResolveConcernSheet';
 

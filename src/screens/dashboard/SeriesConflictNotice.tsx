@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useListSeriesConflictsQuery } from '../../redux/api/roster-api';
 import type { SeriesConflict } from '../../services/api/generated/types.gen';
 import { DismissConflictSheet } from './DismissConflictSheet';
-import { RetryNotice } from '../shared/RetryNotice';
+import { RetryNotice } from '../common/RetryNotice';
 import { SeriesConflictSheet } from './SeriesConflictSheet';
 
 export function SeriesConflictNotice({

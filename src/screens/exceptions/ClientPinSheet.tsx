@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { getSuggestedPin } from '../../domain/event-review';
 import { useUpdateClientMutation } from '../../redux/api/clients-api';
 import { getErrorMessage } from '../../services/api/error-message';
-import { EventLocationCard } from '../shared/EventLocationCard';
+import { EventLocationCard } from '../common/EventLocationCard';
 import type { ExceptionSheetProps } from './sheet-props';
 
 export function ClientPinSheet({ event, onClose }: ExceptionSheetProps): ReactElement {

@@ -7,8 +7,8 @@ import { useJob } from '../../hooks/useJob';
 import { useDismissSeriesConflictMutation, useGetSeriesQuery } from '../../redux/api/roster-api';
 import { buildJobValues, buildNewJobValues } from '../../services/jobs/job-form-values';
 import type { ScreenProps, StackParams } from '../../types/navigation';
-import { DeletedJobState } from '../shared/DeletedJobState';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { DeletedJobState } from '../common/DeletedJobState';
+import { LoadingScreen } from '../common/LoadingScreen';
 import { JobForm } from './editor/JobForm';
 import { JobRecord } from './JobRecord';
 

@@ -15,7 +15,7 @@ import { showSubmitError } from '../../services/api/form-errors';
 import { zLoginRequest } from '../../services/api/generated/zod.gen';
 import { FormIntroduction } from '../auth/FormIntroduction';
 import { PasswordField } from '../auth/PasswordField';
-import { FormErrorNotice } from '../shared/FormErrorNotice';
+import { FormErrorNotice } from '../common/FormErrorNotice';
 
 const validateForm = createFormValidator(zLoginRequest.pick({ password: true }));
 

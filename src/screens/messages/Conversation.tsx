@@ -11,7 +11,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProfile } from '../../hooks/useProfile';
 import { useThread } from '../../hooks/useThread';
-import { LoadErrorState } from '../shared/LoadErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 import type { ConversationRow } from './conversation-rows';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageComposer } from './MessageComposer';

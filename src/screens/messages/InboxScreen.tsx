@@ -18,9 +18,9 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useListThreadsInfiniteQuery } from '../../redux/api/threads-api';
 import { spacing } from '../../themes/sizes';
 import type { TabScreenProps } from '../../types/navigation';
-import { LoadErrorState } from '../shared/LoadErrorState';
-import { RetryNotice } from '../shared/RetryNotice';
-import { SyncBanner } from '../shared/SyncBanner';
+import { LoadErrorState } from '../common/LoadErrorState';
+import { RetryNotice } from '../common/RetryNotice';
+import { SyncBanner } from '../common/SyncBanner';
 import { ThreadRow } from './ThreadRow';
 
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {

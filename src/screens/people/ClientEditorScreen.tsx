@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetClientQuery } from '../../redux/api/clients-api';
 import type { Client } from '../../services/api/generated/types.gen';
 import type { ScreenProps } from '../../types/navigation';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { LoadingScreen } from '../common/LoadingScreen';
 import { ClientForm } from './client/ClientForm';
 
 export function ClientEditorScreen({ route }: ScreenProps<'ClientEditor'>): ReactElement {

@@ -20,8 +20,8 @@ import { useListJobSummariesQuery } from '../../redux/api/jobs-api';
 import { addDays, getDayRange, toCalendarDate } from '../../services/format/calendar';
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
-import { LoadErrorState } from '../shared/LoadErrorState';
-import { SyncBanner } from '../shared/SyncBanner';
+import { LoadErrorState } from '../common/LoadErrorState';
+import { SyncBanner } from '../common/SyncBanner';
 import { HistoryRow } from './client/HistoryRow';
 
 const PERIOD_DAY_COUNT = 28;

@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/selectors/SegmentedControl';
 import { spacing } from '../../themes/sizes';
 import type { TabScreenProps } from '../../types/navigation';
-import { SyncBanner } from '../shared/SyncBanner';
+import { SyncBanner } from '../common/SyncBanner';
 import { ClientList } from './list/ClientList';
 import { WorkerList } from './list/WorkerList';
 

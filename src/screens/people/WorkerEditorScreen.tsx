@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetWorkerQuery } from '../../redux/api/workers-api';
 import type { ScreenProps } from '../../types/navigation';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { LoadingScreen } from '../common/LoadingScreen';
 import { WorkerForm } from './worker/WorkerForm';
 
 export function WorkerEditorScreen({ route }: ScreenProps<'WorkerEditor'>): ReactElement {

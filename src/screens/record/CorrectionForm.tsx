@@ -24,8 +24,8 @@ import {
   getCorrectionSchema,
   isVoidingCorrection,
 } from '../../services/corrections/correction-form';
-import { FormFooter } from '../shared/FormFooter';
-import { SyncBanner } from '../shared/SyncBanner';
+import { FormFooter } from '../common/FormFooter';
+import { SyncBanner } from '../common/SyncBanner';
 import { CorrectionFields } from './CorrectionFields';
 import { VisitTimesCard } from './VisitTimesCard';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getRecordedVisit } from '../../domain/recorded-visit';
 import { useJob } from '../../hooks/useJob';
 import type { ScreenProps } from '../../types/navigation';
-import { DeletedJobState } from '../shared/DeletedJobState';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { DeletedJobState } from '../common/DeletedJobState';
+import { LoadingScreen } from '../common/LoadingScreen';
 import { CorrectionForm } from './CorrectionForm';
 
 export function CorrectionScreen({ route }: ScreenProps<'Correction'>): ReactElement {

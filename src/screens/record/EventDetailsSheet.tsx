@@ -10,7 +10,7 @@ import { getCoordinates } from '../../domain/coordinates';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { VisitEvent } from '../../services/api/generated/types.gen';
 import { formatCoordinates } from '../../services/format/coordinates-format';
-import { EventLocationCard } from '../shared/EventLocationCard';
+import { EventLocationCard } from '../common/EventLocationCard';
 
 interface EventDetailsSheetProps {
   event: VisitEvent;

@@ -18,8 +18,8 @@ import { isUnderReview } from '../../domain/event-review';
 import { isLateUpload } from '../../domain/record-timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { VisitEvent } from '../../services/api/generated/types.gen';
-import { EventChip } from '../shared/EventChip';
-import { EventExplanation } from '../shared/EventExplanation';
+import { EventChip } from '../common/EventChip';
+import { EventExplanation } from '../common/EventExplanation';
 import { EventDetailsSheet } from './EventDetailsSheet';
 
 const REVIEW_APPEARANCES = {

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/list-items/ListRow';
 import { useDevice } from '../../device/device-context';
 import { getCoordinates } from '../../domain/coordinates';
 import type { Job } from '../../services/api/generated/types.gen';
-import { EventMap } from '../shared/EventMap';
+import { EventMap } from '../common/EventMap';
 
 /** The visit's address, under the map of its first flagged event, or else its first event. */
 export function LocationCard({ job }: { job: Job }): ReactElement {

@@ -21,7 +21,7 @@ import type { Correction, Job } from '../../services/api/generated/types.gen';
 import { isVoidingCorrection } from '../../services/corrections/correction-form';
 import type { Tone } from '../../themes/tones';
 import { ResolveConcernSheet } from '../dashboard/ResolveConcernSheet';
-import { RecordDeliveryStatus } from '../shared/RecordDeliveryStatus';
+import { RecordDeliveryStatus } from '../common/RecordDeliveryStatus';
 
 interface NoteEntryProps {
   note: ProjectedJob['notes'][number];

@@ -13,8 +13,8 @@ import { ExceptionSheet } from '../exceptions/ExceptionSheet';
 import { ReviewButtons } from '../exceptions/ReviewButtons';
 import type { OpenExceptionSheet } from '../exceptions/sheet-props';
 import { useIsListShifting } from '../exceptions/useIsListShifting';
-import { EventChip } from '../shared/EventChip';
-import { EventExplanation } from '../shared/EventExplanation';
+import { EventChip } from '../common/EventChip';
+import { EventExplanation } from '../common/EventExplanation';
 
 /** A card with the review actions for each event that is not accepted yet. */
 export function UnresolvedEvents({ job }: { job: Job }): ReactElement {

@@ -16,8 +16,8 @@ import {
   type RosterFilter,
   sumBookedJobs,
 } from '../../services/jobs/roster-sections';
-import { ClientPicker } from '../shared/ClientPicker';
-import { WorkerPicker } from '../shared/WorkerPicker';
+import { ClientPicker } from '../common/ClientPicker';
+import { WorkerPicker } from '../common/WorkerPicker';
 
 // A chosen name and its clear button need more room than the placeholder.
 const MIN_PICKER_WIDTHS = { empty: 152, chosen: 260 };

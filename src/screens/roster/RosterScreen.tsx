@@ -25,9 +25,9 @@ import {
 } from '../../services/jobs/roster-sections';
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
-import { LoadErrorState } from '../shared/LoadErrorState';
-import { RetryNotice } from '../shared/RetryNotice';
-import { SyncBanner } from '../shared/SyncBanner';
+import { LoadErrorState } from '../common/LoadErrorState';
+import { RetryNotice } from '../common/RetryNotice';
+import { SyncBanner } from '../common/SyncBanner';
 import { RosterControls } from './RosterControls';
 import { RosterJobRow } from './RosterJobRow';
 import { RosterSectionHeader } from './RosterSectionHeader';

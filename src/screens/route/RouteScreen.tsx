@@ -9,7 +9,7 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { getConfirmedCoordinates } from '../../domain/geofence';
 import { useJob } from '../../hooks/useJob';
 import type { ScreenProps } from '../../types/navigation';
-import { JobUnavailable } from '../shared/JobUnavailable';
+import { JobUnavailable } from '../common/JobUnavailable';
 import { Destination } from './Destination';
 import { NavigationAppButton } from './NavigationAppButton';
 import { RouteMap } from './RouteMap';

@@ -1,7 +1,7 @@
 import type { MapViewProps } from '../../device/map-view';
 import type { LocationFix } from '../../domain/coordinates';
 import type { ClientLocation } from '../../domain/geofence';
-import { buildLocationMap } from '../shared/location-map';
+import { buildLocationMap } from '../common/location-map';
 import type { RouteState } from './useJobRoute';
 
 /** The geofence is drawn only on arrival, when it shows where a check-in is verified. */

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSchedule } from '../../hooks/useSchedule';
-import { LoadErrorState } from '../shared/LoadErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 
 interface EmptyDayProps {
   nextDayWithJobs: string | undefined;

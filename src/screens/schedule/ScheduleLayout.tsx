@@ -8,7 +8,7 @@ import { MapSurface } from '../../components/maps/MapSurface';
 import { useDevice } from '../../device/device-context';
 import { useSchedule } from '../../hooks/useSchedule';
 import { createThemedStyles, useTheme } from '../../themes/theme-context';
-import { SyncBanner } from '../shared/SyncBanner';
+import { SyncBanner } from '../common/SyncBanner';
 import type { ScheduleMap } from './schedule-map';
 
 const VISIBLE_MAP_HEIGHT = 124;

@@ -7,7 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectUnsentCount } from '../../redux/outbox/outbox-selectors';
 import { signOut } from '../../redux/session/session-thunks';
-import { UnsentUpdatesNotice } from '../shared/UnsentUpdatesNotice';
+import { UnsentUpdatesNotice } from '../common/UnsentUpdatesNotice';
 
 export function SignOutSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation('settings');

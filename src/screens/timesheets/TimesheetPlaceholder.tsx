@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/SkeletonList';
-import { LoadErrorState } from '../shared/LoadErrorState';
+import { LoadErrorState } from '../common/LoadErrorState';
 
 interface TimesheetPlaceholderProps {
   query: { currentData?: unknown; error?: unknown; isFetching: boolean; refetch(): void };

@@ -23,8 +23,8 @@ import {
 import { groupVisitsByDay } from '../../services/timesheets/timesheet-days';
 import { spacing } from '../../themes/sizes';
 import type { ScreenProps } from '../../types/navigation';
-import { RetryNotice } from '../shared/RetryNotice';
-import { SyncBanner } from '../shared/SyncBanner';
+import { RetryNotice } from '../common/RetryNotice';
+import { SyncBanner } from '../common/SyncBanner';
 import { DayCard } from './DayCard';
 import { PeriodSelector } from './PeriodSelector';
 import { TimesheetPlaceholder } from './TimesheetPlaceholder';

@@ -19,7 +19,7 @@ import { useCompletionDraft } from '../../hooks/useCompletionDraft';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
-import { SyncBanner } from '../shared/SyncBanner';
+import { SyncBanner } from '../common/SyncBanner';
 import { ChainToggle } from './ChainToggle';
 import { CheckOutFooter } from './CheckOutFooter';
 import { CompletionFields } from './CompletionFields';

@@ -20,7 +20,7 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import type { EventKind, Job } from '../../services/api/generated/types.gen';
-import { buildLocationMap } from '../shared/location-map';
+import { buildLocationMap } from '../common/location-map';
 import { ExceptionFields } from './ExceptionFields';
 import { LocationActions } from './LocationActions';
 import { LocationRationale } from './LocationRationale';

@@ -5,7 +5,7 @@ import { getVisitAction } from '../../domain/visit-actions';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { ScreenProps } from '../../types/navigation';
-import { VisitUnavailable } from '../shared/VisitUnavailable';
+import { VisitUnavailable } from '../common/VisitUnavailable';
 import { LocationCheck } from './LocationCheck';
 
 export function LocationCheckScreen({ route }: ScreenProps<'LocationCheck'>): ReactElement {

@@ -21,7 +21,7 @@ import { enqueueOutboxItems } from '../../redux/outbox/outbox-thunks';
 import { getErrorMessage } from '../../services/api/error-message';
 import { zNoteWriteRequest } from '../../services/api/generated/zod.gen';
 import type { ScreenProps } from '../../types/navigation';
-import { QueryNotice } from '../shared/QueryNotice';
+import { QueryNotice } from '../common/QueryNotice';
 import { ConcernField } from './ConcernField';
 import { NOTE_LIMIT } from './visit-validation';
 

@@ -8,7 +8,7 @@ import { useSchedule } from '../../hooks/useSchedule';
 import { useAppSelector } from '../../redux/hooks';
 import { selectJob } from '../../redux/jobs/job-selectors';
 import type { ScreenProps } from '../../types/navigation';
-import { VisitUnavailable } from '../shared/VisitUnavailable';
+import { VisitUnavailable } from '../common/VisitUnavailable';
 import { CheckOutForm } from './CheckOutForm';
 import { RemainingTasksForm } from './RemainingTasksForm';
 

@@ -16,7 +16,7 @@ import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useNow } from '../../../hooks/useNow';
 import { Timeline } from '../../record/Timeline';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { DateFields } from './DateFields';
 import { JobRemovalActions } from './JobRemovalActions';
 import { LockedJobFooter } from './LockedJobFooter';

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { useFormField } from '../../../components/forms/useFormField';
 import type { Job } from '../../../services/api/generated/types.gen';
-import { ClientPicker } from '../../shared/ClientPicker';
-import { WorkerPicker } from '../../shared/WorkerPicker';
+import { ClientPicker } from '../../common/ClientPicker';
+import { WorkerPicker } from '../../common/WorkerPicker';
 
 export function ParticipantFields({ job }: { job?: Job }): ReactElement {
   const navigation = useNavigation();

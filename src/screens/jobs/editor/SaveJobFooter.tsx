@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../../components/buttons/PillButton';
 import type { JobFormValues } from '../../../services/jobs/job-form-values';
-import { FormFooter } from '../../shared/FormFooter';
+import { FormFooter } from '../../common/FormFooter';
 
 export function SaveJobFooter({ hasOverlap }: { hasOverlap: boolean }): ReactElement {
   const { t } = useTranslation('jobs');

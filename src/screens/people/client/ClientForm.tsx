@@ -25,8 +25,8 @@ import {
   getClientFormValues,
   getPinState,
 } from '../../../services/people/client-form';
-import { FormFooter } from '../../shared/FormFooter';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { FormFooter } from '../../common/FormFooter';
+import { SyncBanner } from '../../common/SyncBanner';
 import { useLiveForm } from '../editor/useLiveForm';
 import { ArchiveButton } from './ArchiveButton';
 import { ClientFields } from './ClientFields';

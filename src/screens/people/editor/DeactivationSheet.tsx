@@ -14,7 +14,7 @@ import {
   useGetUnfinishedJobsQuery,
 } from '../../../redux/api/unfinished-jobs-api';
 import { getErrorMessage } from '../../../services/api/error-message';
-import { LoadErrorState } from '../../shared/LoadErrorState';
+import { LoadErrorState } from '../../common/LoadErrorState';
 import { UnfinishedJobsSummary } from './UnfinishedJobsSummary';
 
 interface DeactivationSheetProps extends SheetProps {

@@ -14,7 +14,7 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { Page } from '../../../services/api/pagination';
 import { spacing } from '../../../themes/sizes';
 import { useTheme } from '../../../themes/theme-context';
-import { LoadErrorState } from '../../shared/LoadErrorState';
+import { LoadErrorState } from '../../common/LoadErrorState';
 import { PeopleEmptyState, type PeopleEmptyStateProps } from './PeopleEmptyState';
 
 const MIN_SEARCH_WIDTH = 180;

@@ -18,8 +18,8 @@ import {
   workerFormSchema,
   type WorkerFormValues,
 } from '../../../services/people/worker-form';
-import { FormFooter } from '../../shared/FormFooter';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { FormFooter } from '../../common/FormFooter';
+import { SyncBanner } from '../../common/SyncBanner';
 import { useLiveForm } from '../editor/useLiveForm';
 import { AccountNotice } from './AccountNotice';
 import { DisableButton } from './DisableButton';

@@ -8,7 +8,7 @@ import { Typography } from '../../../components/texts/Typography';
 import { findNextChainedJob } from '../../../domain/back-to-back';
 import { getJobPhase } from '../../../domain/day-schedule';
 import type { Job } from '../../../services/api/generated/types.gen';
-import { JobTitle } from '../../shared/JobTitle';
+import { JobTitle } from '../../common/JobTitle';
 
 interface JobHeadingProps {
   job: Job;

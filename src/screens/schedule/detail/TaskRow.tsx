@@ -14,7 +14,7 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectHasFailedAttempt } from '../../../redux/outbox/outbox-selectors';
 import { spacing } from '../../../themes/sizes';
-import { RecordDeliveryStatus } from '../../shared/RecordDeliveryStatus';
+import { RecordDeliveryStatus } from '../../common/RecordDeliveryStatus';
 
 const RESULT_ICONS = {
   pending: { icon: CircleDashed, color: 'textSecondary' },

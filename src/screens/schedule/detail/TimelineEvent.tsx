@@ -9,9 +9,9 @@ import { Typography } from '../../../components/texts/Typography';
 import { isUnderReview } from '../../../domain/event-review';
 import type { ProjectedJob } from '../../../domain/outbox-projection';
 import { useProfile } from '../../../hooks/useProfile';
-import { EventChip } from '../../shared/EventChip';
-import { EventExplanation } from '../../shared/EventExplanation';
-import { RecordDeliveryStatus } from '../../shared/RecordDeliveryStatus';
+import { EventChip } from '../../common/EventChip';
+import { EventExplanation } from '../../common/EventExplanation';
+import { RecordDeliveryStatus } from '../../common/RecordDeliveryStatus';
 
 interface TimelineEventProps {
   event: ProjectedJob['events'][number];
