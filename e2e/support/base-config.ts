@@ -38,6 +38,7 @@ export function createBaseConfig(resultsDirectoryName: string): PlaywrightTestCo
     testMatch: '*.spec.ts',
     forbidOnly: Boolean(process.env.CI),
     workers: process.env.CI ? '50%' : 1,
+    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     timeout: 120_000,
     expect: { timeout: 15_000 },
