@@ -13,14 +13,20 @@ import {
 } from './test-runtime';
 import { TestProviders } from './TestProviders';
 
+/** Redux Toolkit defers RTK Query's notifications to an animation frame, a 0 ms timeout here. */
+async function flushStoreUpdates(): Promise<void> {
+  await flushPromises();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 /** Runs `action`, then waits until the requests and renders that it caused have finished. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
-    await flushPromises();
+    await flushStoreUpdates();
   });
   // Effects of the first pass can send requests of their own.
-  await act(flushPromises);
+  await act(flushStoreUpdates);
 }
 
 function createWrapper({ device, store }: TestRuntime) {

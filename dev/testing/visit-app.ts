@@ -7,8 +7,6 @@ import { renderApp } from './render-app';
 import { flushUpdates } from './render-with-store';
 import { getTimeMs } from './visit-builders';
 
-afterEach(() => jest.useRealTimers());
-
 /** Starts fake timers at `clockTime`, and launches the whole app for the worker of `jobs`. */
 export async function launchApp(
   clockTime: string,

@@ -9,8 +9,6 @@ import type { Job } from '../../src/services/api/generated/types.gen';
 import { setAirplaneMode, startTestRuntime } from './test-runtime';
 import { getTimeMs } from './visit-builders';
 
-afterEach(() => jest.useRealTimers());
-
 /** Starts fake timers at `clockTime`, loads `jobs`, and goes offline so that writes stay queued. */
 export async function startOfflineRuntime(clockTime: string, jobs: Job[]) {
   jest.useFakeTimers({ now: getTimeMs(clockTime) });

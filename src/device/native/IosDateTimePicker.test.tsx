@@ -9,7 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.useFakeTimers();
 
 const selectedValue = new Date('2027-01-08T10:30:00Z');
 

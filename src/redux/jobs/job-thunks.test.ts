@@ -14,7 +14,6 @@ import { selectJob, selectScheduleJobs } from './job-selectors';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 9, 0)));
 
 function buildJobInDays(dayCount: number) {

@@ -19,9 +19,6 @@ import { MapSurface } from '../../components/maps/MapSurface';
 import type { FlaggedEvent } from '../../services/api/generated/types.gen';
 import { CorrectionScreen } from '../record/CorrectionScreen';
 
-/** Redux Toolkit batches the notifications of RTK Query until the next animation frame. */
-const STORE_NOTIFICATION_DELAY_MS = 20;
-
 async function renderExceptions(events: FlaggedEvent[]) {
   const server = createTestServer();
   let currentEvents = events;
@@ -39,7 +36,6 @@ async function renderExceptions(events: FlaggedEvent[]) {
   async function publishEvents(newEvents: FlaggedEvent[]) {
     currentEvents = newEvents;
     await flushUpdates(() => server.publishChange('exception', []));
-    await flushUpdates(() => jest.advanceTimersByTime(STORE_NOTIFICATION_DELAY_MS));
   }
   return { server, publishEvents };
 }

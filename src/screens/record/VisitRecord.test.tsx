@@ -113,6 +113,7 @@ it.each(['pending', 'queried'] as const)('accepts a %s event', async review => {
 it('queries a pending event', async () => {
   const { server } = await renderRecord({ events: [buildEvent({ review: 'pending' })] });
   await pressControl('Query');
+  await screen.findByLabelText('Your question');
   await fillField('Your question', 'Where were you?');
 
   await pressControl('Send query');

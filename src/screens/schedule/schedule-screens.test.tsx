@@ -17,8 +17,6 @@ import { MINUTE_MS } from '../../domain/time';
 import type { Job } from '../../services/api/generated/types.gen';
 import { JobDetailScreen } from './JobDetailScreen';
 
-afterEach(() => jest.useRealTimers());
-
 function renderSchedule(clockTime: string, jobs: Job[]) {
   jest.useFakeTimers({ now: getTimeMs(clockTime) });
   return renderApp({ jobs, device: createFakeDevice({ state: { hasMap: false } }) });

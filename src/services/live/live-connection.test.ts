@@ -3,8 +3,6 @@ import { flushPromises, startTestRuntime } from '../../../dev/testing/test-runti
 import { selectScheduleJobs } from '../../redux/jobs/job-selectors';
 import { signOut } from '../../redux/session/session-thunks';
 
-jest.useFakeTimers();
-
 // The start of a minute, so that no periodic refetch falls inside a short test.
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 9, 0)));
 

@@ -4,7 +4,6 @@ import { readLocation } from './read-location';
 const OPTIONS = { allowSystemDialog: true };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('accepts a fix that is 60 s old', async () => {
   const { locationProvider } = createFakeDevice({ state: { fixAgeMs: 60_000 } });

@@ -15,8 +15,6 @@ import {
 import { selectJob } from '../../redux/jobs/job-selectors';
 import { enqueueOutboxItems } from '../../redux/outbox/outbox-thunks';
 
-jest.useFakeTimers();
-
 const task = buildTask();
 const job = buildJob({ tasks: [task] });
 

@@ -17,8 +17,6 @@ import {
 } from '../../../dev/testing/test-runtime';
 import { enqueueOutboxItems, retryOutboxItems } from '../../redux/outbox/outbox-thunks';
 
-jest.useFakeTimers();
-
 async function startOutbox() {
   const job = buildJob();
   const runtime = await startTestRuntime({ jobs: [job] });

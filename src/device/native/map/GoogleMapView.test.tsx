@@ -17,7 +17,6 @@ jest.mock('react-native-maps', () => ({
   Polyline: () => null,
   PROVIDER_GOOGLE: 'google',
 }));
-jest.useFakeTimers();
 
 const coordinate = { latitude: -37.8, longitude: 144.9 };
 
